@@ -1,0 +1,224 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, idParams, instant, pageOf, pageQuery, text } from './fields';
+import { problemSchema } from './problem';
+
+export const FORMATS = ['1v1', '3v3', '5v5', 'pickup'] as const;
+export type Format = (typeof FORMATS)[number];
+export const TEAMS = ['A', 'B'] as const;
+export type Team = (typeof TEAMS)[number];
+
+export const MAX_BATCH = 10;
+export const MAX_SCORE = 200;
+export const MAX_STAT = 99;
+export const MAX_SIDE = 10;
+
+const score = z.number().int().min(0).max(MAX_SCORE);
+const stat = z.number().int().min(0).max(MAX_STAT);
+const revision = z.int32().min(1);
+export const guestName = text(40);
+export const reason = text(300);
+
+export const lineInputSchema = z.object({
+  userId: id.nullish(),
+  guestId: id.nullish(),
+  guestName: guestName.nullish(),
+  team: z.enum(TEAMS),
+  points: score.nullish(),
+  assists: stat.nullish(),
+  rebounds: stat.nullish(),
+});
+export type LineInput = z.infer<typeof lineInputSchema>;
+
+/** The shape of a game. `checkGame` in `rules/valid-game` adds the rules that span fields. */
+export const gameInputSchema = z.object({
+  id,
+  format: z.enum(FORMATS),
+  courtId: id,
+  playedAt: instant,
+  teamAScore: score,
+  teamBScore: score,
+  players: z.array(lineInputSchema).max(2 * MAX_SIDE),
+  runId: id.nullish(),
+  challengeId: id.nullish(),
+  source: z.enum(['phone', 'watch']).nullish(),
+});
+export type GameInput = z.infer<typeof gameInputSchema>;
+
+export const CONFIRMATIONS = ['opponent', 'auto', 'instant'] as const;
+export type Confirmation = (typeof CONFIRMATIONS)[number];
+
+const count = z.number().nullable();
+export const lineSchema = z.object({
+  userId: id.nullable(),
+  guestId: id.nullable().describe('With a userId too, this is a guest who has claimed the game'),
+  guestName: z.string().nullable(),
+  displayName: z.string(),
+  handle: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  team: z.enum(TEAMS),
+  points: count,
+  assists: count,
+  rebounds: count,
+  confirmed: z.boolean(),
+  repDelta: count,
+  xpDelta: count,
+});
+export type Line = z.infer<typeof lineSchema>;
+
+export const gameSchema = z.object({
+  id,
+  format: z.enum(FORMATS),
+  courtId: id,
+  courtName: z.string(),
+  playedAt: z.string(),
+  teamAScore: z.number(),
+  teamBScore: z.number(),
+  players: z.array(lineSchema),
+  runId: id.nullable(),
+  challengeId: id.nullable(),
+  batchId: id.nullable(),
+  source: z.enum(['phone', 'watch']),
+  loggedBy: id.nullable().describe("Null when the logger's history is hidden from the caller"),
+  loggerName: z.string(),
+  status: z.enum(['pending', 'confirmed', 'disputed', 'void']),
+  revision: z.number(),
+  rated: z.boolean(),
+  insightId: id.nullable(),
+  confirmedAt: z.string().nullable(),
+  confirmedHow: z.enum(CONFIRMATIONS).nullable(),
+  confirmedBy: id.nullable(),
+  deadline: z.string().nullable().describe('When a pending or disputed game moves on by itself'),
+  correctionOf: z
+    .object({ teamAScore: z.number(), teamBScore: z.number() })
+    .nullable()
+    .describe('The confirmed result that comes back unless an opponent confirms this edit'),
+  disputedBy: id.nullable(),
+  reason: z.string().nullable().describe('Why it was disputed or voided'),
+  repAtStake: count.describe("What confirming a pending game would do to the caller's REP now"),
+  can: z.object({
+    confirm: z.boolean(),
+    settle: z.boolean().describe("Whether the caller's confirmation makes the game count"),
+    dispute: z.boolean(),
+    edit: z.boolean(),
+    void: z.boolean(),
+  }),
+});
+export type Game = z.infer<typeof gameSchema>;
+export type GameStatus = Game['status'];
+
+const outcomeSchema = z.object({
+  id: z.string().nullable(),
+  game: gameSchema.optional(),
+  error: problemSchema.optional(),
+});
+/** One game's fate within a batch: it has either `game` or `error`. */
+export type GameOutcome = z.infer<typeof outcomeSchema>;
+const outcomes = z.object({ results: z.array(outcomeSchema) });
+
+/** Everything that a game's settling or taking back can change. */
+export const GAME_TOPICS = ['games', 'players', 'insights', 'challenges', 'posts'] as const;
+
+export const logGames = endpoint({
+  method: 'POST',
+  path: '/games/batch',
+  summary: 'Log up to ten games, each checked on its own. Resending a game is safe',
+  topics: GAME_TOPICS,
+  body: z.object({ games: z.array(z.unknown()).min(1).max(MAX_BATCH) }),
+  reply: outcomes,
+});
+
+export const findLookAlikes = endpoint({
+  method: 'POST',
+  path: '/games/look-alikes',
+  summary: 'For games not yet sent, find the same game logged by another player',
+  topics: [],
+  body: z.object({ games: z.array(gameInputSchema).min(1).max(MAX_BATCH) }),
+  reply: z.object({ matches: z.array(z.object({ id, game: gameSchema })) }),
+});
+
+export const getInbox = endpoint({
+  method: 'GET',
+  path: '/me/inbox',
+  summary: 'Games that wait for my answer, and disputed games that I logged, oldest first',
+  topics: ['games'],
+  query: pageQuery(20),
+  reply: pageOf(gameSchema).extend({ total: z.number() }),
+});
+
+export const getGame = endpoint({
+  method: 'GET',
+  path: '/games/:id',
+  summary: 'One game',
+  topics: ['games'],
+  params: idParams,
+  reply: gameSchema,
+});
+
+export const getHistory = endpoint({
+  method: 'GET',
+  path: '/users/:id/games',
+  summary: "A player's games, newest first",
+  topics: ['games', 'friends'],
+  params: idParams,
+  query: pageQuery(20).extend({ courtId: id.optional() }),
+  reply: pageOf(gameSchema),
+});
+
+export const editGame = endpoint({
+  method: 'PUT',
+  path: '/games/:id',
+  summary: 'Replace a game that I logged with a new revision',
+  topics: GAME_TOPICS,
+  params: idParams,
+  body: gameInputSchema.partial({ id: true }),
+  reply: gameSchema,
+});
+
+export const confirmGame = endpoint({
+  method: 'POST',
+  path: '/games/:id/confirm',
+  summary: 'Confirm the revision that I saw',
+  topics: GAME_TOPICS,
+  params: idParams,
+  body: z.object({ revision }),
+  reply: gameSchema,
+});
+
+export const confirmGames = endpoint({
+  method: 'POST',
+  path: '/games/confirm',
+  summary: 'Confirm several games, in the order they were played',
+  topics: GAME_TOPICS,
+  body: z.object({ games: z.array(z.object({ id, revision })).min(1).max(100) }),
+  reply: outcomes,
+});
+
+export const disputeGame = endpoint({
+  method: 'POST',
+  path: '/games/:id/dispute',
+  summary: 'Dispute the revision that I saw',
+  topics: GAME_TOPICS,
+  params: idParams,
+  body: z.object({ revision, reason }),
+  reply: gameSchema,
+});
+
+export const voidGame = endpoint({
+  method: 'POST',
+  path: '/games/:id/void',
+  summary: 'Void a game: its logger where the rules allow, or staff with a reason',
+  topics: GAME_TOPICS,
+  params: idParams,
+  body: z.object({ reason: reason.optional() }),
+  reply: gameSchema,
+});
+
+export const getGuests = endpoint({
+  method: 'GET',
+  path: '/me/guests',
+  summary: 'Guests from my games who have not joined yet, most recent first',
+  topics: ['games', 'friends'],
+  query: pageQuery(100),
+  reply: pageOf(z.object({ id, name: z.string(), lastPlayedAt: z.string() })),
+});

@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { isTimeZone } from '../rules/days';
+import { endpoint } from './endpoint';
+import { done, id, idParams, numeric, text } from './fields';
+
+export const POSITIONS = ['guard', 'forward', 'center'] as const;
+export const FORMER_PLAYER = 'Former player';
+
+export const handle = z
+  .string()
+  .trim()
+  .overwrite((value) => value.replace(/^@/, ''))
+  .regex(/^\w{3,20}$/, 'A handle is 3 to 20 letters, digits or underscores.');
+export const timeZone = text(64).refine(isTimeZone, {
+  params: { fault: 'must be a zone name, like America/New_York' },
+});
+
+/** Enough to draw a name and an avatar. A deleted account has no handle. */
+export const playerRefSchema = z.object({
+  id,
+  handle: z.string().nullable(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+});
+export type PlayerRef = z.infer<typeof playerRefSchema>;
+
+export const playerSchema = playerRefSchema.extend({
+  city: z.string().nullable(),
+  cityId: z.number().nullable(),
+  position: z.enum(POSITIONS).nullable(),
+  rep: z.number(),
+  xp: z.number(),
+  level: z.number(),
+  streakDays: z.number(),
+  lastGameDate: z.string().nullable().describe('Null when the history is hidden from the caller'),
+  role: z.enum(['player', 'staff']),
+  createdAt: z.string(),
+  wins: z.number(),
+  losses: z.number(),
+  ranked: z.boolean(),
+  opponents: z.number().describe('Distinct accounts faced in rated games'),
+  provisional: z.boolean(),
+});
+export type Player = z.infer<typeof playerSchema>;
+
+const average = z.number().nullable();
+export const playerCardSchema = playerSchema.extend({
+  games: z.number(),
+  averages: z.object({ points: average, assists: average, rebounds: average }),
+  relation: z.enum(['self', 'none', 'sent', 'received', 'accepted', 'blocked']),
+  historyVisible: z.boolean(),
+});
+export type PlayerCard = z.infer<typeof playerCardSchema>;
+
+export const meSchema = playerCardSchema.extend({
+  email: z.string().nullable(),
+  timeZone: z.string(),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'My card. The handle is null until the profile is set up',
+  topics: ['players'],
+  reply: meSchema,
+});
+
+export const getPlayer = endpoint({
+  method: 'GET',
+  path: '/users/:id',
+  summary: "A player's card",
+  topics: ['players', 'friends'],
+  params: idParams,
+  reply: playerCardSchema,
+});
+
+export const saveProfile = endpoint({
+  method: 'PUT',
+  path: '/me/profile',
+  summary: 'Set up or edit my profile',
+  access: 'account',
+  topics: ['players', 'friends'],
+  body: z.object({
+    handle,
+    displayName: text(40),
+    cityId: numeric(z.int32().min(1)),
+    position: z.enum(POSITIONS),
+    timeZone,
+  }),
+  reply: meSchema,
+});
+
+export const reportTimeZone = endpoint({
+  method: 'PUT',
+  path: '/me/time-zone',
+  summary: 'Report the zone that my days are counted in',
+  access: 'account',
+  topics: ['players'],
+  body: z.object({ timeZone }),
+  reply: done,
+});

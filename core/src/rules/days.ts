@@ -1,0 +1,38 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Building a formatter costs far more than using one. There are a few hundred zones.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  const key = timeZone.toLowerCase();
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+    formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    formatterFor(name);
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+/** The calendar date of an instant in a zone, as `YYYY-MM-DD`. */
+export function dayIn(timeZone: string, at: Date): string {
+  const [month, day, year] = formatterFor(timeZone).format(at).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Whole dates from one `YYYY-MM-DD` to another. Both parse as UTC, so no clock change intrudes. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}

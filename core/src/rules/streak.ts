@@ -1,0 +1,23 @@
+import { DAY_MS, dayIn, daysBetween } from './days';
+
+/** The newest unbroken run of playing days. It stays stored after it has lapsed. */
+export interface StreakRun {
+  length: number;
+  lastDay: string | null;
+}
+
+export function latestRun(days: readonly string[]): StreakRun {
+  const newestFirst = [...new Set(days)].sort().reverse();
+  const lastDay = newestFirst[0];
+  if (!lastDay) return { length: 0, lastDay: null };
+  const gap = newestFirst.findIndex((day, index) => daysBetween(day, lastDay) !== index);
+  return { length: gap === -1 ? newestFirst.length : gap, lastDay };
+}
+
+/** A streak lives while its last day is today or yesterday where the player is now. */
+export function currentStreak({ length, lastDay }: StreakRun, timeZone: string, now: Date): number {
+  if (!lastDay) return 0;
+  // Too old to be yesterday in any zone, which spares long lists the zone look-up.
+  if (now.getTime() - Date.parse(lastDay) > 3 * DAY_MS) return 0;
+  return daysBetween(lastDay, dayIn(timeZone, now)) <= 1 ? length : 0;
+}
