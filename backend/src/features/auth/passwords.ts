@@ -1,0 +1,18 @@
+import { Piscina } from 'piscina';
+
+// bcrypt takes about 100 ms, which on the main thread would stall every other call.
+const workers = new Piscina({
+  filename: new URL('./password-worker.js', import.meta.url).href,
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 30_000,
+});
+
+export function hashPassword(password: string): Promise<string> {
+  return workers.run({ password }, { name: 'hash' }) as Promise<string>;
+}
+
+export function passwordMatches(password: string, stored: string | null): Promise<boolean> {
+  return workers.run({ password, stored }, { name: 'compare' }) as Promise<boolean>;
+}

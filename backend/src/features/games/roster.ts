@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { GameInput } from '@pickup/core/api/games';
+import { pointsOf, taggedIds } from '@pickup/core/rules/sides';
+import type { Tx } from '../../db/types';
+import { forbidden, notFound } from '../../refusal';
+import { refuseSlurs } from '../moderation/word-filter';
+import { blockedSql, friendsSql } from '../players/privacy';
+import { taggableInRun } from '../runs/game-link';
+import type { GameContent, StoredSeat } from './stored';
+import { LIVE_COURT } from './write';
+
+const CHECK = `SELECT ${LIVE_COURT('$2')} AS "courtId",
+  ARRAY(SELECT u.id::text FROM users u WHERE u.id = ANY($3) AND u.active AND NOT ${blockedSql('$1', 'u.id')}
+        AND (u.id = ANY($4) OR ${friendsSql('$1', 'u.id')})) AS taggable`;
+
+/** Resolves the court, and refuses a tag that the logger has no right to make. */
+async function checkReferences(
+  tx: Tx,
+  loggerId: string,
+  input: GameInput,
+  settled: readonly string[],
+): Promise<string> {
+  const inRun = input.runId ? await taggableInRun(tx, loggerId, input, input.runId) : [];
+  if (input.challengeId) throw notFound('challenge', 'challengeId');
+  const tags = taggedIds(input).filter(
+    (userId) => userId !== loggerId && !settled.includes(userId),
+  );
+  const { courtId, taggable } = await tx.one<{ courtId: string | null; taggable: string[] }>(
+    CHECK,
+    [loggerId, input.courtId, tags, inRun],
+  );
+  if (!courtId) throw notFound('court', 'courtId');
+  const refused = tags.find((userId) => !taggable.includes(userId));
+  if (refused) {
+    // One message for a stranger, a block and a missing account, so that it gives none away.
+    const seat = input.players.findIndex((line) => line.userId === refused);
+    throw forbidden(
+      'You cannot tag one of these players. Add them as a guest instead.',
+      `players.${seat}`,
+    );
+  }
+  return courtId;
+}
+
+/** Remembers the guests, and gives the seat of one who has since joined to their account. */
+export async function seatGuests(
+  tx: Tx,
+  loggerId: string,
+  content: GameContent,
+): Promise<GameContent> {
+  const guests = content.players.filter((seat) => seat.guestId);
+  if (guests.length === 0) return content;
+  const known = await tx.rows<{ id: string; name: string; claimed_by: string | null }>(
+    `INSERT INTO guests AS g (owner_id, id, name, last_played_at)
+     SELECT $1, id, name, $4 FROM unnest($2::uuid[], $3::text[]) AS seated(id, name) ORDER BY id
+     ON CONFLICT (owner_id, id) DO UPDATE SET last_played_at = greatest(g.last_played_at, $4),
+       name = CASE WHEN g.claimed_by IS NULL THEN excluded.name ELSE g.name END
+     RETURNING id, name, claimed_by`,
+    [
+      loggerId,
+      guests.map((seat) => seat.guestId),
+      guests.map((seat) => seat.guestName),
+      content.playedAt,
+    ],
+  );
+  const seated = new Set(taggedIds(content));
+  const players = content.players.map((seat) => {
+    const guest = known.find(({ id }) => id === seat.guestId);
+    if (!guest?.claimed_by || seated.has(guest.claimed_by)) return seat;
+    seated.add(guest.claimed_by);
+    return { ...seat, userId: guest.claimed_by, guestName: guest.name };
+  });
+  return { ...content, players };
+}
+
+/**
+ * Turns a valid input into a revision. `settled` are the accounts of the revision being edited:
+ * they stay taggable, or unfriending or blocking the logger would make a game impossible to fix.
+ */
+export async function admitContent(
+  tx: Tx,
+  loggerId: string,
+  input: GameInput,
+  settled: readonly string[] = [],
+): Promise<GameContent> {
+  refuseSlurs(
+    Object.fromEntries(
+      input.players.map((line, seat) => [`players.${seat}.guestName`, line.guestName]),
+    ),
+  );
+  const courtId = await checkReferences(tx, loggerId, input, settled);
+  const players = input.players.map((line): StoredSeat => ({
+    userId: line.userId ?? null,
+    guestId: line.userId ? null : (line.guestId ?? randomUUID()),
+    guestName: line.guestName ?? null,
+    team: line.team,
+    points: pointsOf(input, line),
+    assists: line.assists ?? null,
+    rebounds: line.rebounds ?? null,
+    confirmed: line.userId === loggerId,
+  }));
+  const { format, playedAt, teamAScore, teamBScore } = input;
+  return seatGuests(tx, loggerId, { format, courtId, playedAt, teamAScore, teamBScore, players });
+}

@@ -1,0 +1,129 @@
+import type { Confirmation } from '@pickup/core/api/games';
+import type { RepDetail } from '@pickup/core/api/ledger';
+import { awardsFor } from '@pickup/core/rules/awards';
+import type { Tx } from '../../db/types';
+import { queueInsights } from '../insights/queue';
+import { type Locked, lockPlayers } from '../ledger/lock';
+import { postRep, postXp } from '../ledger/post';
+import { addResults, removeResults, resultOf } from '../ledger/results';
+import { announce } from './announce';
+import { seatGuests } from './roster';
+import { accountsOf, contentOf, type Fallback, type StoredGame } from './stored';
+import { moveGame, reviseGame } from './write';
+
+type Credit = Fallback['results'][number];
+
+/** Puts results on the ledger. Settling, restoring and a guest's claim all come through here. */
+export async function credit(
+  tx: Tx,
+  game: StoredGame,
+  locked: Locked,
+  results: Credit[],
+): Promise<void> {
+  const rep = results.flatMap(({ userId, repDelta, detail }) =>
+    detail ? [{ userId, reason: 'game', delta: repDelta, detail } as const] : [],
+  );
+  await postRep(tx, locked, game.id, rep);
+  await postXp(
+    tx,
+    game.id,
+    results.map(({ userId, xpDelta }) => ({ userId, reason: 'game', delta: xpDelta })),
+  );
+  await addResults(tx, game, results);
+}
+
+function playersAmong(results: Credit[]): string[] {
+  return results.filter(({ team }) => team).map(({ userId }) => userId);
+}
+
+/** The one way a game comes to count, whoever or whatever confirms it. The game must be locked. */
+export async function settleGame(
+  tx: Tx,
+  pending: StoredGame,
+  how: Confirmation,
+  confirmedBy?: string,
+): Promise<void> {
+  const locked = await lockPlayers(tx, accountsOf(pending));
+  const confirmation = {
+    confirmedAt: new Date().toISOString(),
+    confirmedHow: how,
+    confirmedBy: confirmedBy ?? null,
+  };
+  const game = await moveGame(tx, pending, { status: 'confirmed', ...confirmation });
+  const results = awardsFor(game, game.loggedBy, (userId) => locked.get(userId).rep).map(
+    (award) => ({
+      ...resultOf(game, award, locked),
+      detail: award.odds ? { odds: award.odds, how, confirmedBy } : undefined,
+    }),
+  );
+  await credit(tx, game, locked, results);
+  await queueInsights(tx, game, playersAmong(results));
+  if (how !== 'instant')
+    await announce(tx, game, confirmedBy ? 'confirmed' : 'autoConfirmed', { actorId: confirmedBy });
+}
+
+/** The one way a confirmed game stops counting: by reversing events, never by deleting any. */
+export async function takeBackGame(tx: Tx, game: StoredGame, note: string): Promise<Fallback> {
+  const locked = await lockPlayers(tx, accountsOf(game));
+  const details = await tx.rows<{ user_id: string; detail: RepDetail }>(
+    `SELECT DISTINCT ON (user_id) user_id, detail FROM rep_events
+     WHERE game_id = $1 AND reason = 'game' ORDER BY user_id, seq DESC`,
+    [game.id],
+  );
+  const results = (await removeResults(tx, game.id)).map((result) => ({
+    ...result,
+    detail: result.rated ? details.find((row) => row.user_id === result.userId)?.detail : undefined,
+  }));
+  const rated = results.filter((result) => result.rated);
+  await postRep(
+    tx,
+    locked,
+    game.id,
+    rated.map(({ userId, repDelta }) => ({
+      userId,
+      reason: 'reversal',
+      delta: -repDelta,
+      detail: { note },
+    })),
+  );
+  await postXp(
+    tx,
+    game.id,
+    results.map(({ userId, xpDelta }) => ({ userId, reason: 'reversal', delta: -xpDelta, note })),
+  );
+  return { content: contentOf(game), digest: game.digest, results };
+}
+
+/** Drops an edit that no opponent accepted. The last confirmed result returns with what it gave. */
+export async function restoreGame(
+  tx: Tx,
+  edited: StoredGame,
+  { content, digest, results }: Fallback,
+): Promise<void> {
+  // A guest may have claimed their games while the edit waited.
+  const revised = await reviseGame(
+    tx,
+    edited,
+    await seatGuests(tx, edited.loggedBy, content),
+    digest,
+  );
+  const locked = await lockPlayers(tx, accountsOf(revised));
+  const { confirmedAt, confirmedHow, confirmedBy } = edited;
+  const game = await moveGame(tx, revised, {
+    status: 'confirmed',
+    confirmedAt,
+    confirmedHow,
+    confirmedBy,
+  });
+  const note = 'The edit was not accepted, so the confirmed result came back.';
+  const restored = results.map((result) => ({
+    ...result,
+    detail: result.detail && { ...result.detail, note },
+  }));
+  const newcomers = awardsFor(game, game.loggedBy, (userId) => locked.get(userId).rep)
+    .filter((award) => !results.some(({ userId }) => userId === award.userId))
+    .map((award) => resultOf(game, award, locked));
+  await credit(tx, game, locked, [...restored, ...newcomers]);
+  await queueInsights(tx, game, playersAmong(restored));
+  await announce(tx, game, 'restored');
+}

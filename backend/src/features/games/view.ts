@@ -1,0 +1,123 @@
+import type { Game, Line } from '@pickup/core/api/games';
+import { awardsFor } from '@pickup/core/rules/awards';
+import { allowedActions, deadlineOf } from '@pickup/core/rules/game-life';
+import { STARTING_REP } from '@pickup/core/rules/rep';
+import { isRated } from '@pickup/core/rules/sides';
+import type { Sql } from '../../db/types';
+import { notFound } from '../../refusal';
+import type { Caller } from '../auth/sign-ins';
+import { seesHistorySql } from '../players/privacy';
+import { displayNameSql } from '../players/rows';
+import { GAME_COLUMNS, SEAT_FIELDS, type StoredGame } from './stored';
+
+const HIDDEN_NAME = 'Private player';
+
+export interface GameRow
+  extends
+    Omit<StoredGame, 'players' | 'firstDigest' | 'digest' | 'fallback'>,
+    Pick<Game, 'courtName' | 'loggerName' | 'insightId' | 'correctionOf'> {
+  players: (Line & { rep: number | null })[];
+  /** Null for a game of the viewer's own. Else its accounts whose history they may see. */
+  visible: string[] | null;
+}
+
+/** Selects `GameRow`s from `games g` for the viewer `$1`. The caller adds WHERE and ORDER BY. */
+export const SELECT_GAMES = `SELECT ${GAME_COLUMNS},
+    (SELECT name FROM courts WHERE id = g.court_id) AS "courtName",
+    (SELECT ${displayNameSql('u')} FROM users u WHERE u.id = g.logged_by) AS "loggerName",
+    (SELECT id FROM insights WHERE game_id = g.id AND revision = g.revision AND user_id = $1
+     AND g.status = 'confirmed') AS "insightId",
+    CASE WHEN g.fallback IS NOT NULL THEN json_build_object('teamAScore', g.fallback #> '{content,teamAScore}',
+      'teamBScore', g.fallback #> '{content,teamBScore}') END AS "correctionOf",
+    seats.players,
+    CASE WHEN g.logged_by <> $1 AND NOT seats.mine THEN ARRAY(
+      SELECT u.id::text FROM users u WHERE u.id = ANY (g.logged_by || seats.accounts) AND ${seesHistorySql('$1', 'u')})
+    END AS visible
+  FROM games g CROSS JOIN LATERAL (
+    SELECT coalesce(bool_or(p.user_id = $1), false) AS mine, array_agg(p.user_id) AS accounts,
+      json_agg(json_build_object(${SEAT_FIELDS}, 'displayName', coalesce(${displayNameSql('u')}, p.guest_name),
+        'handle', u.handle, 'photoUrl', u.photo_url, 'rep', u.rep, 'repDelta', r.rep_delta, 'xpDelta', r.xp_delta)
+        ORDER BY p.seat) AS players
+    FROM game_players p LEFT JOIN users u ON u.id = p.user_id
+      LEFT JOIN results r ON r.game_id = p.game_id AND r.user_id = p.user_id
+    WHERE p.game_id = g.id) seats`;
+
+function repAtStake(row: GameRow, viewerId: string): number | null {
+  if (row.status !== 'pending') return null;
+  const repOf = (userId: string): number =>
+    row.players.find((seat) => seat.userId === userId)?.rep ?? STARTING_REP;
+  const award = awardsFor(row, row.loggedBy, repOf).find(({ userId }) => userId === viewerId);
+  return award?.odds ? award.repDelta : null;
+}
+
+/** A friend's game must not give away where a stranger plays, so those seats lose their names. */
+function hideStrangers(game: Game, visible: string[]): Game {
+  const shown = (userId: string | null): string | null =>
+    userId && visible.includes(userId) ? userId : null;
+  const hidden = {
+    userId: null,
+    guestName: null,
+    handle: null,
+    photoUrl: null,
+    displayName: HIDDEN_NAME,
+  };
+  return {
+    ...game,
+    loggedBy: shown(game.loggedBy),
+    loggerName: shown(game.loggedBy) ? game.loggerName : HIDDEN_NAME,
+    confirmedBy: shown(game.confirmedBy),
+    runId: null,
+    challengeId: null,
+    players: game.players.map((line) => ({
+      ...line,
+      guestId: null,
+      ...(line.userId !== shown(line.userId) && hidden),
+    })),
+  };
+}
+
+export function toGame(row: GameRow, viewerId: string): Game {
+  const { since: _since, visible, players, ...fields } = row;
+  const game = Object.assign(fields, {
+    players: players.map(({ rep: _rep, ...line }) => line),
+    rated: isRated(row),
+    deadline: deadlineOf(row)?.toISOString() ?? null,
+    repAtStake: repAtStake(row, viewerId),
+    can: allowedActions(row, viewerId, new Date()),
+  });
+  return visible ? hideStrangers(game, visible) : game;
+}
+
+/** Others see a game once it is confirmed, through the history of someone who played in it. */
+function maySee({ visible, status, players, loggedBy }: GameRow): boolean {
+  if (!visible) return true;
+  const accounts = players.flatMap((seat) => seat.userId ?? []);
+  return (
+    status === 'confirmed' &&
+    (accounts.length > 0 ? accounts : [loggedBy]).some((id) => visible.includes(id))
+  );
+}
+
+const BY_IDS = `${SELECT_GAMES} WHERE g.id = ANY($2) ORDER BY g.played_at, g.id`;
+
+/** Those of the games that the viewer may see, oldest first. */
+export async function readGames(
+  sql: Sql,
+  viewerId: string,
+  gameIds: readonly string[],
+): Promise<Game[]> {
+  const rows = gameIds.length > 0 ? await sql.rows<GameRow>(BY_IDS, [viewerId, gameIds]) : [];
+  return rows.filter(maySee).map((row) => toGame(row, viewerId));
+}
+
+/** Staff see any game whole, since they judge reports about games. */
+export async function readGame(
+  sql: Sql,
+  viewer: Pick<Caller, 'id' | 'isStaff'>,
+  gameId: string,
+): Promise<Game> {
+  const row = await sql.maybeOne<GameRow>(BY_IDS, [viewer.id, [gameId]]);
+  if (row && viewer.isStaff) row.visible = null;
+  if (!row || !maySee(row)) throw notFound('game');
+  return toGame(row, viewer.id);
+}

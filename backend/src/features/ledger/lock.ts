@@ -1,0 +1,27 @@
+import type { Tx } from '../../db/types';
+
+export interface LockedPlayer {
+  id: string;
+  rep: number;
+  timeZone: string;
+}
+
+/** Accounts that this transaction alone may change. `postRep` keeps their `rep` current. */
+export interface Locked {
+  get(userId: string): LockedPlayer;
+}
+
+/** Locks in id order, so that two games between the same players cannot deadlock. */
+export async function lockPlayers(tx: Tx, userIds: readonly string[]): Promise<Locked> {
+  const players = await tx.rows<LockedPlayer>(
+    'SELECT id, rep, time_zone AS "timeZone" FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    [userIds],
+  );
+  return {
+    get(userId) {
+      const player = players.find(({ id }) => id === userId);
+      if (!player) throw new Error(`Player ${userId} was not locked`);
+      return player;
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Access } from '@pickup/core/api/endpoint';
+import type { App } from '../context';
+import { type Caller, callerByHeader } from '../features/auth/sign-ins';
+import { forbidden, Refusal } from '../refusal';
+
+export async function admitCaller(
+  app: App,
+  access: Access,
+  authorization: string | undefined,
+): Promise<Caller | undefined> {
+  if (access === 'public') return undefined;
+  const caller = await callerByHeader(app, authorization);
+  if (!caller) throw new Refusal(401, { code: 'signed_out', message: 'Sign in to continue.' });
+  if (access === 'player' && !caller.hasProfile) {
+    throw new Refusal(403, { code: 'profile_needed', message: 'Set up your profile first.' });
+  }
+  if (access === 'staff' && !caller.isStaff) throw forbidden('Only staff can do that.');
+  return caller;
+}

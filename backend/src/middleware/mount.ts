@@ -1,0 +1,64 @@
+import { accessOf, type Endpoint } from '@pickup/core/api/endpoint';
+import { check } from '@pickup/core/api/problem';
+import express, { type Request, type RequestHandler, type Router } from 'express';
+import type { App } from '../context';
+import { accepted, invalid } from '../refusal';
+import { admitCaller } from './access';
+import { limitByAccount, limitByAddress } from './rate-limits';
+import type { Route } from './route';
+
+function parseQuery(schema: NonNullable<Endpoint['query']>, { query }: Request): unknown {
+  const repeated = Object.keys(query).find((name) => Array.isArray(query[name]));
+  if (repeated) throw invalid(repeated, `The parameter ${repeated} was given more than once.`);
+  return accepted(check(schema, query));
+}
+
+function answer(app: App, { endpoint, handle }: Route): RequestHandler {
+  return async (request, response) => {
+    const started = performance.now();
+    const reply = await handle({
+      app,
+      db: app.db,
+      me: response.locals.me,
+      request,
+      response,
+      params: endpoint.params && accepted(check(endpoint.params, request.params)),
+      query: endpoint.query && parseQuery(endpoint.query, request),
+      body: endpoint.body && accepted(check(endpoint.body, request.body ?? {})),
+    } as never);
+    // `response.json` would also hash and re-encode the reply, which no API client needs.
+    response.writeHead(endpoint.status ?? 200, {
+      'Content-Type': 'application/json; charset=utf-8',
+      'Cache-Control': 'no-store',
+    });
+    response.end(JSON.stringify(reply));
+    // The pattern, not the address: a query can hold a player's position.
+    app.log.debug(
+      { method: endpoint.method, route: endpoint.path, ms: performance.now() - started },
+      'call',
+    );
+  };
+}
+
+/** Orders `/courts/search` before `/courts/:id`, whichever files they come from. */
+function bySpecificity(a: Route, b: Route): number {
+  const key = ({ endpoint }: Route): string => endpoint.path.replaceAll(':', '~');
+  return key(a) < key(b) ? -1 : Number(key(a) > key(b));
+}
+
+export function mountRoutes(router: Router, app: App, routes: Route[]): void {
+  const readJson = express.json({ limit: '256kb' });
+  const byAddress = limitByAddress();
+  const byAccount = limitByAccount(app.config.CALLS_PER_MINUTE);
+  for (const entry of routes.toSorted(bySpecificity)) {
+    const { method, path, body } = entry.endpoint;
+    const access = accessOf(entry.endpoint);
+    const signIn: RequestHandler = async (request, response, next) => {
+      response.locals.me = await admitCaller(app, access, request.headers.authorization);
+      next();
+    };
+    const guards = access === 'public' ? [byAddress] : [signIn, byAccount];
+    const verb = method.toLowerCase() as Lowercase<Endpoint['method']>;
+    router[verb](path, ...guards, ...(body ? [readJson] : []), answer(app, entry));
+  }
+}

@@ -1,0 +1,32 @@
+import { pino } from 'pino';
+import type { Config } from './config';
+import type { App } from './context';
+import { openDatabase } from './db/open';
+import { storedSecret } from './features/auth/secret';
+import { loadBundledData } from './features/places/bundled-data';
+
+export function localAddress(host: string, port: number): string {
+  const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
+/** Opens the database, migrated and with the bundled places and courts. The caller closes `db`. */
+export async function openApp(config: Config): Promise<App> {
+  // Logs go to stderr, which leaves stdout to a command's own output. A driver's `detail` quotes rows.
+  const log = pino(
+    { level: config.LOG_LEVEL, base: null, redact: ['err.detail', 'err.params', 'err.client'] },
+    process.stderr,
+  );
+  const db = await openDatabase(config, log);
+  try {
+    const secret = config.TOKEN_SECRET ?? (await storedSecret(db));
+    const publicUrl =
+      config.PUBLIC_URL?.replace(/\/+$/, '') ?? localAddress(config.HOST, config.PORT);
+    const app = { config, db, log, secret, publicUrl };
+    await loadBundledData(app);
+    return app;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

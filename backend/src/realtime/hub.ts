@@ -1,0 +1,99 @@
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import {
+  HEARTBEAT_MS,
+  MAX_SOCKET_MESSAGE,
+  type ServerEvent,
+  SOCKET_PATH,
+} from '@pickup/core/api/realtime';
+import { type WebSocket, WebSocketServer } from 'ws';
+import type { App } from '../context';
+import { EVENT_CHANNEL, type Envelope } from './publish';
+
+const MAX_SOCKETS_PER_ACCOUNT = 20;
+
+export interface SocketOwner {
+  id: string;
+  signInId: string;
+}
+type Identify = (
+  authorization: string | undefined,
+  ticket: string | null,
+) => Promise<SocketOwner | undefined>;
+
+export interface Hub {
+  /** Closes an account's sockets whose sign-in no longer stands. */
+  recheck(userId: string, stands: (signInId: string) => Promise<boolean>): Promise<void>;
+  /** Clients reconnect and catch up over REST. */
+  dropAll(): void;
+  close(): void;
+}
+
+export async function startHub({ db, log }: App, server: Server, identify: Identify): Promise<Hub> {
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE });
+  const byUser = new Map<string, Map<WebSocket, string>>();
+  const silent = new WeakSet<WebSocket>();
+
+  function admit(socket: WebSocket, owner: SocketOwner): void {
+    const own = byUser.get(owner.id) ?? new Map<WebSocket, string>();
+    if (own.size >= MAX_SOCKETS_PER_ACCOUNT) own.keys().next().value?.terminate();
+    byUser.set(owner.id, own.set(socket, owner.signInId));
+    socket.on('pong', () => silent.delete(socket));
+    socket.on('error', (err) => log.debug({ err }, 'socket failed'));
+    socket.on('close', () => {
+      own.delete(socket);
+      if (own.size === 0) byUser.delete(owner.id);
+    });
+  }
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    const [path, query] = (request.url ?? '').split('?');
+    const ticket = new URLSearchParams(query).get('ticket');
+    const owner =
+      path === SOCKET_PATH ? await identify(request.headers.authorization, ticket) : undefined;
+    if (!owner) stream.end('HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n');
+    else sockets.handleUpgrade(request, stream, head, (socket) => admit(socket, owner));
+  }
+
+  server.on('upgrade', (request, stream, head) => {
+    stream.on('error', (err) => log.debug({ err }, 'handshake failed'));
+    upgrade(request, stream, head).catch((err: unknown) => {
+      log.error({ err }, 'socket upgrade failed');
+      stream.destroy();
+    });
+  });
+
+  // Pings find dead clients. The heartbeat event lets clients, which cannot see pings, find a dead link.
+  const beat = JSON.stringify({ type: 'heartbeat' } satisfies ServerEvent);
+  const heartbeat = setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (silent.has(socket)) socket.terminate();
+      silent.add(socket);
+      socket.ping();
+      socket.send(beat);
+    }
+  }, HEARTBEAT_MS).unref();
+
+  const dropAll = (): void => sockets.clients.forEach((socket) => socket.terminate());
+  const deliver = (notice: string): void => {
+    const { to, event } = JSON.parse(notice) as Envelope;
+    for (const userId of to) {
+      byUser.get(userId)?.forEach((_, socket) => socket.send(JSON.stringify(event)));
+    }
+  };
+  await db.listen(EVENT_CHANNEL, deliver, dropAll);
+
+  return {
+    async recheck(userId, stands) {
+      for (const [socket, signInId] of byUser.get(userId) ?? []) {
+        if (!(await stands(signInId))) socket.close(1008, 'Signed out');
+      }
+    },
+    dropAll,
+    close() {
+      clearInterval(heartbeat);
+      dropAll();
+      sockets.close();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { App, Chore } from './context';
+import { loadFolder } from './load-folder';
+
+export interface Schedule {
+  /** Runs every chore now, and fails if one does. */
+  runAll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Runs each file in `chores/` on its own loop, so that a slow one holds up no other. */
+export async function startSchedule(app: App): Promise<Schedule> {
+  const modules = await loadFolder<{ chore: Chore }>(new URL('./chores/', import.meta.url));
+  const loops = modules.map(([name, { chore }]) => {
+    let latest: Promise<void> | undefined;
+    const run = (): Promise<void> => {
+      const next = Promise.allSettled([latest]).then(() => chore.run(app));
+      latest = next;
+      return next.finally(() => {
+        if (latest === next) latest = undefined;
+      });
+    };
+    const tick = (): void => {
+      if (!latest)
+        run().catch((err: unknown) => app.log.error({ err, chore: name }, 'chore failed'));
+    };
+    tick();
+    const timer = setInterval(tick, chore.everyMs);
+    const stop = (): Promise<unknown> => {
+      clearInterval(timer);
+      return Promise.allSettled([latest]);
+    };
+    return { run, stop };
+  });
+  return {
+    async runAll() {
+      for (const loop of loops) await loop.run();
+    },
+    stop: async () => void (await Promise.all(loops.map((loop) => loop.stop()))),
+  };
+}

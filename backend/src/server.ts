@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Config } from './config';
+import type { App } from './context';
+import {
+  callerByHeader,
+  callerBySignIn,
+  callerByTicket,
+  watchCallers,
+} from './features/auth/sign-ins';
+import { buildHttp } from './http';
+import { localAddress, openApp } from './open-app';
+import { type Hub, startHub } from './realtime/hub';
+import { startSchedule } from './schedule';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export interface RunningServer {
+  app: App;
+  url: string;
+  runChores(): Promise<void>;
+  /** Lets calls under way finish, then closes the database. */
+  stop(): Promise<void>;
+}
+
+async function startRealtime(app: App, server: Server): Promise<Hub> {
+  const hub = await startHub(app, server, (authorization, ticket) =>
+    ticket ? callerByTicket(app.db, ticket) : callerByHeader(app, authorization),
+  );
+  const stands = async (signInId: string): Promise<boolean> =>
+    Boolean(await callerBySignIn(app.db, signInId));
+  const recheck = (userId: string): void => {
+    hub
+      .recheck(userId, stands)
+      .catch((err: unknown) => app.log.error({ err }, 'socket recheck failed'));
+  };
+  await watchCallers(app, recheck, hub.dropAll);
+  return hub;
+}
+
+async function drain(server: Server): Promise<void> {
+  const cutOff = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const reaper = setInterval(() => server.closeIdleConnections(), 50);
+  await new Promise((resolve) => server.close(resolve));
+  clearTimeout(cutOff);
+  clearInterval(reaper);
+}
+
+const stillStarting: RequestListener = (_request, response) => {
+  const error = { code: 'starting', message: 'The server is starting. Try again in a moment.' };
+  response.writeHead(503, { 'Content-Type': 'application/json' }).end(JSON.stringify({ error }));
+};
+
+export async function startServer(config: Config): Promise<RunningServer> {
+  const app = await openApp(config);
+  const server = createServer(stillStarting);
+  try {
+    await once(server.listen(config.PORT, config.HOST), 'listening');
+    const url = localAddress(config.HOST, (server.address() as AddressInfo).port);
+    if (!config.PUBLIC_URL) app.publicUrl = url;
+    const http = await buildHttp(app);
+    const hub = await startRealtime(app, server);
+    const schedule = await startSchedule(app);
+    server.off('request', stillStarting).on('request', http);
+    return {
+      app,
+      url,
+      runChores: schedule.runAll,
+      async stop() {
+        hub.close();
+        await Promise.all([drain(server), schedule.stop()]);
+        await app.db.close();
+      },
+    };
+  } catch (error) {
+    server.close();
+    await app.db.close();
+    throw error;
+  }
+}
