@@ -1,0 +1,1 @@
+export { VisitorGate as default } from '@/components/shell/Gates';

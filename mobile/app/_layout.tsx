@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Providers } from '@/components/shell/Providers';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <Providers>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+    </Providers>
+  );
+}

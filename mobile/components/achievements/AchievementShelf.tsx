@@ -1,0 +1,3 @@
+export function AchievementShelf(_props: { userId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResumeChip(): null {
+  return null;
+}

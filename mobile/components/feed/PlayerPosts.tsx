@@ -1,0 +1,3 @@
+export function PlayerPosts(_props: { userId: string }): null {
+  return null;
+}

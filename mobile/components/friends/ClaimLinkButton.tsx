@@ -1,0 +1,3 @@
+export function ClaimLinkButton(_props: { guestId: string; name: string }): null {
+  return null;
+}

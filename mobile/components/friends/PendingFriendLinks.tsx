@@ -1,0 +1,3 @@
+export function PendingFriendLinks(): null {
+  return null;
+}

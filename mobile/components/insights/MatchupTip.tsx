@@ -1,0 +1,3 @@
+export function MatchupTip(_props: { userId: string }): null {
+  return null;
+}

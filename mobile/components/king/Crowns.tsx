@@ -1,0 +1,3 @@
+export function Crowns(_props: { userId: string }): null {
+  return null;
+}

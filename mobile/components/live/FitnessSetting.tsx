@@ -1,0 +1,3 @@
+export function FitnessSetting(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Game } from '@pickup/core/api/games';
+
+export function GameFitness(_props: { game: Game }): null {
+  return null;
+}

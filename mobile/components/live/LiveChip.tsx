@@ -1,0 +1,3 @@
+export function LiveChip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchBridge(): null {
+  return null;
+}

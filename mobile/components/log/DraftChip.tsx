@@ -1,0 +1,3 @@
+export function DraftChip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingSync(): null {
+  return null;
+}

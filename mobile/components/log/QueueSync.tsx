@@ -1,0 +1,3 @@
+export function QueueSync(): null {
+  return null;
+}

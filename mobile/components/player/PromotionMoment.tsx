@@ -1,0 +1,3 @@
+export function PromotionMoment(): null {
+  return null;
+}

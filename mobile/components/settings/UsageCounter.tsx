@@ -1,0 +1,3 @@
+export function UsageCounter(): null {
+  return null;
+}

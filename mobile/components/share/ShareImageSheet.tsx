@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { shareView } from '@/lib/device/share';
+import { color, space } from '@/lib/theme';
+import { showError } from '@/lib/toast';
+
+interface Props {
+  fileName: string;
+  /** Plain views, text and SVG only: masks, maps and video do not survive the capture. */
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** Previews a picture in the app's frame, and shares exactly what is shown. */
+export function ShareImageSheet({ fileName, children, onClose }: Props): ReactElement {
+  const picture = useRef<View>(null);
+  const share = useMutation({ mutationFn: () => shareView(picture, fileName), onError: showError });
+  return (
+    <Sheet title="Share as image" onClose={onClose}>
+      <View ref={picture} collapsable={false} style={styles.picture}>
+        {children}
+        <Divider />
+        <Text variant="label" tone="accent" center>
+          Pickup
+        </Text>
+      </View>
+      <Button
+        label="Share image"
+        icon="share-outline"
+        busy={share.isPending}
+        onPress={() => share.mutate()}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 2,
+    borderColor: color.accentLine,
+    backgroundColor: color.page,
+  },
+});

@@ -1,0 +1,45 @@
+import { type Href, Redirect, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { intendedScreen } from '@/lib/navigation';
+import { useSession } from '@/lib/session';
+import { reportUnexpected } from '@/lib/toast';
+import { Services } from './Services';
+
+function Screens(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+/** Guards every screen of a player. A visitor who came by a link is brought back to it afterwards. */
+export function PlayerGate(): ReactElement {
+  const session = useSession((state) => state.session);
+  const isPlayer = session?.hasProfile === true;
+  const href = useUnstableGlobalHref().replace(/^\/app(?=\/|$)/, '');
+  // Only a link counts: after a sign-out, the next account should start at Home.
+  const [arrivedAt] = useState(isPlayer || href === '/' || href === '' ? undefined : href);
+  useEffect(() => {
+    if (isPlayer || arrivedAt)
+      intendedScreen.update(() => (isPlayer ? null : (arrivedAt ?? null))).catch(reportUnexpected);
+  }, [isPlayer, arrivedAt]);
+  if (!isPlayer) return <Redirect href={session ? '/profile-setup' : '/sign-in'} />;
+  return (
+    <>
+      <Screens />
+      <Services key={session.userId} />
+    </>
+  );
+}
+
+/** Holds the screens before that, and moves a visitor on as soon as each step is done. */
+export function VisitorGate(): ReactElement | null {
+  const session = useSession((state) => state.session);
+  const intended = intendedScreen.useValue();
+  const inSetup = usePathname() === '/profile-setup';
+  if (session?.hasProfile)
+    return intended === undefined ? null : <Redirect href={(intended ?? '/') as Href} />;
+  return (
+    <>
+      <Screens />
+      {Boolean(session) !== inSetup && <Redirect href={session ? '/profile-setup' : '/sign-in'} />}
+    </>
+  );
+}

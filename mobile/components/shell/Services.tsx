@@ -1,0 +1,29 @@
+import { reportTimeZone } from '@pickup/core/api/players';
+import type { ReactElement } from 'react';
+import { PendingFriendLinks } from '@/components/friends/PendingFriendLinks';
+import { WatchBridge } from '@/components/live/WatchBridge';
+import { QueueSync } from '@/components/log/QueueSync';
+import { PromotionMoment } from '@/components/player/PromotionMoment';
+import { UsageCounter } from '@/components/settings/UsageCounter';
+import { call } from '@/lib/api/client';
+import { useWhenConnected } from '@/lib/connection';
+import { useRealtime } from '@/lib/realtime';
+import { reportUnexpected } from '@/lib/toast';
+
+/** What runs for as long as a player is signed in, whichever screen is open. */
+export function Services(): ReactElement {
+  useRealtime();
+  useWhenConnected(() => {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    call(reportTimeZone, { body: { timeZone } }).catch(reportUnexpected);
+  });
+  return (
+    <>
+      <QueueSync />
+      <PendingFriendLinks />
+      <WatchBridge />
+      <UsageCounter />
+      <PromotionMoment />
+    </>
+  );
+}

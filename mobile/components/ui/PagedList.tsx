@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Pages } from '@/lib/api/hooks';
+import { useIsOffline } from '@/lib/connection';
+import { GUTTER, space } from '@/lib/theme';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { isShowable, Loading, Missing } from './States';
+
+interface Props<T> {
+  pages: Pick<Pages<T, unknown>, 'query' | 'items'>;
+  keyOf(item: T): string;
+  renderItem(item: T, index: number): ReactElement | null;
+  empty: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Replaces the refetch of this list alone on a pull. */
+  onRefresh?(): Promise<unknown>;
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+/** A recycling list with every state built in. Put it in a `Screen` with `scroll={false}`. */
+export function PagedList<T>({
+  pages: { query, items },
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  footer,
+  onRefresh = query.refetch,
+}: Props<T>): ReactElement {
+  const [pulled, setPulled] = useState(false);
+  const offline = useIsOffline();
+  const showable = isShowable(query);
+  return (
+    <FlashList
+      data={showable ? items : []}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="lg" style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={showable ? <>{empty}</> : <Missing query={query} />}
+      ListFooterComponent={
+        <Column style={styles.footer}>
+          {query.isFetchingNextPage && <Loading />}
+          {query.isFetchNextPageError && (
+            <Button
+              label="Load more"
+              kind="plain"
+              small
+              onPress={() => void query.fetchNextPage()}
+            />
+          )}
+          {footer}
+        </Column>
+      }
+      onEndReachedThreshold={1}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      refreshing={pulled && !offline}
+      onRefresh={() => {
+        setPulled(true);
+        void onRefresh().finally(() => setPulled(false));
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: space.xs },
+  header: { paddingBottom: space.md },
+  footer: { paddingVertical: space.lg },
+  gap: { height: space.sm },
+});

@@ -1,0 +1,114 @@
+import { useSegments } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOffline } from '@/lib/connection';
+import { goBack } from '@/lib/navigation';
+import { color, GUTTER, space } from '@/lib/theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** A tab or a first screen: a large title and no Back. */
+  root?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays in reach of the thumb, above the keyboard. For the screen's main action. */
+  footer?: ReactNode;
+  /** Off for a list or map, which scrolls and pads itself. */
+  scroll?: boolean;
+  onBack?: () => void;
+}
+
+function OfflineBanner(): ReactElement {
+  return (
+    <Inline justify="center" role="status" style={styles.offline}>
+      <Icon name="cloud-offline-outline" size={14} tone="progress" />
+      <Text variant="smallStrong" tone="progress">
+        Offline
+      </Text>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        Showing what is saved
+      </Text>
+    </Inline>
+  );
+}
+
+export function Screen({
+  title,
+  children,
+  root,
+  actions,
+  footer,
+  scroll = true,
+  onBack = goBack,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const offline = useIsOffline();
+  // The tab bar already clears the home indicator. Segments change under a covered screen, so ask once.
+  const [inTabs] = useState((useSegments() as string[]).includes('(tabs)'));
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {offline && <OfflineBanner />}
+        <Inline gap="none" style={[styles.header, root && styles.rootHeader]}>
+          {!root && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+          <Text
+            variant={root ? 'title' : 'heading'}
+            role="heading"
+            aria-level={1}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          {actions}
+        </Inline>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.page },
+  fill: { flex: 1 },
+  offline: { paddingVertical: space.xs, paddingHorizontal: GUTTER, backgroundColor: color.raised },
+  header: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm },
+  rootHeader: { paddingLeft: GUTTER },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.bar,
+  },
+});

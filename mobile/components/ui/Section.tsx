@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, radius } from '@/lib/theme';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="sm">
+      <Inline justify="space-between">
+        <Inline style={styles.title}>
+          <View style={styles.ring} />
+          <Text variant="label" tone="muted" role="heading" aria-level={2}>
+            {title}
+          </Text>
+        </Inline>
+        {action}
+      </Inline>
+      {children}
+    </Column>
+  );
+}
+
+/** A half-court line with its centre circle. */
+export function Divider(): ReactElement {
+  return (
+    <Inline gap="none" aria-hidden>
+      <View style={styles.line} />
+      <View style={styles.circle} />
+      <View style={styles.line} />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  ring: {
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: color.accent,
+  },
+  line: { flex: 1, height: 1, backgroundColor: color.accentLine },
+  circle: {
+    width: 14,
+    height: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: color.accentLine,
+  },
+});

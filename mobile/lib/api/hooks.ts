@@ -1,0 +1,93 @@
+import type { Endpoint, Input, Reply } from '@pickup/core/api/endpoint';
+import type { Page } from '@pickup/core/api/fields';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { showError } from '../toast';
+import { keyOf, refresh } from './cache';
+import { call } from './client';
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the last result on screen while a new input loads, as a search box needs. */
+  keepPrevious?: boolean;
+}
+
+/** A cached read, kept on disk and refetched when one of its endpoint's topics changes. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  { enabled, keepPrevious }: ReadOptions = {},
+): UseQueryResult<Reply<E>> {
+  return useQuery<Reply<E>>({
+    queryKey: keyOf(endpoint, input),
+    queryFn: ({ signal }) => call(endpoint, input, { signal }),
+    enabled,
+    placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
+  });
+}
+
+export interface Pages<T, P = Page<T>> {
+  query: UseInfiniteQueryResult<InfiniteData<P>>;
+  items: T[];
+  /** For what a list's reply holds beside its items. */
+  first: P | undefined;
+}
+
+type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer T> ? T : never;
+
+/** A cached list that loads page by page. `PagedList` draws it. */
+export function usePages<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  { enabled, keepPrevious }: ReadOptions = {},
+): Pages<ItemOf<E>, Reply<E>> {
+  const query = useInfiniteQuery({
+    queryKey: keyOf(endpoint, input, true),
+    queryFn: ({ pageParam, signal }) => {
+      const first = input as { query?: object };
+      return call(
+        endpoint,
+        { ...first, query: { ...first.query, cursor: pageParam } } as Input<E>,
+        { signal },
+      );
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => (page as Page<ItemOf<E>>).next ?? undefined,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => pages?.flatMap((page) => (page as Page<ItemOf<E>>).items) ?? [],
+    [pages],
+  );
+  return { query, items, first: pages?.[0] };
+}
+
+interface WriteOptions<E extends Endpoint> {
+  onSuccess?(reply: Reply<E>, input: Input<E>): unknown;
+  /** Replaces the error toast, for a form that shows the message beside a field. */
+  onError?(error: Error): void;
+}
+
+/** A write. It refreshes its endpoint's topics even on failure: a refusal often means stale data. */
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+  { onSuccess, onError = showError }: WriteOptions<E> = {},
+): UseMutationResult<Reply<E>, Error, Input<E>> {
+  return useMutation({
+    mutationFn: (input: Input<E>) =>
+      call(endpoint, input).finally(() => void refresh(endpoint.topics)),
+    onSuccess,
+    onError,
+  });
+}

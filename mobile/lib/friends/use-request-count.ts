@@ -1,0 +1,3 @@
+export function useRequestCount(): number {
+  return 0;
+}

@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { EXPO_ENV, install, MOBILE, PICKUP, ROOT, supervise } from './steps.js';
+
+const envFile = path.join(ROOT, '.env');
+if (existsSync(envFile)) process.loadEnvFile(envFile);
+
+const lan = Object.values(networkInterfaces())
+  .flat()
+  .find((address) => address?.family === 'IPv4' && !address.internal);
+if (!lan && !process.env.PUBLIC_URL) {
+  console.error('No local network found. Join the same Wi-Fi as your phone, or set PUBLIC_URL.');
+  process.exit(1);
+}
+const PUBLIC_URL = process.env.PUBLIC_URL || `http://${lan.address}:${process.env.PORT || 3000}`;
+
+install();
+console.log(`\n▸ Serving the API at ${PUBLIC_URL} and starting Expo`);
+supervise(process.execPath, [...PICKUP, 'serve'], { env: { HOST: '0.0.0.0', PUBLIC_URL } });
+supervise('npx', ['expo', 'start', '--lan'], { cwd: MOBILE, env: { ...EXPO_ENV, PUBLIC_URL } });

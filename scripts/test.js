@@ -1,0 +1,9 @@
+import { installChromium } from './browser.js';
+import { buildWeb, install, MOBILE, step } from './steps.js';
+
+install();
+installChromium();
+buildWeb();
+step('Rules and API', 'npx', ['vitest', 'run']);
+step('Phone code, under the iOS and Android presets', 'npx', ['jest'], { cwd: MOBILE });
+step('Screens, in Chromium', 'npx', ['playwright', 'test']);
