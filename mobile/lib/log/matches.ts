@@ -1,0 +1,21 @@
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Searches a list that is on the phone: every typed word, in any order, ignoring case and accents. */
+export function matching<T>(items: readonly T[], typed: string, textOf: (item: T) => string): T[] {
+  const words = fold(typed).split(/[\s@]+/);
+  return items.filter((item) => {
+    const text = fold(textOf(item));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Keeps the first of each id. */
+export function distinct<T extends { id: string }>(items: readonly T[]): T[] {
+  const seen = new Set<string>();
+  return items.filter(({ id }) => !seen.has(id) && seen.add(id));
+}

@@ -1,0 +1,39 @@
+import type { PlayerRef } from '@pickup/core/api/players';
+import { randomUUID } from 'expo-crypto';
+import { savedValue } from '../saved-value';
+import { distinct, matching } from './matches';
+
+/** Someone who can be put on a side: an account, or a guest under the id that this player gave them. */
+export interface Person extends PlayerRef {
+  isGuest: boolean;
+  rep?: number;
+}
+
+// These are kept apart from the read cache, which holds only first pages and may drop them.
+export const savedMe = savedValue<Person | null>('people-me', null);
+export const savedFriends = savedValue<Person[] | null>('people-friends', null);
+export const savedGuests = savedValue<Person[]>('people-guests', []);
+
+export function accountPerson(player: PlayerRef & { rep?: number }): Person {
+  const { id, handle, displayName, photoUrl, rep } = player;
+  return { id, handle, displayName, photoUrl, rep, isGuest: false };
+}
+
+export function guestPerson(name: string, id: string = randomUUID()): Person {
+  return { id, handle: null, displayName: name, photoUrl: null, isGuest: true };
+}
+
+/** Lets a guest be picked again, under the same id, before any game of theirs has synced. */
+export function rememberGuests(people: readonly Person[]): Promise<void> {
+  const guests = people.filter(({ isGuest }) => isGuest);
+  return savedGuests.update((known) => distinct([...guests, ...known]));
+}
+
+export function peopleMatching(people: readonly Person[], typed: string): Person[] {
+  return matching(people, typed, ({ displayName, handle }) => `${displayName} ${handle ?? ''}`);
+}
+
+export function describePerson({ isGuest, handle, rep }: Person): string {
+  if (isGuest) return 'Guest';
+  return [handle && `@${handle}`, rep !== undefined && `${rep} REP`].filter(Boolean).join(' · ');
+}

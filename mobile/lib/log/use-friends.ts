@@ -1,0 +1,35 @@
+import { MAX_PAGE, type Page } from '@pickup/core/api/fields';
+import { getFriends } from '@pickup/core/api/friends';
+import { useQuery } from '@tanstack/react-query';
+import type { QueryState } from '@/components/ui/States';
+import { keyOf } from '../api/cache';
+import { call } from '../api/client';
+import { accountPerson, type Person, savedFriends } from './people';
+
+export async function allPages<T>(
+  read: (query: { limit: number; cursor?: string }) => Promise<Page<T>>,
+): Promise<T[]> {
+  const items: T[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await read({ limit: MAX_PAGE, cursor });
+    items.push(...page.items);
+    cursor = page.next ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+/** Every friend, from disk. The copy is renewed in the background while there is signal. */
+export function useFriends(): QueryState<Person[]> {
+  const { error, fetchStatus, refetch } = useQuery({
+    // Not on every change of someone's REP: a long list takes many calls.
+    queryKey: keyOf({ ...getFriends, topics: ['friends'] }, { copy: 'disk' }),
+    async queryFn({ signal }) {
+      const friends = await allPages((query) => call(getFriends, { query }, { signal }));
+      // A sign-out aborts the read, so that it never lands under the next account.
+      if (!signal.aborted) await savedFriends.update(() => friends.map(accountPerson));
+      return friends.length;
+    },
+  });
+  return { data: savedFriends.useValue() ?? undefined, error, fetchStatus, refetch };
+}
