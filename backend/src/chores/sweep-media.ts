@@ -1,0 +1,11 @@
+import { MINUTE_MS } from '@pickup/core/rules/days';
+import type { Chore } from '../context';
+import { sweepIncoming, sweepMedia } from '../features/media/files';
+
+export const chore: Chore = {
+  everyMs: MINUTE_MS,
+  async run(app) {
+    await sweepMedia(app);
+    await sweepIncoming(app);
+  },
+};

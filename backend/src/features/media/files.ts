@@ -1,0 +1,37 @@
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { DAY_MS } from '@pickup/core/rules/days';
+import type { App } from '../../context';
+
+export function mediaFolder({ config }: App): string {
+  return path.join(config.DATA_DIR, 'media');
+}
+
+/** Holds uploads until they are checked. It shares a disk with the media, so a move is atomic. */
+export async function incomingFolder({ config }: App): Promise<string> {
+  const folder = path.join(config.DATA_DIR, 'incoming');
+  await mkdir(folder, { recursive: true });
+  return folder;
+}
+
+/** Removes released and long-unused files. Call it after, never in, the transaction that released them. */
+export async function sweepMedia(app: App): Promise<void> {
+  // Marking first waits for a claim in progress, and keeps the row if the process dies midway.
+  const due = await app.db.rows<{ file: string }>(
+    `UPDATE media SET use = 'released' WHERE discard_at <= $1 RETURNING file`,
+    [new Date()],
+  );
+  if (due.length === 0) return;
+  const files = due.map(({ file }) => file);
+  for (const file of files) await rm(path.join(mediaFolder(app), file), { force: true });
+  await app.db.run('DELETE FROM media WHERE file = ANY($1)', [files]);
+}
+
+/** Removes what a killed process left half received. Each name starts with its time of arrival. */
+export async function sweepIncoming(app: App): Promise<void> {
+  const folder = await incomingFolder(app);
+  for (const name of await readdir(folder)) {
+    const startedAt = Number(name.split('-')[0]);
+    if (startedAt < Date.now() - DAY_MS) await rm(path.join(folder, name), { force: true });
+  }
+}

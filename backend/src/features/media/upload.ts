@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { FILE_TOO_LARGE, MAX_PHOTO_BYTES, type Upload } from '@pickup/core/api/media';
+import { DAY_MS } from '@pickup/core/rules/days';
+import { fileTypeFromFile } from 'file-type';
+import type { App } from '../../context';
+import { tooMany } from '../../refusal';
+import { addressOf } from './addresses';
+import { blameFile, tooLarge, unsupported } from './faults';
+import { incomingFolder, mediaFolder } from './files';
+import { cleanPhoto } from './photo';
+import { cleanVideo } from './video';
+
+const MAX_UNUSED = 50;
+const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
+const VIDEO_TYPES = ['mp4', 'm4v', 'mov'];
+const WRONG_TYPE = 'That file is not a JPEG, PNG or WebP photo, or an MP4 or MOV video.';
+
+async function clean(source: string, bytes: number, target: string): Promise<Omit<Upload, 'url'>> {
+  const type = await fileTypeFromFile(source).catch((error: unknown) => {
+    throw blameFile(error, WRONG_TYPE);
+  });
+  if (type && VIDEO_TYPES.includes(type.ext)) return cleanVideo(source, target);
+  if (!type || !PHOTO_TYPES.includes(type.ext)) throw unsupported(WRONG_TYPE);
+  if (bytes > MAX_PHOTO_BYTES) throw tooLarge(FILE_TOO_LARGE);
+  return cleanPhoto(source, target);
+}
+
+async function requireRoom({ db }: App, ownerId: string): Promise<void> {
+  const { unused } = await db.one<{ unused: number }>(
+    `SELECT count(*) AS unused FROM media WHERE owner_id = $1 AND use = 'unused'`,
+    [ownerId],
+  );
+  if (unused >= MAX_UNUSED) throw tooMany('You have too many unused uploads. Try again tomorrow.');
+}
+
+/** `receive` writes the sent bytes to a path and gives their count. They are never kept as sent. */
+export async function storeUpload(
+  app: App,
+  ownerId: string,
+  receive: (target: string) => Promise<number>,
+): Promise<Upload> {
+  await requireRoom(app, ownerId);
+  const id = randomUUID();
+  const sent = path.join(await incomingFolder(app), `${Date.now()}-${id}`);
+  const cleaned = `${sent}.clean`;
+  try {
+    const facts = await clean(sent, await receive(sent), cleaned);
+    const file = `${id}.${facts.kind === 'video' ? 'mp4' : 'jpg'}`;
+    const url = addressOf(app, file);
+    // The row comes first, so that no file in the media folder is unknown to the sweep.
+    await app.db.run(
+      `INSERT INTO media (file, url, owner_id, kind, width, height, seconds, use, created_at, discard_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, 'unused', $8, $9)`,
+      // prettier-ignore
+      [file, url, ownerId, facts.kind, facts.width, facts.height, facts.seconds, new Date(), new Date(Date.now() + DAY_MS)],
+    );
+    await mkdir(mediaFolder(app), { recursive: true });
+    await rename(cleaned, path.join(mediaFolder(app), file));
+    return { url, ...facts };
+  } finally {
+    await Promise.all([sent, cleaned].map((file) => rm(file, { force: true })));
+  }
+}

@@ -1,0 +1,3 @@
+export async function formPart(uri: string, _type: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
