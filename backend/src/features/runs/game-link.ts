@@ -1,13 +1,29 @@
 import type { GameInput } from '@pickup/core/api/games';
+import { playedDuring } from '@pickup/core/rules/runs';
 import type { Tx } from '../../db/types';
-import { notFound } from '../../refusal';
+import { forbidden, invalid, notFound } from '../../refusal';
+import { LIVE_COURT } from '../games/write';
+import { findRun } from './stored';
 
 /** Checks a game against the run it names, and returns the members its logger may tag. */
-export function taggableInRun(
-  _tx: Tx,
-  _loggerId: string,
-  _game: GameInput,
-  _runId: string,
+export async function taggableInRun(
+  tx: Tx,
+  loggerId: string,
+  game: GameInput,
+  runId: string,
 ): Promise<string[]> {
-  throw notFound('run', 'runId');
+  const run = await findRun(tx, runId);
+  if (!run) throw notFound('run', 'runId');
+  const { courtId, isEdit } = await tx.one<{ courtId: string | null; isEdit: boolean }>(
+    `SELECT ${LIVE_COURT('$1')} AS "courtId",
+       EXISTS (SELECT FROM games WHERE id = $2 AND run_id = $3 AND logged_by = $4) AS "isEdit"`,
+    [game.courtId, game.id, runId, loggerId],
+  );
+  const isMember = run.memberIds.includes(loggerId);
+  if (!isMember && !isEdit) throw forbidden('Join the run to log its games.', 'runId');
+  if (courtId !== run.courtId) throw invalid('courtId', 'This run is at a different court.');
+  if (!playedDuring(run, game.playedAt)) {
+    throw invalid('playedAt', 'That time is not during the run.');
+  }
+  return isMember ? run.memberIds : [];
 }

@@ -1,0 +1,31 @@
+CREATE TABLE runs (
+  id uuid PRIMARY KEY,
+  court_id uuid NOT NULL REFERENCES courts,
+  -- Copied from the court, so that runs near a place are one index range.
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  host_id uuid NOT NULL REFERENCES users,
+  starts_at timestamptz NOT NULL,
+  format text NOT NULL CHECK (format IN ('1v1', '3v3', '5v5', 'pickup')),
+  capacity int NOT NULL,
+  -- Members, the host among them, and guests.
+  taken int NOT NULL DEFAULT 1 CHECK (taken <= capacity),
+  guests jsonb NOT NULL DEFAULT '[]',
+  tournament boolean NOT NULL DEFAULT false,
+  stage text NOT NULL DEFAULT 'open' CHECK (stage IN ('open', 'live', 'done', 'cancelled')),
+  started_at timestamptz,
+  closed_at timestamptz,
+  -- When it closes by itself. Null once it is over.
+  due_at timestamptz
+);
+CREATE INDEX runs_by_court ON runs (court_id, starts_at);
+CREATE INDEX runs_by_place ON runs (lat) WHERE due_at IS NOT NULL;
+CREATE INDEX runs_due ON runs (due_at) WHERE due_at IS NOT NULL;
+
+CREATE TABLE run_members (
+  run_id uuid NOT NULL REFERENCES runs,
+  user_id uuid NOT NULL REFERENCES users,
+  joined_at timestamptz NOT NULL,
+  PRIMARY KEY (run_id, user_id)
+);
+CREATE INDEX run_members_by_user ON run_members (user_id, run_id);

@@ -1,0 +1,97 @@
+import type { Parsed } from '@pickup/core/api/endpoint';
+import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { getNearbyRuns, Run, RunSummary } from '@pickup/core/api/runs';
+import { LATE_START_MS, runActions, type RunStage, statusOf } from '@pickup/core/rules/runs';
+import { z } from 'zod';
+import { FIRST_ID, readCursor, toPage } from '../../db/paging';
+import type { Params, Sql } from '../../db/types';
+import { notFound } from '../../refusal';
+import { LIVE_COURT } from '../games/write';
+import { blockedSql } from '../players/privacy';
+import { displayNameSql } from '../players/rows';
+
+type Stored<T> = Omit<T, 'status' | 'can' | 'distanceM'> & { stage: RunStage };
+
+// In every statement here, $1 is the viewer.
+const JOINED = 'EXISTS (SELECT FROM run_members m WHERE m.run_id = r.id AND m.user_id = $1)';
+const SUMMARY = `r.id, r.court_id AS "courtId", c.name AS "courtName", c.lat, c.lng, r.host_id AS "hostId",
+  r.starts_at AS "startsAt", r.format, r.capacity, r.taken, r.stage, r.tournament, ${JOINED} AS joined`;
+const HOST_IN_SIGHT = `((SELECT active FROM users WHERE id = r.host_id) AND NOT ${blockedSql('$1', 'r.host_id')})`;
+
+const DETAIL = `SELECT ${SUMMARY}, r.started_at AS "startedAt", r.closed_at AS "closedAt", r.guests,
+    (SELECT coalesce(json_agg(json_build_object('id', u.id, 'handle', u.handle, 'displayName', ${displayNameSql('u')},
+        'photoUrl', u.photo_url, 'rep', u.rep, 'joinedAt', to_char(m.joined_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+        ORDER BY u.id <> r.host_id, m.joined_at, u.id), '[]')
+     FROM run_members m JOIN users u ON u.id = m.user_id
+     WHERE m.run_id = r.id AND u.banned_at IS NULL AND NOT ${blockedSql('$1', 'u.id')}) AS members
+  FROM runs r JOIN courts c ON c.id = r.court_id WHERE r.id = $2`;
+
+function toRun(row: Stored<Run>, viewerId: string): Run {
+  const { stage: _stage, ...run } = row;
+  const can = runActions(row, viewerId, row.joined);
+  return { ...run, status: statusOf(row), distanceM: null, can };
+}
+
+/** A block with the host hides a run from all but those who already have a spot in it. */
+export async function readRun(sql: Sql, viewerId: string, runId: string): Promise<Run> {
+  const text = `${DETAIL} AND (${JOINED} OR ${HOST_IN_SIGHT})`;
+  const row = await sql.maybeOne<Stored<Run>>(text, [viewerId, runId]);
+  if (!row) throw notFound('run');
+  return toRun(row, viewerId);
+}
+
+/** For the reply to a change, whose caller could see the run when they made it. */
+export async function readChangedRun(sql: Sql, viewerId: string, runId: string): Promise<Run> {
+  return toRun(await sql.one<Stored<Run>>(DETAIL, [viewerId, runId]), viewerId);
+}
+
+/** `where` may use $5 and up. */
+async function listRuns(
+  sql: Sql,
+  viewerId: string,
+  { limit, cursor }: PageQuery,
+  where: string,
+  params: Params,
+): Promise<Page<RunSummary>> {
+  const after = readCursor(cursor, z.tuple([instant, id])) ?? [new Date(0), FIRST_ID];
+  const rows = await sql.rows<Stored<RunSummary>>(
+    `SELECT ${SUMMARY} FROM runs r JOIN courts c ON c.id = r.court_id
+     WHERE r.due_at IS NOT NULL AND (r.starts_at, r.id) > ($2, $3) AND ${where}
+     ORDER BY r.starts_at, r.id LIMIT $4`,
+    [viewerId, ...after, limit + 1, ...params],
+  );
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.startsAt, row.id],
+    ({ stage, ...run }) => ({ ...run, status: statusOf({ ...run, stage }), distanceM: null }),
+  );
+}
+
+const LISTED = `(r.stage = 'live' OR r.starts_at > $5) AND ${HOST_IN_SIGHT}`;
+const listedSince = (): Date => new Date(Date.now() - LATE_START_MS);
+
+export function listCourtRuns(
+  sql: Sql,
+  viewerId: string,
+  courtId: string,
+  page: PageQuery,
+): Promise<Page<RunSummary>> {
+  const where = `${LISTED} AND r.court_id = ${LIVE_COURT('$6')}`;
+  return listRuns(sql, viewerId, page, where, [listedSince(), courtId]);
+}
+
+export function listMyRuns(sql: Sql, userId: string, page: PageQuery): Promise<Page<RunSummary>> {
+  const where = 'r.id = ANY (ARRAY(SELECT run_id FROM run_members WHERE user_id = $1))';
+  return listRuns(sql, userId, page, where, []);
+}
+
+export function listNearbyRuns(
+  sql: Sql,
+  viewerId: string,
+  { near, surface, ...page }: Parsed<typeof getNearbyRuns>['query'],
+): Promise<Page<RunSummary>> {
+  const where = `${LISTED} AND r.lat BETWEEN $6::float8 - 0.45 AND $6 + 0.45 AND c.surface = coalesce($8, c.surface)
+    AND sind(r.lat) * sind($6) + cosd(r.lat) * cosd($6) * cosd(r.lng - $7) >= cosd(0.45)`;
+  return listRuns(sql, viewerId, page, where, [listedSince(), near.lat, near.lng, surface ?? null]);
+}

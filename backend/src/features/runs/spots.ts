@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { isOver } from '@pickup/core/rules/runs';
+import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { conflict, notFound } from '../../refusal';
+import { refuseSlurs } from '../moderation/word-filter';
+import { blockedSql } from '../players/privacy';
+import { requireHost } from './stages';
+import { refreshMembers, type StoredRun } from './stored';
+
+function requireUnfinished(run: StoredRun): void {
+  if (!isOver(run)) return;
+  throw conflict('run_over', `This run ${run.stage === 'done' ? 'is over' : 'was cancelled'}.`);
+}
+
+function requireRoom(run: StoredRun): void {
+  requireUnfinished(run);
+  if (run.taken >= run.capacity) throw conflict('full', 'This run is full.');
+}
+
+/** Stores the guests, recounts the spots, and refreshes the members' screens. */
+async function saveSpots(tx: Tx, run: StoredRun, guests = run.guests): Promise<void> {
+  await tx.run(
+    `UPDATE runs SET guests = $2::text::jsonb,
+       taken = $3::int + (SELECT count(*) FROM run_members WHERE run_id = $1) WHERE id = $1`,
+    [run.id, JSON.stringify(guests), guests.length],
+  );
+  await refreshMembers(tx, run);
+}
+
+/** A run hidden from a player must answer as a missing one does. */
+export async function requireInSight(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  if (run.memberIds.includes(userId)) return;
+  const host = await tx.maybeOne(
+    `SELECT id FROM users u WHERE id = $2 AND active AND NOT ${blockedSql('$1', 'u.id')}`,
+    [userId, run.hostId],
+  );
+  if (!host) throw notFound('run');
+}
+
+export async function join(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  requireUnfinished(run);
+  if (run.memberIds.includes(userId)) return;
+  requireRoom(run);
+  await tx.run('INSERT INTO run_members (run_id, user_id, joined_at) VALUES ($1, $2, $3)', [
+    run.id,
+    userId,
+    new Date(),
+  ]);
+  await saveSpots(tx, run);
+  await notify(tx, run.hostId, {
+    kind: 'run_joined',
+    actorId: userId,
+    text: 'joined your run.',
+    link: `/run/${run.id}`,
+  });
+}
+
+export async function freeSpot(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  await tx.run('DELETE FROM run_members WHERE run_id = $1 AND user_id = $2', [run.id, userId]);
+  await saveSpots(tx, run);
+}
+
+export async function leave(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  if (!run.memberIds.includes(userId)) return;
+  requireUnfinished(run);
+  if (run.hostId === userId) throw conflict('host', 'A host cannot leave. Cancel the run instead.');
+  if (run.stage === 'live') throw conflict('run_started', 'This run has already started.');
+  await freeSpot(tx, run, userId);
+}
+
+export async function addGuest(
+  tx: Tx,
+  run: StoredRun,
+  userId: string,
+  { name, guestId = randomUUID() }: { name: string; guestId?: string },
+): Promise<void> {
+  requireHost(run, userId);
+  refuseSlurs({ name });
+  if (run.guests.some(({ id }) => id === guestId)) return;
+  requireRoom(run);
+  await saveSpots(tx, run, [...run.guests, { id: guestId, name }]);
+}
+
+export async function removeGuest(
+  tx: Tx,
+  run: StoredRun,
+  userId: string,
+  guestId: string,
+): Promise<void> {
+  requireHost(run, userId);
+  requireUnfinished(run);
+  await saveSpots(
+    tx,
+    run,
+    run.guests.filter(({ id }) => id !== guestId),
+  );
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import type { Parsed } from '@pickup/core/api/endpoint';
+import type { createRun } from '@pickup/core/api/runs';
+import { RUN_LASTS_MS, type RunStage } from '@pickup/core/rules/runs';
+import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { conflict, forbidden, notFound } from '../../refusal';
+import { LIVE_COURT } from '../games/write';
+import { lockRun, refreshMembers, type StoredRun } from './stored';
+
+const STAGE_WORDS: Record<RunStage, string> = {
+  open: 'has not started yet',
+  live: 'has already started',
+  done: 'is over',
+  cancelled: 'was cancelled',
+};
+
+export function requireHost(run: StoredRun, userId: string): void {
+  if (run.hostId !== userId) throw forbidden('Only the host can do that.');
+}
+
+/** False when the run is already there, so that a repeated tap succeeds and does nothing. */
+function mustMove(run: StoredRun, userId: string, from: RunStage, to: RunStage): boolean {
+  requireHost(run, userId);
+  if (run.stage === from || run.stage === to) return run.stage === from;
+  throw conflict('wrong_stage', `This run ${STAGE_WORDS[run.stage]}.`);
+}
+
+export async function host(
+  tx: Tx,
+  hostId: string,
+  { courtId, startsAt, format, capacity, tournament }: Parsed<typeof createRun>['body'],
+): Promise<string> {
+  const id = randomUUID();
+  const dueAt = new Date(Date.parse(startsAt) + RUN_LASTS_MS);
+  const made = await tx.run(
+    `INSERT INTO runs (id, host_id, court_id, lat, lng, starts_at, due_at, format, capacity, tournament)
+     SELECT $1, $2, id, lat, lng, $4, $5, $6, $7, $8 FROM courts
+     WHERE id = ${LIVE_COURT('$3')} AND status <> 'rejected' FOR SHARE`,
+    [id, hostId, courtId, startsAt, dueAt, format, capacity, tournament],
+  );
+  if (made === 0) throw notFound('court', 'courtId');
+  await tx.run('INSERT INTO run_members (run_id, user_id, joined_at) VALUES ($1, $2, $3)', [
+    id,
+    hostId,
+    new Date(),
+  ]);
+  return id;
+}
+
+export async function start(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  if (!mustMove(run, userId, 'open', 'live')) return;
+  await tx.run(`UPDATE runs SET stage = 'live', started_at = $2, due_at = $3 WHERE id = $1`, [
+    run.id,
+    new Date(),
+    new Date(Date.now() + RUN_LASTS_MS),
+  ]);
+  await notify(tx, run.memberIds, {
+    kind: 'run_started',
+    actorId: userId,
+    text: 'started the run.',
+    link: `/run/${run.id}`,
+  });
+}
+
+async function close(tx: Tx, run: StoredRun, stage: 'done' | 'cancelled'): Promise<void> {
+  await tx.run(
+    'UPDATE runs SET stage = $2, closed_at = least(due_at, $3), due_at = NULL WHERE id = $1',
+    [run.id, stage, new Date()],
+  );
+}
+
+async function complete(tx: Tx, run: StoredRun): Promise<void> {
+  await close(tx, run, 'done');
+  await refreshMembers(tx, run);
+}
+
+export async function finish(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  if (mustMove(run, userId, 'live', 'done')) await complete(tx, run);
+}
+
+/** With no actor, `text` is a whole sentence. */
+export async function callOff(
+  tx: Tx,
+  run: StoredRun,
+  text: string,
+  actorId?: string,
+): Promise<void> {
+  await close(tx, run, 'cancelled');
+  await notify(tx, run.memberIds, { kind: 'run_cancelled', actorId, text, link: `/run/${run.id}` });
+}
+
+export async function cancel(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+  if (mustMove(run, userId, 'open', 'cancelled')) {
+    await callOff(tx, run, 'cancelled a run that you joined.', userId);
+  }
+}
+
+/** Closes one run that has outlasted its time. False when there is none. */
+export async function closeDueRun(tx: Tx): Promise<boolean> {
+  const due = await tx.maybeOne<{ id: string }>(
+    'SELECT id FROM runs WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED',
+    [new Date()],
+  );
+  if (due) await complete(tx, await lockRun(tx, due.id));
+  return due !== undefined;
+}
