@@ -1,14 +1,21 @@
 import { DONE } from '@pickup/core/api/fields';
 import { getLadder } from '@pickup/core/api/ladder';
-import { getMe, getPlayer, reportTimeZone, saveProfile } from '@pickup/core/api/players';
+import {
+  checkHandle,
+  getMe,
+  getPlayer,
+  reportTimeZone,
+  saveProfile,
+} from '@pickup/core/api/players';
 import { readLadder } from '../features/ladder/read';
 import { readCard, readMe } from '../features/players/card';
-import { storeProfile, storeTimeZone } from '../features/players/profile';
+import { readHandleState, storeProfile, storeTimeZone } from '../features/players/profile';
 import { type Route, route } from '../middleware/route';
 
 export const routes: Route[] = [
   route(getMe, ({ db, me }) => readMe(db, me.id)),
   route(getPlayer, ({ db, me, params }) => readCard(db, me.id, params.id)),
+  route(checkHandle, ({ db, me, query }) => readHandleState(db, me.id, query.q)),
   route(saveProfile, ({ app, me, body }) => storeProfile(app, me, body)),
   route(reportTimeZone, ({ db, me, body }) =>
     storeTimeZone(db, me.id, body.timeZone).then(() => DONE),

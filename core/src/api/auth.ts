@@ -11,13 +11,18 @@ export const email = z
   .max(254)
   .pipe(z.email('Enter an email address, like you@example.com.'));
 
-// bcrypt ignores everything past 72 bytes, so a longer password would only seem stronger.
+/** bcrypt ignores everything past 72 bytes, so a longer password would only seem stronger. */
+export function fitsPasswordHash(password: string): boolean {
+  return new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES;
+}
+
 export const newPassword = z
   .string()
   .min(8)
-  .refine((value) => new TextEncoder().encode(value).length <= MAX_PASSWORD_BYTES, {
-    params: { fault: `must be at most ${MAX_PASSWORD_BYTES} bytes` },
-  });
+  .refine(fitsPasswordHash, { params: { fault: `must be at most ${MAX_PASSWORD_BYTES} bytes` } });
+
+/** A password to be checked. Whatever its length, a wrong one is simply wrong. */
+export const typedPassword = z.string().min(1, 'Enter your password.');
 
 export const tokenReply = z.object({ token: z.string() });
 
@@ -37,7 +42,7 @@ export const login = endpoint({
   summary: 'Sign in by email and password',
   access: 'public',
   topics: [],
-  body: z.object({ email, password: newPassword }),
+  body: z.object({ email, password: typedPassword }),
   reply: tokenReply,
 });
 

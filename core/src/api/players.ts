@@ -75,6 +75,15 @@ export const getPlayer = endpoint({
   reply: playerCardSchema,
 });
 
+export const checkHandle = endpoint({
+  method: 'GET',
+  path: '/handles',
+  summary: 'Whether I could take a handle, and why not',
+  topics: ['players'],
+  query: z.object({ q: handle }),
+  reply: z.object({ available: z.boolean(), reason: z.string().optional() }),
+});
+
 export const saveProfile = endpoint({
   method: 'PUT',
   path: '/me/profile',
@@ -84,8 +93,8 @@ export const saveProfile = endpoint({
   body: z.object({
     handle,
     displayName: text(40),
-    cityId: numeric(z.int32().min(1)),
-    position: z.enum(POSITIONS),
+    cityId: numeric(z.int32('Pick your home city from the list.').min(1)),
+    position: z.enum(POSITIONS, 'Pick a position: guard, forward or center.'),
     timeZone,
   }),
   reply: meSchema,

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { ProfileSetup } from '@/components/auth/ProfileSetup';
+import { useSession } from '@/lib/session';
 
-export default function ProfileSetupScreen(): ReactElement {
-  return (
-    <Screen root title="Set up your card">
-      {null}
-    </Screen>
-  );
+export default function ProfileSetupScreen(): ReactElement | null {
+  const session = useSession((state) => state.session);
+  return session ? <ProfileSetup session={session} /> : null;
 }

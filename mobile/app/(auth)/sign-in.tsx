@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { EmailCard } from '@/components/auth/EmailCard';
+import { TermsNote } from '@/components/auth/TermsNote';
+import { Welcome } from '@/components/auth/Welcome';
+import { hasSignedIn } from '@/lib/sign-in';
 
-export default function SignInScreen(): ReactElement {
+export default function SignInScreen(): ReactElement | null {
+  const returning = hasSignedIn.useValue();
+  if (returning === undefined) return null;
   return (
-    <Screen root title="Sign in">
-      {null}
-    </Screen>
+    <Welcome>
+      <EmailCard firstMode={returning ? 'returning' : 'new'} />
+      <TermsNote />
+    </Welcome>
   );
 }

@@ -45,6 +45,7 @@ export async function signInWithPassword(
     throw new Refusal(401, {
       code: 'wrong_password',
       message: 'That email and password do not match.',
+      field: 'password',
     });
   }
   await refundGuess(app.db, subject);

@@ -1,3 +1,4 @@
+import { fitsPasswordHash } from '@pickup/core/api/auth';
 import { Piscina } from 'piscina';
 
 // bcrypt takes about 100 ms, which on the main thread would stall every other call.
@@ -14,5 +15,7 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 export function passwordMatches(password: string, stored: string | null): Promise<boolean> {
+  // bcrypt would compare only the first 72 bytes, and so accept anything after them.
+  if (!fitsPasswordHash(password)) return Promise.resolve(false);
   return workers.run({ password, stored }, { name: 'compare' }) as Promise<boolean>;
 }

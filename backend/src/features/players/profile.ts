@@ -1,5 +1,5 @@
-import type { Parsed } from '@pickup/core/api/endpoint';
-import type { Me, saveProfile } from '@pickup/core/api/players';
+import type { Parsed, Reply } from '@pickup/core/api/endpoint';
+import type { checkHandle, Me, saveProfile } from '@pickup/core/api/players';
 import type { App } from '../../context';
 import { violates } from '../../db/sql';
 import type { Sql } from '../../db/types';
@@ -7,6 +7,21 @@ import { conflict, invalid } from '../../refusal';
 import type { Caller } from '../auth/sign-ins';
 import { refuseSlurs } from '../moderation/word-filter';
 import { readMe } from './card';
+
+const HANDLE_TAKEN = 'That handle is taken.';
+
+export async function readHandleState(
+  sql: Sql,
+  userId: string,
+  handle: string,
+): Promise<Reply<typeof checkHandle>> {
+  refuseSlurs({ handle });
+  const holder = await sql.maybeOne(
+    'SELECT id FROM users WHERE lower(handle) = lower($1) AND id <> $2',
+    [handle, userId],
+  );
+  return holder ? { available: false, reason: HANDLE_TAKEN } : { available: true };
+}
 
 export async function storeProfile(
   { db }: App,
@@ -23,8 +38,7 @@ export async function storeProfile(
     );
     if (!changed) throw invalid('cityId', 'Pick your home city from the list.');
   } catch (error) {
-    if (violates(error, 'users_handle_key'))
-      throw conflict('handle_taken', 'That handle is taken.', 'handle');
+    if (violates(error, 'users_handle_key')) throw conflict('handle_taken', HANDLE_TAKEN, 'handle');
     throw error;
   }
   return readMe(db, me.id);
