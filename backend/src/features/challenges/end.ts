@@ -1,0 +1,52 @@
+import type { Tx } from '../../db/types';
+import { publish } from '../../realtime/publish';
+import { notify } from '../../realtime/push';
+
+interface Ended {
+  id: string;
+  fromId: string;
+  toId: string;
+}
+
+/** Refreshes these players' challenge and crown screens without a notification. */
+export function refreshChallenges(tx: Tx, to: readonly string[]): Promise<void> {
+  return publish(tx, { to, event: { type: 'changed', topics: ['challenges'] } });
+}
+
+/** One whose game is logged is no longer open, so it outlives whatever ends these. */
+async function expireOpen(
+  tx: Tx,
+  cause: 'crown' | 'player',
+  where: string,
+  params: unknown[],
+): Promise<Ended[]> {
+  const ended = await tx.rows<Ended>(
+    `UPDATE challenges SET status = 'expired', expired_by = '${cause}'
+     WHERE id IN (SELECT id FROM challenges WHERE open AND (${where}) ORDER BY id FOR NO KEY UPDATE)
+     RETURNING id, from_id AS "fromId", to_id AS "toId"`,
+    params,
+  );
+  await refreshChallenges(tx, [...new Set(ended.flatMap(({ fromId, toId }) => [fromId, toId]))]);
+  return ended;
+}
+
+/** For a block. Nobody is notified, since that would announce it. Lock both players first. */
+export async function endChallengesBetween(tx: Tx, one: string, other: string): Promise<void> {
+  await expireOpen(tx, 'player', '(from_id, to_id) IN (($1, $2), ($2, $1))', [one, other]);
+}
+
+export async function endChallengesOf(tx: Tx, userId: string): Promise<void> {
+  await expireOpen(tx, 'player', 'from_id = $1 OR to_id = $1', [userId]);
+}
+
+/** For a crown that has changed hands or gone vacant. The court must be locked. */
+export async function endChallengesForCrown(tx: Tx, courtId: string): Promise<void> {
+  const where = `court_id = $1 AND kind = 'court_king'`;
+  for (const { id, fromId } of await expireOpen(tx, 'crown', where, [courtId])) {
+    await notify(tx, fromId, {
+      kind: 'challenge_expired',
+      text: 'Your challenge expired, because that king no longer holds the crown.',
+      link: `/challenge/${id}`,
+    });
+  }
+}

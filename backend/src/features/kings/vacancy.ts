@@ -1,0 +1,33 @@
+import { DAY_MS } from '@pickup/core/rules/days';
+import { IDLE_KING_MS } from '@pickup/core/rules/crown';
+import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { endChallengesOf } from '../challenges/end';
+import { lockPlayers } from '../ledger/lock';
+import { endReign } from './throne';
+
+/** For a king who turned a challenge down or let it lapse. The court must be locked. */
+export async function vacateIfIdle(tx: Tx, courtId: string, kingId: string): Promise<void> {
+  const recent = await tx.maybeOne(
+    'SELECT FROM results WHERE court_id = $1 AND user_id = $2 AND rated AND played_at >= $3 LIMIT 1',
+    [courtId, kingId, new Date(Date.now() - IDLE_KING_MS)],
+  );
+  if (recent) return;
+  const { name } = await endReign(tx, courtId);
+  await notify(tx, kingId, {
+    kind: 'dethroned',
+    text: `Your crown at ${name} is vacant: a challenge went unplayed, and you have no rated game there in ${IDLE_KING_MS / DAY_MS} days.`,
+    link: `/court/${courtId}`,
+  });
+}
+
+/** For a deleted or banned account: its crowns go vacant and its open challenges end. */
+export async function retirePlayer(tx: Tx, userId: string): Promise<void> {
+  await lockPlayers(tx, [userId]);
+  const courts = await tx.rows<{ id: string }>(
+    'SELECT id FROM courts WHERE king_user_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [userId],
+  );
+  for (const { id } of courts) await endReign(tx, id);
+  await endChallengesOf(tx, userId);
+}
