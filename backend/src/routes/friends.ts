@@ -1,15 +1,43 @@
 import { DONE } from '@pickup/core/api/fields';
-import { acceptFriend, getFriends, requestFriend } from '@pickup/core/api/friends';
-import { listFriends } from '../features/friends/list';
-import { acceptRequest, sendRequest } from '../features/friends/requests';
+import {
+  acceptFriend,
+  blockPlayer,
+  dropRequest,
+  getBlocked,
+  getFriendRequests,
+  getFriends,
+  getSuggestions,
+  requestFriend,
+  searchPlayers,
+  unblockPlayer,
+  unfriend,
+} from '@pickup/core/api/friends';
+import { addFriend } from '../features/friends/add';
+import { block, listBlocked, unblock } from '../features/friends/blocks';
+import { listFriends, listRequests } from '../features/friends/list';
+import { acceptRequest, removeFriend, removeRequest } from '../features/friends/requests';
+import { findPlayers } from '../features/friends/search';
+import { suggestFriends } from '../features/friends/suggestions';
 import { type Route, route } from '../middleware/route';
 
 export const routes: Route[] = [
   route(getFriends, ({ db, me, query }) => listFriends(db, me.id, query)),
-  route(requestFriend, ({ db, me, body }) =>
-    db.transaction((tx) => sendRequest(tx, me.id, body.userId, body.via)),
-  ),
+  route(getFriendRequests, ({ db, me, query }) => listRequests(db, me.id, query)),
+  route(getSuggestions, ({ db, me }) => suggestFriends(db, me.id)),
+  route(searchPlayers, ({ db, me, query }) => findPlayers(db, me.id, query)),
+  route(requestFriend, ({ db, me, body }) => addFriend(db, me.id, body)),
   route(acceptFriend, ({ db, me, params }) =>
     db.transaction((tx) => acceptRequest(tx, me.id, params.userId)).then(() => DONE),
   ),
+  route(dropRequest, ({ db, me, params }) =>
+    db.transaction((tx) => removeRequest(tx, me.id, params.userId)).then(() => DONE),
+  ),
+  route(unfriend, ({ db, me, params }) =>
+    db.transaction((tx) => removeFriend(tx, me.id, params.userId)).then(() => DONE),
+  ),
+  route(blockPlayer, ({ db, me, params }) =>
+    db.transaction((tx) => block(tx, me.id, params.id)).then(() => DONE),
+  ),
+  route(unblockPlayer, ({ db, me, params }) => unblock(db, me.id, params.id).then(() => DONE)),
+  route(getBlocked, ({ db, me, query }) => listBlocked(db, me.id, query)),
 ];

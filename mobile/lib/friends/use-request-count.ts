@@ -1,3 +1,6 @@
+import { getFriendRequests } from '@pickup/core/api/friends';
+import { usePages } from '../api/hooks';
+
 export function useRequestCount(): number {
-  return 0;
+  return usePages(getFriendRequests, { query: { direction: 'received' } }).first?.total ?? 0;
 }

@@ -7,6 +7,8 @@ CREATE TABLE friendships (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, other_id) INCLUDE (status)
 );
+CREATE INDEX friendships_open ON friendships (user_id, status, created_at, other_id)
+  WHERE status IN ('sent', 'received');
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users,
@@ -22,3 +24,18 @@ CREATE TABLE referrals (
   joined_at timestamptz NOT NULL
 );
 CREATE INDEX referrals_by_inviter ON referrals (inviter_id, joined_at);
+
+CREATE TABLE friend_codes (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  code text NOT NULL UNIQUE
+);
+
+-- The folded forms of a player's name and handle. The column filters and sorts a few known players,
+-- and the table finds a prefix among everyone. `indexPlayerName` writes both.
+ALTER TABLE users ADD search_name text COLLATE "C" NOT NULL DEFAULT '';
+CREATE TABLE player_terms (
+  term text COLLATE "C" NOT NULL,
+  user_id uuid NOT NULL REFERENCES users,
+  PRIMARY KEY (term, user_id)
+);
+CREATE INDEX player_terms_by_user ON player_terms (user_id);

@@ -1,25 +1,99 @@
-import { id, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Parsed, Reply } from '@pickup/core/api/endpoint';
+import { id, type Page } from '@pickup/core/api/fields';
+import type {
+  FriendRequest,
+  FriendSort,
+  getFriendRequests,
+  getFriends,
+} from '@pickup/core/api/friends';
 import type { Player } from '@pickup/core/api/players';
 import { z } from 'zod';
 import { FIRST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { type PlayerRow, playerSql, toPlayer } from '../players/rows';
+import { nameMatchesSql, searchPrefix } from './names';
+import { newestFirst } from './newest-first';
+import { personColumns } from './people';
 
-const FRIENDS = `SELECT ${playerSql('u')} AS player FROM friendships f JOIN users u ON u.id = f.other_id
-  WHERE f.user_id = $1 AND f.status = 'accepted' AND f.other_id > $2 AND u.active ORDER BY f.other_id LIMIT $3`;
-const friendCursor = z.tuple([id]);
+const SORT_NAME_LENGTH = 40;
+const LOWEST = -(2 ** 31);
+
+// OFFSET 0 keeps this one lookup per friend. Without it a planner may prefer to read every user.
+function friendsBy(key: string): string {
+  return `SELECT page.key, ${playerSql('u')} AS player FROM (
+      SELECT f.other_id AS id, friend.key FROM friendships f, LATERAL (
+        SELECT ${key} AS key FROM users u
+        WHERE u.id = f.other_id AND u.active AND ($5 = '' OR ${nameMatchesSql('u', '$5')}) OFFSET 0) friend
+      WHERE f.user_id = $1 AND f.status = 'accepted' AND (friend.key, f.other_id) > ($2, $3)
+      ORDER BY 2, 1 LIMIT $4) page,
+    LATERAL (SELECT * FROM users WHERE id = page.id OFFSET 0) u ORDER BY page.key, page.id`;
+}
+
+const numberCursor = z.tuple([z.int32(), id]);
+
+/** Every key ascends, so the best REP and the latest game are negated. */
+const ORDERS = {
+  name: {
+    sql: friendsBy(`left(u.search_name, ${SORT_NAME_LENGTH})`),
+    first: '',
+    shape: z.tuple([z.string().regex(/^[\t\w ]*$/), id]),
+  },
+  rep: { sql: friendsBy('-u.rep'), first: LOWEST, shape: numberCursor },
+  recent: {
+    sql: friendsBy(`coalesce(date '1800-01-01' - u.last_game_date, 0)`),
+    first: LOWEST,
+    shape: numberCursor,
+  },
+} satisfies Record<FriendSort, object>;
 
 export async function listFriends(
   sql: Sql,
   userId: string,
-  { limit, cursor }: PageQuery,
+  { limit, cursor, sort, q }: Parsed<typeof getFriends>['query'],
 ): Promise<Page<Player>> {
-  const [after] = readCursor(cursor, friendCursor) ?? [FIRST_ID];
-  const rows = await sql.rows<{ player: PlayerRow }>(FRIENDS, [userId, after, limit + 1]);
+  const order = ORDERS[sort];
+  const after = readCursor(cursor, order.shape) ?? [order.first, FIRST_ID];
+  const rows = await sql.rows<{ key: string | number; player: PlayerRow }>(order.sql, [
+    userId,
+    ...after,
+    limit + 1,
+    q === undefined ? '' : searchPrefix(q),
+  ]);
   return toPage(
     rows,
     limit,
-    ({ player }) => [player[0]],
+    ({ key, player }) => [key, player[0]],
     ({ player }) => toPlayer(player, true),
   );
+}
+
+// The literal statuses let a prepared plan use the partial index.
+const OPEN = `FROM friendships f JOIN users u ON u.id = f.other_id
+  WHERE f.user_id = $1 AND f.status IN ('sent', 'received') AND f.status = $2 AND u.active`;
+const REQUESTS = `SELECT ${personColumns('u')}, f.status AS relation, f.invited_via AS "invitedVia",
+    f.created_at AS "createdAt"
+  ${OPEN} AND (f.created_at, f.other_id) < ($3, $4) ORDER BY f.created_at DESC, f.other_id DESC LIMIT $5`;
+
+export async function listRequests(
+  sql: Sql,
+  userId: string,
+  { limit, cursor, direction }: Parsed<typeof getFriendRequests>['query'],
+): Promise<Reply<typeof getFriendRequests>> {
+  const whose = [userId, direction];
+  const rows = await sql.rows<FriendRequest>(REQUESTS, [
+    ...whose,
+    ...newestFirst(cursor),
+    limit + 1,
+  ]);
+  const page = toPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row) => row,
+  );
+  const { total } =
+    cursor === undefined && page.next === null
+      ? { total: rows.length }
+      : await sql.one<{ total: number }>(`SELECT count(*) AS total ${OPEN}`, whose);
+  return { ...page, total };
 }

@@ -1,32 +1,18 @@
-import type { FriendRoute } from '@pickup/core/api/friends';
-import { lockName } from '../../db/locks';
+import type { FriendRoute, RequestOutcome } from '@pickup/core/api/friends';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
-import { invalid, notFound } from '../../refusal';
-import { blockedSql } from '../players/privacy';
+import { conflict, invalid, notFound } from '../../refusal';
+import { announcePair, approach, joinPair, lockPair, partPair } from './pair';
+import { relationSql } from './people';
 
-type Status = 'sent' | 'received' | 'accepted' | null;
+const NOTICES: Record<FriendRoute, string> = {
+  qr: 'scanned your code and sent you a friend request.',
+  link: 'used your invite and sent you a friend request.',
+  search: 'sent you a friend request.',
+};
 
-/** Serialises changes to one pair, and gives its status from `userId`'s side. */
-async function lockPair(tx: Tx, userId: string, otherId: string): Promise<Status> {
-  await lockName(tx, `pair:${[userId, otherId].sort().join()}`);
-  const other = await tx.maybeOne<{ status: Status }>(
-    `SELECT (SELECT status FROM friendships WHERE user_id = $1 AND other_id = u.id)
-     FROM users u WHERE u.id = $2 AND u.active AND NOT ${blockedSql('$1', 'u.id')}`,
-    [userId, otherId],
-  );
-  if (!other) throw notFound('player');
-  return other.status;
-}
-
-export async function acceptRequest(tx: Tx, userId: string, otherId: string): Promise<void> {
-  const status = await lockPair(tx, userId, otherId);
-  if (status === 'accepted') return;
-  if (status !== 'received') throw notFound('friend request');
-  await tx.run(
-    `UPDATE friendships SET status = 'accepted' WHERE (user_id, other_id) IN (($1::uuid, $2::uuid), ($2, $1))`,
-    [userId, otherId],
-  );
+async function accept(tx: Tx, userId: string, otherId: string): Promise<void> {
+  await joinPair(tx, userId, otherId, 'search');
   await notify(tx, otherId, {
     kind: 'friend_accepted',
     actorId: userId,
@@ -35,25 +21,56 @@ export async function acceptRequest(tx: Tx, userId: string, otherId: string): Pr
   });
 }
 
+export async function acceptRequest(tx: Tx, userId: string, otherId: string): Promise<void> {
+  const { relation } = await approach(tx, userId, otherId);
+  if (relation === 'received') await accept(tx, userId, otherId);
+  else if (relation !== 'accepted') throw notFound('friend request');
+}
+
 export async function sendRequest(
   tx: Tx,
   userId: string,
   otherId: string,
   via: FriendRoute,
-): Promise<{ status: 'pending' | 'accepted' }> {
-  if (userId === otherId) throw invalid('userId', 'That is you.');
-  const status = await lockPair(tx, userId, otherId);
-  if (status === 'received') await acceptRequest(tx, userId, otherId);
-  if (status) return { status: status === 'sent' ? 'pending' : 'accepted' };
-  await tx.run(
-    `INSERT INTO friendships VALUES ($1, $2, 'sent', $3, $4), ($2, $1, 'received', $3, $4)`,
-    [userId, otherId, via, new Date()],
-  );
-  await notify(tx, otherId, {
-    kind: 'friend_request',
-    actorId: userId,
-    text: 'sent you a friend request.',
-    link: '/friends',
-  });
-  return { status: 'pending' };
+): Promise<RequestOutcome> {
+  if (userId === otherId) throw invalid('userId', 'You cannot add yourself.');
+  const other = await approach(tx, userId, otherId);
+  if (other.relation === 'received') await accept(tx, userId, otherId);
+  if (other.relation === 'none') {
+    await tx.run(
+      `INSERT INTO friendships VALUES ($1, $2, 'sent', $3, $4), ($2, $1, 'received', $3, $4)`,
+      [userId, otherId, via, new Date()],
+    );
+    await notify(tx, otherId, {
+      kind: 'friend_request',
+      actorId: userId,
+      text: NOTICES[via],
+      link: '/friends',
+    });
+    await announcePair(tx, [userId, otherId], ['friends']);
+  }
+  const waits = other.relation === 'none' || other.relation === 'sent';
+  return {
+    status: waits ? 'pending' : 'accepted',
+    repeated: other.relation === 'sent' || other.relation === 'accepted',
+    player: { ...other, relation: waits ? 'sent' : 'accepted' },
+  };
+}
+
+async function lockedRelation(tx: Tx, userId: string, otherId: string): Promise<string> {
+  await lockPair(tx, userId, otherId);
+  const text = `SELECT ${relationSql('$1::uuid', '$2::uuid')} AS relation`;
+  return (await tx.one<{ relation: string }>(text, [userId, otherId])).relation;
+}
+
+/** Cancels or declines. A tap on a stale row must not end a friendship that has since begun. */
+export async function removeRequest(tx: Tx, userId: string, otherId: string): Promise<void> {
+  if ((await lockedRelation(tx, userId, otherId)) === 'accepted')
+    throw conflict('already_friends', 'You are already friends.');
+  await partPair(tx, userId, otherId);
+}
+
+export async function removeFriend(tx: Tx, userId: string, otherId: string): Promise<void> {
+  if ((await lockedRelation(tx, userId, otherId)) === 'accepted')
+    await partPair(tx, userId, otherId);
 }

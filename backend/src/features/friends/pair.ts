@@ -1,0 +1,58 @@
+import type { Topic } from '@pickup/core/api/endpoint';
+import type { FriendRoute, Person } from '@pickup/core/api/friends';
+import { lockName } from '../../db/locks';
+import type { Tx } from '../../db/types';
+import { publish } from '../../realtime/publish';
+import { conflict, notFound } from '../../refusal';
+import { findPerson } from './people';
+
+const BOTH_ROWS = '(user_id, other_id) IN (($1::uuid, $2::uuid), ($2, $1))';
+
+/** Serialises every change to how two players stand. */
+export function lockPair(tx: Tx, one: string, other: string): Promise<void> {
+  return lockName(tx, `pair:${[one, other].sort().join()}`);
+}
+
+/** Locks the pair and gives the other player, unless a block stands between the two. */
+export async function approach(tx: Tx, userId: string, otherId: string): Promise<Person> {
+  await lockPair(tx, userId, otherId);
+  const other = await findPerson(tx, userId, otherId);
+  if (!other) throw notFound('player');
+  if (other.relation === 'blocked')
+    throw conflict('blocked', 'You blocked this player. Unblock them first.');
+  return other;
+}
+
+/** Refreshes the open screens of both, on all their devices. */
+export function announcePair(
+  tx: Tx,
+  pair: [string, string],
+  topics: readonly Topic[],
+): Promise<void> {
+  return publish(tx, { to: pair, event: { type: 'changed', topics } });
+}
+
+/** Makes two players friends, whatever request stood between them. */
+export async function joinPair(
+  tx: Tx,
+  one: string,
+  other: string,
+  via: FriendRoute,
+): Promise<void> {
+  await tx.run(
+    `INSERT INTO friendships VALUES ($1, $2, 'accepted', $3, $4), ($2, $1, 'accepted', $3, $4)
+     ON CONFLICT (user_id, other_id) DO UPDATE SET status = 'accepted'`,
+    [one, other, via, new Date()],
+  );
+  await announcePair(tx, [one, other], ['friends', 'posts']);
+}
+
+/** Removes a friendship or request, and the notice of the request, so that resending piles none up. */
+export async function partPair(tx: Tx, one: string, other: string): Promise<void> {
+  if (!(await tx.run(`DELETE FROM friendships WHERE ${BOTH_ROWS}`, [one, other]))) return;
+  await tx.run(
+    `DELETE FROM notifications WHERE user_id IN ($1, $2) AND actor_id IN ($1, $2) AND kind = 'friend_request'`,
+    [one, other],
+  );
+  await announcePair(tx, [one, other], ['friends', 'posts', 'notifications']);
+}

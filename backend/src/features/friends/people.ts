@@ -1,0 +1,29 @@
+import type { Sql } from '../../db/types';
+import type { Person } from '@pickup/core/api/friends';
+import { blockedSql } from '../players/privacy';
+
+/** The columns of a `Person`, but for the relation. `user` is the alias of a users row. */
+export function personColumns(user: string): string {
+  return `${user}.id, ${user}.handle, ${user}.display_name AS "displayName",
+    ${user}.photo_url AS "photoUrl", ${user}.city, ${user}.rep`;
+}
+
+/** For players already known not to be blocked. */
+export function relationSql(viewer: string, other: string): string {
+  return `CASE WHEN ${other} = ${viewer} THEN 'self' ELSE coalesce(
+    (SELECT status FROM friendships WHERE user_id = ${viewer} AND other_id = ${other}), 'none') END`;
+}
+
+const PERSON = `SELECT ${personColumns('u')},
+    CASE WHEN b.blocked_id IS NULL THEN ${relationSql('$1', 'u.id')} ELSE 'blocked' END AS relation
+  FROM users u LEFT JOIN blocks b ON b.blocker_id = $1 AND b.blocked_id = u.id
+  WHERE u.id = $2 AND u.active AND (b.blocked_id IS NOT NULL OR NOT ${blockedSql('$1', 'u.id')})`;
+
+/** Undefined alike for a player who is gone and for one who has blocked the viewer. */
+export function findPerson(
+  sql: Sql,
+  viewerId: string,
+  userId: string,
+): Promise<Person | undefined> {
+  return sql.maybeOne<Person>(PERSON, [viewerId, userId]);
+}

@@ -1,0 +1,36 @@
+import type { Parsed } from '@pickup/core/api/endpoint';
+import type { Page } from '@pickup/core/api/fields';
+import type { Person, searchPlayers } from '@pickup/core/api/friends';
+import type { Sql } from '../../db/types';
+import { blockedSql } from '../players/privacy';
+import { nameMatchesSql, searchPrefix } from './names';
+import { personColumns, relationSql } from './people';
+
+// A player can match by more than one term, and some matches are hidden from the caller.
+const TERMS_PER_RESULT = 3;
+
+// Each source stops at its limit, so the work does not grow with the number of players.
+const SEARCH = `SELECT ${personColumns('u')}, ${relationSql('$1', 'u.id')} AS relation FROM (
+    SELECT id, min(place) AS place FROM (
+      SELECT id, '0' COLLATE "C" AS place FROM users WHERE lower(handle) = $2
+      UNION ALL
+      (SELECT f.other_id, '1' || friend.search_name FROM friendships f, LATERAL (
+         SELECT search_name FROM users u WHERE u.id = f.other_id AND ${nameMatchesSql('u', '$3')} OFFSET 0) friend
+       WHERE f.user_id = $1 AND f.status = 'accepted' AND $3 <> '' LIMIT $4)
+      UNION ALL
+      (SELECT user_id, '2' || term FROM player_terms WHERE term >= $3 AND term < $3 || '~' AND $3 <> ''
+       ORDER BY term, user_id LIMIT $4 * ${TERMS_PER_RESULT})
+    ) found GROUP BY id ORDER BY 2, 1) best,
+    LATERAL (SELECT * FROM users WHERE id = best.id AND active OFFSET 0) u
+  WHERE NOT ${blockedSql('$1', 'u.id')} ORDER BY best.place, best.id LIMIT $4`;
+
+/** One page only: typing more narrows a search faster than scrolling does. */
+export async function findPlayers(
+  sql: Sql,
+  viewerId: string,
+  { q, limit }: Parsed<typeof searchPlayers>['query'],
+): Promise<Page<Person>> {
+  const handle = q.replace(/^@/, '').toLowerCase();
+  const items = await sql.rows<Person>(SEARCH, [viewerId, handle, searchPrefix(q), limit]);
+  return { items, next: null };
+}

@@ -1,0 +1,82 @@
+import escapeHtml from 'escape-html';
+import type { Response } from 'express';
+
+/** Markup that is safe to send. Only `html` makes it. */
+class Markup {
+  constructor(readonly source: string) {}
+}
+export type { Markup };
+
+type Part = Markup | string | number | false | null | undefined | readonly Part[];
+
+function render(part: Part): string {
+  if (part instanceof Markup) return part.source;
+  if (typeof part === 'string' || typeof part === 'number') return escapeHtml(String(part));
+  return part ? part.map(render).join('') : '';
+}
+
+/** A template whose values are escaped, unless they came from `html` themselves. */
+export function html(strings: TemplateStringsArray, ...parts: Part[]): Markup {
+  return new Markup(strings.map((string, index) => string + render(parts[index])).join(''));
+}
+
+// The values of mobile/lib/theme.ts, which the server cannot import.
+const STYLE = new Markup(`
+  * { box-sizing: border-box; margin: 0 }
+  body { background: #000; color: #f0ebe1; font: 15px/1.45 system-ui, sans-serif; overflow-wrap: anywhere }
+  main { display: grid; gap: 16px; max-width: 560px; margin: auto; padding: 32px 16px }
+  h1 { font-size: 26px; line-height: 32px; font-weight: 800 }
+  h2 { margin-top: 8px; font-size: 18px; font-weight: 800 }
+  a { color: #f08a3c }
+  img, video { max-width: 100%; border-radius: 12px }
+  .muted { color: #a8a094 }
+  .label { color: #f08a3c; font-size: 11px; font-weight: 800; letter-spacing: 1.4px; text-transform: uppercase }
+  .card { display: grid; gap: 8px; padding: 20px 16px; border: 2px solid #59361b; border-radius: 18px;
+    background: #0e0c0b; text-align: center }
+  .figure { color: #ffb070; font: 700 32px/38px Georgia, serif; font-variant-numeric: lining-nums }
+  .button { display: grid; place-items: center; min-height: 52px; border: 1px solid #f08a3c; border-radius: 12px;
+    background: #f08a3c; color: #000; font-size: 16px; font-weight: 800; text-decoration: none }
+  .button.plain { border-color: #736b60; background: none; color: #f0ebe1 }
+  .button:active { opacity: 0.8 }
+`);
+
+export interface PublicPage {
+  /** The heading, and the title in tabs and link previews. */
+  title: string;
+  /** The line under the title in a link preview. */
+  description?: string;
+  body: Markup;
+  status?: number;
+}
+
+/** Sends a page that needs no sign-in, in the app's look. */
+export function sendPage(
+  response: Response,
+  { title, description, body, status = 200 }: PublicPage,
+): void {
+  const page = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="dark" />
+        <meta name="robots" content="noindex" />
+        <meta property="og:site_name" content="Pickup" />
+        <meta property="og:title" content="${title}" />
+        ${description && html`<meta property="og:description" content="${description}" />`}
+        <link rel="icon" href="data:," />
+        <title>${title} · Pickup</title>
+        <style>
+          ${STYLE}
+        </style>
+      </head>
+      <body>
+        <main>
+          <p class="label">Pickup</p>
+          <h1>${title}</h1>
+          ${body}
+        </main>
+      </body>
+    </html>`;
+  response.status(status).set('Cache-Control', 'no-store').type('html').send(page.source);
+}

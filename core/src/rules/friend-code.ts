@@ -1,0 +1,22 @@
+/** No vowels, so a code spells nothing, and no pairs that look alike, such as 5 and S or 6 and G. */
+export const CODE_ALPHABET = 'CDFHJKMNPQRTWXY34679';
+export const CODE_LENGTH = 8;
+
+const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
+// Phone keyboards turn a hyphen into any of the longer dashes.
+const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
+
+/** The stored form of a typed code, or of a pasted invite link. */
+export function normaliseCode(typed: string): string {
+  const code = /\/i\/([^/?#\s]+)/.exec(typed)?.[1] ?? typed;
+  return code.replace(SEPARATORS, '').toUpperCase();
+}
+
+export function isCode(code: string): boolean {
+  return CODE.test(code);
+}
+
+/** In two halves, to be read aloud. */
+export function spacedCode(code: string): string {
+  return `${code.slice(0, CODE_LENGTH / 2)}-${code.slice(CODE_LENGTH / 2)}`;
+}
