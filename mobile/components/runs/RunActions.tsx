@@ -1,0 +1,70 @@
+import { finishRun, joinRun, leaveRun, type Run, startRun } from '@pickup/core/api/runs';
+import { playedDuring } from '@pickup/core/rules/runs';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Layout';
+import { useWrite } from '@/lib/api/hooks';
+import { useIsOffline } from '@/lib/connection';
+import { toast } from '@/lib/toast';
+
+/** The next step for this player in a run that is not over. */
+export function RunActions({ run }: { run: Run }): ReactElement {
+  const [finishing, setFinishing] = useState(false);
+  const offline = useIsOffline();
+  const input = { params: { id: run.id } };
+  const openCourtside = (): void =>
+    router.push(`/courtside?runId=${run.id}&courtId=${run.courtId}`);
+  const join = useWrite(joinRun, { onSuccess: () => toast.success('You are in.') });
+  const leave = useWrite(leaveRun);
+  const start = useWrite(startRun, { onSuccess: openCourtside });
+  const finish = useWrite(finishRun, { onSuccess: () => setFinishing(false) });
+
+  if (run.can.start) {
+    // Once its time has come, a run takes games whether or not the server heard Start.
+    const begin = (): void =>
+      offline && playedDuring(run, new Date().toISOString())
+        ? openCourtside()
+        : start.mutate(input);
+    return <Button label="Start run" icon="play" busy={start.isPending} onPress={begin} />;
+  }
+  if (run.can.leave) {
+    return (
+      <Button
+        label="Leave run"
+        kind="plain"
+        busy={leave.isPending}
+        onPress={() => leave.mutate(input)}
+      />
+    );
+  }
+  if (!run.joined) {
+    return (
+      <Button
+        label="Join"
+        kind={run.can.join ? 'primary' : 'plain'}
+        busy={join.isPending}
+        onPress={() => join.mutate(input)}
+      />
+    );
+  }
+  return (
+    <Inline>
+      {run.can.finish && (
+        <Button label="Finish run" kind="plain" grow onPress={() => setFinishing(true)} />
+      )}
+      <Button label="Courtside" grow onPress={openCourtside} />
+      {finishing && (
+        <ConfirmSheet
+          title="Finish this run?"
+          message="Games played after this no longer count as part of it."
+          action="Finish"
+          busy={finish.isPending}
+          onConfirm={() => finish.mutate(input)}
+          onClose={() => setFinishing(false)}
+        />
+      )}
+    </Inline>
+  );
+}

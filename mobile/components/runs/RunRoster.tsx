@@ -1,0 +1,107 @@
+import { getGuests } from '@pickup/core/api/games';
+import { addRunGuest, removeRunGuest, type Run } from '@pickup/core/api/runs';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
+import { Inline } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { usePages, useWrite } from '@/lib/api/hooks';
+import { matching } from '@/lib/log/matches';
+import { useFormErrors } from '@/lib/use-form-errors';
+
+const SUGGESTED_GUESTS = 8;
+
+function GuestSheet({ run, onClose }: { run: Run; onClose(): void }): ReactElement {
+  const [name, setName] = useState('');
+  const errors = useFormErrors(['name']);
+  const add = useWrite(addRunGuest, { onSuccess: onClose, onError: errors.show });
+  const submit = (guest: { name: string; guestId?: string }): void => {
+    const body = errors.validate(addRunGuest.body, guest);
+    if (body && !add.isPending) add.mutate({ params: { id: run.id }, body });
+  };
+  const earlier = usePages(getGuests, {}).items.filter(
+    (guest) => !run.guests.some(({ id }) => id === guest.id),
+  );
+  return (
+    <Sheet title="Add a guest" onClose={onClose}>
+      <Field
+        label="Guest name"
+        hint="A guest has no account, and takes one spot."
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={() => submit({ name })}
+        error={errors.of('name')}
+        autoFocus
+      />
+      <Inline wrap>
+        {matching(earlier, name, (guest) => guest.name)
+          .slice(0, SUGGESTED_GUESTS)
+          .map((guest) => (
+            <Chip
+              key={guest.id}
+              label={guest.name}
+              onPress={() => submit({ name: guest.name, guestId: guest.id })}
+            />
+          ))}
+      </Inline>
+      <Button label="Add" busy={add.isPending} onPress={() => submit({ name })} />
+    </Sheet>
+  );
+}
+
+export function RunRoster({ run }: { run: Run }): ReactElement {
+  const [adding, setAdding] = useState(false);
+  const remove = useWrite(removeRunGuest);
+  return (
+    <Section
+      title="Players"
+      action={
+        run.can.addGuest && (
+          <Button label="Add guest" kind="link" small onPress={() => setAdding(true)} />
+        )
+      }
+    >
+      {run.members.map((member) => (
+        <Row
+          key={member.id}
+          testID="run-member"
+          leading={<Avatar player={member} size={36} />}
+          title={member.displayName}
+          subtitle={member.id === run.hostId ? 'Host' : `@${member.handle}`}
+          trailing={
+            <Text variant="value" tone="accent" accessibilityLabel={`${member.rep} REP`}>
+              {member.rep}
+            </Text>
+          }
+          onPress={() => router.push(`/player/${member.id}`)}
+        />
+      ))}
+      {run.guests.map((guest) => (
+        <Row
+          key={guest.id}
+          testID="run-member"
+          leading={<Avatar player={{ displayName: guest.name }} size={36} />}
+          title={guest.name}
+          subtitle="Guest"
+          actions={
+            run.can.removeGuest && (
+              <IconButton
+                icon="close"
+                tone="muted"
+                label={`Remove ${guest.name}`}
+                onPress={() => remove.mutate({ params: { id: run.id, guestId: guest.id } })}
+              />
+            )
+          }
+        />
+      ))}
+      {adding && <GuestSheet run={run} onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}
