@@ -1,10 +1,32 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Feed } from '@/components/feed/Feed';
+import { Hub } from '@/components/home/Hub';
+import { Bell } from '@/components/notifications/Bell';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 
 export default function HomeScreen(): ReactElement {
   return (
-    <Screen root title="Home">
-      {null}
+    <Screen
+      root
+      title="Home"
+      scroll={false}
+      actions={<Bell />}
+      footer={
+        <Inline>
+          <Button
+            label="Courtside"
+            icon="stopwatch-outline"
+            kind="plain"
+            onPress={() => router.push('/courtside')}
+          />
+          <Button label="Log Game" icon="add" grow onPress={() => router.push('/log')} />
+        </Inline>
+      }
+    >
+      <Feed header={<Hub />} />
     </Screen>
   );
 }

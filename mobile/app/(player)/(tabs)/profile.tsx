@@ -1,10 +1,22 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { PlayerCardScreen } from '@/components/player/PlayerCardScreen';
+import { IconButton } from '@/components/ui/Button';
+import { useMe } from '@/lib/use-me';
 
 export default function ProfileScreen(): ReactElement {
   return (
-    <Screen root title="Profile">
-      {null}
-    </Screen>
+    <PlayerCardScreen
+      root
+      title="Profile"
+      card={useMe()}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => router.push('/settings')}
+        />
+      }
+    />
   );
 }

@@ -1,0 +1,18 @@
+import { getPlayer } from '@pickup/core/api/players';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { PlayerCardScreen } from '@/components/player/PlayerCardScreen';
+import { useRead } from '@/lib/api/hooks';
+
+export default function PlayerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const card = useRead(getPlayer, { params: { id } });
+  return (
+    <PlayerCardScreen
+      title="Player Card"
+      card={card}
+      actions={card.data && card.data.relation !== 'self' && <ReportButton kind="user" id={id} />}
+    />
+  );
+}

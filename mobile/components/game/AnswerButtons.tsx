@@ -1,0 +1,46 @@
+import { confirmGame, type Game } from '@pickup/core/api/games';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
+import { useWrite } from '@/lib/api/hooks';
+import { signed } from '@/lib/format';
+import { useMyId } from '@/lib/session';
+import { toast } from '@/lib/toast';
+
+function outcomeOf(game: Game, myId: string): string {
+  if (game.status === 'pending') return 'Noted. It counts once an opponent confirms.';
+  const repDelta = game.players.find(({ userId }) => userId === myId)?.repDelta;
+  return game.rated && typeof repDelta === 'number'
+    ? `Game confirmed: ${signed(repDelta)} REP`
+    : 'Game confirmed';
+}
+
+interface Props {
+  game: Game;
+  /** In a list, where the screen's main action is another. */
+  small?: boolean;
+  onDispute(game: Game): void;
+}
+
+export function AnswerButtons({ game, small, onDispute }: Props): ReactElement {
+  const myId = useMyId();
+  const confirm = useWrite(confirmGame, {
+    onSuccess: (confirmed) => toast.success(outcomeOf(confirmed, myId)),
+  });
+  return (
+    <Inline>
+      <Button label="Dispute" kind="plain" small={small} grow onPress={() => onDispute(game)} />
+      <Button
+        label="Confirm"
+        icon="checkmark"
+        kind={small ? 'secondary' : 'primary'}
+        small={small}
+        grow
+        busy={confirm.isPending && confirm.variables.params.id === game.id}
+        onPress={() =>
+          confirm.mutate({ params: { id: game.id }, body: { revision: game.revision } })
+        }
+      />
+    </Inline>
+  );
+}

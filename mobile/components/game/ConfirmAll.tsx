@@ -1,0 +1,45 @@
+import { MAX_PAGE } from '@pickup/core/api/fields';
+import { confirmGames, type Game, type GameOutcome } from '@pickup/core/api/games';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useWrite } from '@/lib/api/hooks';
+import { plural } from '@/lib/format';
+import { viewpoint } from '@/lib/game/describe';
+import { useMyId } from '@/lib/session';
+import { toast } from '@/lib/toast';
+
+function report({ results }: { results: GameOutcome[] }): void {
+  const refusals = results.flatMap(({ error }) => error ?? []);
+  const confirmed = `${plural(results.length - refusals.length, 'game')} confirmed`;
+  if (refusals[0]) toast.error(`${confirmed}, ${refusals.length} not. ${refusals[0].message}`);
+  else toast.success(confirmed);
+}
+
+/** Confirms the games in the list, at the revisions shown, and never one that has not loaded. */
+export function ConfirmAll({ games, hasMore }: { games: Game[]; hasMore: boolean }): ReactElement {
+  const myId = useMyId();
+  const confirm = useWrite(confirmGames, { onSuccess: report });
+  const batch = games.slice(0, MAX_PAGE);
+  const wins = batch.filter((game) => viewpoint(game, myId).won).length;
+  return (
+    <>
+      <Text variant="small" tone="muted" center>
+        {plural(wins, 'win')} and {plural(batch.length - wins, 'loss', 'losses')}, in the order
+        played
+      </Text>
+      <Button
+        label={
+          hasMore || batch.length < games.length
+            ? `Confirm the first ${batch.length}`
+            : 'Confirm all'
+        }
+        icon="checkmark-done"
+        busy={confirm.isPending}
+        onPress={() =>
+          confirm.mutate({ body: { games: batch.map(({ id, revision }) => ({ id, revision })) } })
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Game } from '@pickup/core/api/games';
+import type { ReactElement } from 'react';
+import { Stat } from '@/components/ui/Figures';
+import { Inline } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Section';
+import { signed, toneOfChange } from '@/lib/format';
+import { useMyId } from '@/lib/session';
+
+/** What the game gave me, or what it would. */
+export function Earnings({ game }: { game: Game }): ReactElement | null {
+  const myId = useMyId();
+  const { repDelta = null, xpDelta = null } =
+    game.players.find(({ userId }) => userId === myId) ?? {};
+  const rep = game.repAtStake ?? (game.rated ? repDelta : null);
+  if (rep === null && xpDelta === null) return null;
+  return (
+    <>
+      <Divider />
+      <Inline gap="none">
+        {rep !== null && (
+          <Stat
+            label={game.repAtStake === null ? 'REP' : 'REP if confirmed'}
+            value={signed(rep)}
+            tone={toneOfChange(rep)}
+          />
+        )}
+        {xpDelta !== null && <Stat label="XP" value={signed(xpDelta)} tone="progress" />}
+      </Inline>
+    </>
+  );
+}

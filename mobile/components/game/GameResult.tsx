@@ -1,0 +1,33 @@
+import type { Game } from '@pickup/core/api/games';
+import type { ReactElement } from 'react';
+import { GameFitness } from '@/components/live/GameFitness';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { dayAndTime } from '@/lib/format';
+import { BoxScore } from './BoxScore';
+import { Earnings } from './Earnings';
+import { GameStatus } from './GameStatus';
+import { Receipt } from './Receipt';
+import { Scoreboard } from './Scoreboard';
+
+export function GameResult({ game }: { game: Game }): ReactElement {
+  return (
+    <>
+      <Column gap="none">
+        <Text variant="strong" center>
+          {game.courtName}
+        </Text>
+        <Text variant="small" tone="muted" center>
+          {dayAndTime(game.playedAt)} · Logged by {game.loggerName}
+        </Text>
+      </Column>
+      <Scoreboard game={game}>
+        <Earnings game={game} />
+      </Scoreboard>
+      <GameStatus game={game} />
+      <BoxScore game={game} />
+      <GameFitness game={game} />
+      <Receipt game={game} />
+    </>
+  );
+}

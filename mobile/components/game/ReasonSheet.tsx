@@ -1,0 +1,77 @@
+import { reason as reasonSchema } from '@pickup/core/api/games';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { z } from 'zod';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
+import { Inline } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useFormErrors } from '@/lib/use-form-errors';
+
+const form = z.object({ reason: reasonSchema });
+
+interface Props {
+  title: string;
+  message: string;
+  action: string;
+  /** Common reasons, which spare typing on court. */
+  presets: readonly string[];
+  send(reason: string): Promise<unknown>;
+  onClose(): void;
+}
+
+export function ReasonSheet({
+  title,
+  message,
+  action,
+  presets,
+  send,
+  onClose,
+}: Props): ReactElement {
+  const [reason, setReason] = useState('');
+  const [leaving, setLeaving] = useState(false);
+  const errors = useFormErrors(['reason']);
+  const sending = useMutation({ mutationFn: send, onSuccess: onClose, onError: errors.show });
+  const typed = reason.trim() !== '' && !presets.includes(reason);
+
+  function submit(): void {
+    const valid = errors.validate(form, { reason });
+    if (valid) sending.mutate(valid.reason);
+  }
+
+  if (leaving) {
+    return (
+      <Sheet title="Discard your reason?" onClose={() => setLeaving(false)}>
+        <Button label="Discard" kind="danger" onPress={onClose} />
+        <Button label="Keep writing" kind="plain" onPress={() => setLeaving(false)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title} onClose={typed ? () => setLeaving(true) : onClose}>
+      <Text variant="small" tone="muted">
+        {message}
+      </Text>
+      <Inline wrap>
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={preset}
+            selected={reason === preset}
+            onPress={() => setReason(typed ? `${preset}. ${reason}` : preset)}
+          />
+        ))}
+      </Inline>
+      <Field
+        label="Reason"
+        value={reason}
+        onChangeText={setReason}
+        error={errors.of('reason')}
+        multiline
+      />
+      <Button label={action} kind="danger" busy={sending.isPending} onPress={submit} />
+    </Sheet>
+  );
+}

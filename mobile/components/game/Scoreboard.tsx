@@ -1,0 +1,72 @@
+import type { Game, Team } from '@pickup/core/api/games';
+import { otherTeam, scoreOf, sideOf, winnerOf } from '@pickup/core/rules/sides';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CourtPanel } from '@/components/player/CourtPanel';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatLabel } from '@/lib/format';
+import { sideName, viewpoint } from '@/lib/game/describe';
+import { useMyId } from '@/lib/session';
+import { space } from '@/lib/theme';
+
+const MAX_FACES = 3;
+
+function Side({ game, team }: { game: Game; team: Team }): ReactElement {
+  const myId = useMyId();
+  const won = team === winnerOf(game);
+  const isVoid = game.status === 'void';
+  return (
+    <Column gap="xs" align="center" grow>
+      <Inline gap="none">
+        {sideOf(game, team)
+          .slice(0, MAX_FACES)
+          .map((line, index) => (
+            <View key={index} style={index > 0 && styles.tucked}>
+              <Avatar player={line} size={44} />
+            </View>
+          ))}
+      </Inline>
+      <Text
+        variant="hero"
+        tone={won && !isVoid ? 'highlight' : 'muted'}
+        style={isVoid && styles.struck}
+      >
+        {scoreOf(game, team)}
+      </Text>
+      <Text variant="smallStrong" center numberOfLines={2} style={styles.name}>
+        {sideName(game, team, myId)}
+      </Text>
+      {won && !isVoid && (
+        <Text variant="label" tone="win">
+          Won
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Both sides and their scores, with my side on the left. */
+export function Scoreboard({ game, children }: { game: Game; children?: ReactNode }): ReactElement {
+  const { team } = viewpoint(game, useMyId());
+  return (
+    <CourtPanel lines="full" testID="scoreboard">
+      <Inline gap="none" align="flex-start">
+        <Side game={game} team={team} />
+        <Text variant="label" tone="muted" style={styles.format}>
+          {formatLabel(game.format)}
+        </Text>
+        <Side game={game} team={otherTeam(team)} />
+      </Inline>
+      {children}
+    </CourtPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tucked: { marginLeft: -space.lg },
+  format: { marginTop: 66, letterSpacing: 0.4, textTransform: 'none' },
+  name: { maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+});

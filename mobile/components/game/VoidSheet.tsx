@@ -1,0 +1,31 @@
+import { type Game, voidGame } from '@pickup/core/api/games';
+import type { ReactElement } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useWrite } from '@/lib/api/hooks';
+import { showError, toast } from '@/lib/toast';
+import { ReasonSheet } from './ReasonSheet';
+
+const STAFF_PRESETS = ['Made-up result', 'Logged twice'];
+const WARNING =
+  'It stops counting for everyone in it, and any REP and XP are taken back. This cannot be undone.';
+
+/** A logger withdraws their own game with a tap. Staff voiding any other game must say why. */
+export function VoidSheet({ game, onClose }: { game: Game; onClose(): void }): ReactElement {
+  const voiding = useWrite(voidGame, {
+    onSuccess: () => toast.success('Game voided'),
+    // Each sheet shows the failure in its own way.
+    onError: () => undefined,
+  });
+  const send = (reason?: string): Promise<Game> =>
+    voiding.mutateAsync({ params: { id: game.id }, body: { reason } });
+  const shared = { title: 'Void this game?', message: WARNING, action: 'Void it', onClose };
+  return game.can.void ? (
+    <ConfirmSheet
+      {...shared}
+      busy={voiding.isPending}
+      onConfirm={() => void send().then(onClose, showError)}
+    />
+  ) : (
+    <ReasonSheet {...shared} presets={STAFF_PRESETS} send={send} />
+  );
+}

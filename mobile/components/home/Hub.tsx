@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { ResumeChip } from '@/components/courtside/ResumeChip';
+import { LiveChip } from '@/components/live/LiveChip';
+import { DraftChip } from '@/components/log/DraftChip';
+import { PendingSync } from '@/components/log/PendingSync';
+import { Loaded } from '@/components/ui/States';
+import { useMe } from '@/lib/use-me';
+import { RepCard } from './RepCard';
+import { Shortcuts } from './Shortcuts';
+import { ToConfirm } from './ToConfirm';
+
+/** The top of Home, above the feed. */
+export function Hub(): ReactElement {
+  return (
+    <>
+      <Loaded query={useMe()}>{(me) => <RepCard me={me} />}</Loaded>
+      <LiveChip />
+      <ResumeChip />
+      <DraftChip />
+      <PendingSync />
+      <ToConfirm />
+      <Shortcuts />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { PlayerCard } from '@pickup/core/api/players';
+import { ESTABLISHED_OPPONENTS } from '@pickup/core/rules/rep';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stat } from '@/components/ui/Figures';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { CourtPanel } from './CourtPanel';
+import { Foil } from './Foil';
+import { LevelMeter, TierMeter } from './Meters';
+import { RimAvatar } from './RimAvatar';
+
+export function PlayerHero({ player }: { player: PlayerCard }): ReactElement {
+  const { wins, losses, streakDays } = player;
+  const played = wins + losses;
+  return (
+    <CourtPanel lines="half" testID="player-card">
+      <Column gap="none" align="center">
+        <RimAvatar player={player} size={84} />
+        <Text variant="title" center numberOfLines={2} style={styles.name}>
+          {player.displayName}
+        </Text>
+        <Text variant="small" tone="muted" center>
+          @{player.handle} ·{' '}
+          <Text variant="small" tone="muted" style={styles.position}>
+            {player.position}
+          </Text>{' '}
+          · {player.city}
+        </Text>
+      </Column>
+      <Column gap="none" align="center">
+        <Inline align="baseline">
+          <Foil testID="card-rep">{player.rep}</Foil>
+          <Text variant="label" tone="highlight">
+            REP
+          </Text>
+        </Inline>
+        {player.provisional && (
+          <Text variant="detail" tone="muted" center>
+            Provisional · {player.opponents} of {ESTABLISHED_OPPONENTS} opponents faced
+          </Text>
+        )}
+      </Column>
+      <TierMeter rep={player.rep} />
+      <LevelMeter xp={player.xp} />
+      <Divider />
+      <Inline gap="none">
+        <Stat label="Record" value={`${wins}–${losses}`} />
+        <Stat
+          label="Win rate"
+          value={played > 0 ? `${Math.round((100 * wins) / played)}%` : null}
+        />
+        <Stat label="Day streak" value={streakDays} tone={streakDays > 0 ? 'highlight' : 'text'} />
+      </Inline>
+    </CourtPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%' },
+  position: { textTransform: 'capitalize' },
+});

@@ -1,0 +1,72 @@
+import type { PlayerCard } from '@pickup/core/api/players';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AchievementShelf } from '@/components/achievements/AchievementShelf';
+import { ChallengeButton } from '@/components/challenges/ChallengeButton';
+import { PlayerPosts } from '@/components/feed/PlayerPosts';
+import { RelationActions } from '@/components/friends/RelationActions';
+import { Crowns } from '@/components/king/Crowns';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stat } from '@/components/ui/Figures';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { PlayedCourts } from './PlayedCourts';
+import { PlayerHero } from './PlayerHero';
+import { RepTrail } from './RepTrail';
+
+function Averages({ points, assists, rebounds }: PlayerCard['averages']): ReactElement {
+  return (
+    <Section title="Per game">
+      <Card>
+        <Inline gap="none">
+          <Stat label="Points" value={points?.toFixed(1) ?? null} />
+          <Stat label="Assists" value={assists?.toFixed(1) ?? null} />
+          <Stat label="Rebounds" value={rebounds?.toFixed(1) ?? null} />
+        </Inline>
+      </Card>
+    </Section>
+  );
+}
+
+/** Everything on a Player Card above its history. */
+export function PlayerOverview({
+  player,
+  isNew,
+}: {
+  player: PlayerCard;
+  isNew: boolean;
+}): ReactElement {
+  const isMe = player.relation === 'self';
+  const hasGames = player.games > 0;
+  return (
+    <>
+      <PlayerHero player={player} />
+      <Column gap="sm">
+        {isNew && (
+          <Button label="Log your first game" icon="add" onPress={() => router.push('/log')} />
+        )}
+        <RelationActions player={player} />
+        {!isMe && <ChallengeButton player={player} />}
+      </Column>
+      {hasGames && <Averages {...player.averages} />}
+      {player.ranked && player.historyVisible && (
+        <Section
+          title="REP over time"
+          action={
+            isMe && (
+              <Button label="Receipts" kind="link" small onPress={() => router.push('/rep')} />
+            )
+          }
+        >
+          <RepTrail userId={player.id} />
+        </Section>
+      )}
+      <Crowns userId={player.id} />
+      <AchievementShelf userId={player.id} />
+      {hasGames && player.historyVisible && <PlayedCourts userId={player.id} />}
+      <PlayerPosts userId={player.id} />
+      <Section title="Game history" />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { SERVER_URL } from '../device/server-url';
+import { shareText } from '../device/share';
+import { showError } from '../toast';
+
+/** Nothing reaches a closed app, so players nudge each other. The link opens the reader's own inbox. */
+export function shareInboxLink(): void {
+  shareText(`Our games are on Pickup. Confirm yours: ${SERVER_URL}/app/inbox`).catch(showError);
+}
