@@ -29,3 +29,26 @@ CREATE TABLE run_members (
   PRIMARY KEY (run_id, user_id)
 );
 CREATE INDEX run_members_by_user ON run_members (user_id, run_id);
+
+CREATE TABLE court_photos (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  court_id uuid NOT NULL REFERENCES courts,
+  user_id uuid NOT NULL REFERENCES users,
+  url text NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX court_photos_by_court ON court_photos (court_id, created_at, id);
+CREATE INDEX court_photos_by_user ON court_photos (user_id);
+
+-- The outcome of a request is its court's status. This holds the rest.
+CREATE TABLE court_requests (
+  court_id uuid PRIMARY KEY REFERENCES courts,
+  -- Null once the requester has deleted their account.
+  user_id uuid REFERENCES users,
+  created_at timestamptz NOT NULL,
+  decided_at timestamptz,
+  decided_by uuid REFERENCES users,
+  reason text
+);
+CREATE INDEX court_requests_by_user ON court_requests (user_id, created_at, court_id);
+CREATE INDEX court_requests_waiting ON court_requests (created_at, court_id) WHERE decided_at IS NULL;

@@ -5,6 +5,7 @@ import { RUN_LASTS_MS, type RunStage } from '@pickup/core/rules/runs';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { conflict, forbidden, notFound } from '../../refusal';
+import { reviewTournament } from '../achievements/checks';
 import { LIVE_COURT } from '../games/write';
 import { lockRun, refreshMembers, type StoredRun } from './stored';
 
@@ -72,6 +73,7 @@ async function close(tx: Tx, run: StoredRun, stage: 'done' | 'cancelled'): Promi
 
 async function complete(tx: Tx, run: StoredRun): Promise<void> {
   await close(tx, run, 'done');
+  if (run.tournament) await reviewTournament(tx, run.id);
   await refreshMembers(tx, run);
 }
 

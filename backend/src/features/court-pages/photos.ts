@@ -1,0 +1,75 @@
+import { type CourtPhoto, MAX_PHOTOS_PER_PLAYER } from '@pickup/core/api/court-pages';
+import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import { z } from 'zod';
+import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import type { Sql, Tx } from '../../db/types';
+import { conflict, forbidden, notFound } from '../../refusal';
+import type { Caller } from '../auth/sign-ins';
+import { LIVE_COURT } from '../games/write';
+import { lockPlayers } from '../ledger/lock';
+import { claimMedia, releaseMedia } from '../media/uses';
+import { blockedSql } from '../players/privacy';
+import { playerRefSql } from '../players/rows';
+
+export async function listPhotos(
+  sql: Sql,
+  viewerId: string,
+  courtId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<CourtPhoto>> {
+  const before = readCursor(cursor, z.tuple([instant, id])) ?? [new Date('9999'), LAST_ID];
+  const rows = await sql.rows<CourtPhoto & { at: string }>(
+    `SELECT p.id, p.url, p.created_at AS at, ${playerRefSql('u')} AS author
+     FROM court_photos p JOIN users u ON u.id = p.user_id
+     WHERE p.court_id = ${LIVE_COURT('$2')} AND (p.created_at, p.id) < ($3, $4)
+       AND u.active AND NOT ${blockedSql('$1', 'u.id')}
+     ORDER BY p.created_at DESC, p.id DESC LIMIT $5`,
+    [viewerId, courtId, ...before, limit + 1],
+  );
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.at, row.id],
+    ({ at: _at, ...photo }) => photo,
+  );
+}
+
+export async function addPhoto(
+  tx: Tx,
+  userId: string,
+  courtId: string,
+  url: string,
+): Promise<{ id: string }> {
+  await lockPlayers(tx, [userId]);
+  const court = await tx.maybeOne<{ id: string; mine: number }>(
+    `SELECT id, (SELECT count(*) FROM court_photos WHERE court_id = c.id AND user_id = $2) AS mine
+     FROM courts c WHERE id = ${LIVE_COURT('$1')} AND status <> 'rejected' FOR SHARE`,
+    [courtId, userId],
+  );
+  if (!court) throw notFound('court');
+  if (court.mine >= MAX_PHOTOS_PER_PLAYER) {
+    const message = `You have ${MAX_PHOTOS_PER_PLAYER} photos here already. Remove one first.`;
+    throw conflict('too_many_photos', message);
+  }
+  await claimMedia(tx, { ownerId: userId, url, use: 'court_photo', field: 'url' });
+  return tx.one(
+    'INSERT INTO court_photos (court_id, user_id, url, created_at) VALUES ($1, $2, $3, $4) RETURNING id',
+    [court.id, userId, url, new Date()],
+  );
+}
+
+export async function deleteCourtPhoto(tx: Tx, photoId: string): Promise<void> {
+  const text = 'DELETE FROM court_photos WHERE id = $1 RETURNING url';
+  const photo = await tx.maybeOne<{ url: string }>(text, [photoId]);
+  if (photo) await releaseMedia(tx, photo.url);
+}
+
+export async function removePhoto(tx: Tx, caller: Caller, photoId: string): Promise<void> {
+  const text = 'SELECT user_id AS "userId" FROM court_photos WHERE id = $1';
+  const photo = await tx.maybeOne<{ userId: string }>(text, [photoId]);
+  if (!photo) throw notFound('photo');
+  if (photo.userId !== caller.id && !caller.isStaff) {
+    throw forbidden('Only the player who added a photo can remove it.');
+  }
+  await deleteCourtPhoto(tx, photoId);
+}
