@@ -5,7 +5,8 @@ import { unlockAchievements } from './unlock';
 export async function reviewTournament(tx: Tx, runId: string): Promise<void> {
   await tx.run(
     `INSERT INTO achievement_checks (user_id)
-     SELECT DISTINCT r.user_id FROM games g JOIN results r ON r.game_id = g.id WHERE g.run_id = $1`,
+     SELECT DISTINCT r.user_id FROM games g JOIN results r ON r.game_id = g.id
+     WHERE g.run_id = $1 AND (SELECT tournament FROM runs WHERE id = $1)`,
     [runId],
   );
 }

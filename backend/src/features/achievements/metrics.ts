@@ -1,4 +1,8 @@
-import { highestThreshold, type Metric } from '@pickup/core/rules/achievements';
+import {
+  highestThreshold,
+  type Metric,
+  TOURNAMENT_MIN_ACCOUNTS,
+} from '@pickup/core/rules/achievements';
 
 /** Counts rows only as far as any achievement needs, so a long record costs no more to read. */
 function countUpTo(metric: Metric, rows: string): string {
@@ -12,6 +16,18 @@ const COURTS = `WITH RECURSIVE visited AS (
     UNION ALL
     SELECT (${PLAYED} AND court_id > v.court_id ORDER BY court_id LIMIT 1) FROM visited v WHERE v.court_id IS NOT NULL)
   SELECT FROM visited WHERE court_id IS NOT NULL`;
+
+const TOURNAMENTS = `SELECT FROM (
+    SELECT DISTINCT run_id FROM results WHERE user_id = u.id AND run_id IS NOT NULL AND won IS NOT NULL) mine
+  WHERE (SELECT tournament FROM runs WHERE id = mine.run_id)`;
+
+// A title is paid for good, so it waits until no game of the run could still change the count. A tie shares it.
+const TITLES = `${TOURNAMENTS} AND CASE WHEN (SELECT stage = 'done' FROM runs WHERE id = mine.run_id)
+    AND NOT EXISTS (SELECT FROM games WHERE run_id = mine.run_id AND status IN ('pending', 'disputed')) THEN (
+      SELECT count(*) >= ${TOURNAMENT_MIN_ACCOUNTS} AND max(wins) > 0 AND max(wins) = max(wins) FILTER (WHERE user_id = u.id)
+      FROM (SELECT r.user_id, count(*) FILTER (WHERE r.won AND r.rated) AS wins
+            FROM games g JOIN results r ON r.game_id = g.id
+            WHERE g.run_id = mine.run_id AND r.won IS NOT NULL GROUP BY r.user_id) standings) END`;
 
 const METRIC_SQL: Record<Metric, string> = {
   points: 'u.points',
@@ -27,8 +43,8 @@ const METRIC_SQL: Record<Metric, string> = {
     'referrals',
     `SELECT FROM referrals WHERE inviter_id = u.id AND (SELECT rated_games > 0 FROM users WHERE id = invitee_id)`,
   ),
-  tournaments: '0',
-  titles: '0',
+  tournaments: countUpTo('tournaments', TOURNAMENTS),
+  titles: countUpTo('titles', TITLES),
 };
 
 /** A JSON object of these counts for the row `users u`. */

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import type { ChallengeInput } from '@pickup/core/api/challenges';
+import { checkChallenge } from '@pickup/core/rules/challenge';
+import { nextKingChallenge } from '@pickup/core/rules/crown';
+import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { accepted, conflict, forbidden, invalid, notFound } from '../../refusal';
+import { LIVE_COURT } from '../games/write';
+import { lastKingChallengeSql } from '../kings/read';
+import { lockThrone } from '../kings/throne';
+import { lockPlayers } from '../ledger/lock';
+import { blockedSql } from '../players/privacy';
+import { refreshChallenges } from './end';
+
+interface Court {
+  id: string;
+  name: string;
+}
+
+async function requireCourt(tx: Tx, courtId: string): Promise<Court> {
+  const court = await tx.maybeOne<Court>(
+    `SELECT id, name FROM courts WHERE id = ${LIVE_COURT('$1')} AND status <> 'rejected'`,
+    [courtId],
+  );
+  if (!court) throw notFound('court', 'courtId');
+  return court;
+}
+
+async function requireOpponent(tx: Tx, fromId: string, toId: string): Promise<void> {
+  const opponent = await tx.maybeOne<{ blocked: boolean }>(
+    `SELECT ${blockedSql('$1', 'u.id')} AS blocked FROM users u WHERE u.id = $2 AND u.active`,
+    [fromId, toId],
+  );
+  if (!opponent) throw notFound('player', 'toId');
+  if (opponent.blocked) throw forbidden('You cannot challenge this player.', 'toId');
+}
+
+/** The reign that a court-king challenge puts at stake. */
+async function reignAtStake(tx: Tx, fromId: string, toId: string, court: Court): Promise<number> {
+  const reign = await lockThrone(tx, court.id);
+  if (reign?.userId !== toId)
+    throw conflict('not_king', `This player is not the king of ${court.name}.`, 'toId');
+  const { sentAt } = await tx.one<{ sentAt: string | null }>(
+    `SELECT ${lastKingChallengeSql('$1', '$2')} AS "sentAt"`,
+    [fromId, toId],
+  );
+  if (nextKingChallenge(sentAt, new Date()))
+    throw conflict('too_soon', 'You can challenge the same king only once in 24 hours.', 'toId');
+  return reign.id;
+}
+
+const idTaken = (): Error =>
+  conflict('id_taken', 'A different challenge was already sent with this id.', 'id');
+
+async function isResend(tx: Tx, fromId: string, input: ChallengeInput): Promise<boolean> {
+  const stored = await tx.maybeOne<{ same: boolean }>(
+    'SELECT (from_id, to_id, kind, format, deadline) = ($2, $3, $4, $5, $6) AS same FROM challenges WHERE id = $1',
+    [input.id, fromId, input.toId, input.kind, input.format, input.deadline],
+  );
+  if (stored?.same === false) throw idTaken();
+  return stored !== undefined;
+}
+
+/** Resolves to the challenge's id. */
+export async function send(tx: Tx, fromId: string, input: ChallengeInput): Promise<string> {
+  const { id = randomUUID(), toId, kind, format, deadline, courtId } = input;
+  if (toId === fromId) throw invalid('toId', 'You cannot challenge yourself.');
+  // Orders this against a block, a deletion and the same player's other challenges.
+  await lockPlayers(tx, [fromId, toId]);
+  if (input.id && (await isResend(tx, fromId, input))) return id;
+  accepted(checkChallenge(input, new Date()));
+  await requireOpponent(tx, fromId, toId);
+  const court = courtId ? await requireCourt(tx, courtId) : undefined;
+  const forCrown = kind === 'court_king' ? court : undefined;
+  const reignId = forCrown ? await reignAtStake(tx, fromId, toId, forCrown) : null;
+  const inserted = await tx.run(
+    `INSERT INTO challenges (id, from_id, to_id, kind, format, court_id, reign_id, deadline, status, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'sent', $9) ON CONFLICT (id) DO NOTHING`,
+    [id, fromId, toId, kind, format, court?.id ?? null, reignId, deadline, new Date()],
+  );
+  if (!inserted) throw idTaken();
+  await notify(tx, toId, {
+    kind: 'challenge_received',
+    actorId: fromId,
+    text: forCrown
+      ? `challenged you for your crown at ${forCrown.name}.`
+      : `challenged you to a ${format} game.`,
+    link: `/challenge/${id}`,
+  });
+  await refreshChallenges(tx, [fromId]);
+  return id;
+}

@@ -1,0 +1,8 @@
+import { getCrowns, getThrone } from '@pickup/core/api/kings';
+import { listCrowns, readThrone } from '../features/kings/read';
+import { type Route, route } from '../middleware/route';
+
+export const routes: Route[] = [
+  route(getThrone, ({ db, me, params }) => readThrone(db, me.id, params.id)),
+  route(getCrowns, ({ db, params, query }) => listCrowns(db, params.id, query)),
+];
