@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS } from './days';
+import { HOUR_MS } from './days';
 import { isRated, type Scoresheet, taggedIds, winnerOf } from './sides';
 
 export const CASCADE_KINGS = 3;
 export const CASCADE_PERCENT = 10;
 export const KING_CHALLENGE_GAP_MS = 24 * HOUR_MS;
-export const IDLE_KING_MS = 90 * DAY_MS;
+export const IDLE_KING_DAYS = 90;
 
 /** The account that a game could crown: the winner of a rated 1v1. */
 export function contenderOf(game: Scoresheet): string | undefined {

@@ -1,5 +1,16 @@
 import type { PlayerCard } from '@pickup/core/api/players';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 
-export function ChallengeButton(_props: { player: PlayerCard }): null {
-  return null;
+export function ChallengeButton({ player }: { player: PlayerCard }): ReactElement | null {
+  if (player.relation === 'self' || player.relation === 'blocked') return null;
+  return (
+    <Button
+      label="Challenge"
+      kind="secondary"
+      icon="flash-outline"
+      onPress={() => router.push(`/challenge/new?toId=${player.id}`)}
+    />
+  );
 }

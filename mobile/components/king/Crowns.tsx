@@ -1,3 +1,37 @@
-export function Crowns(_props: { userId: string }): null {
-  return null;
+import { getCrowns } from '@pickup/core/api/kings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { usePages } from '@/lib/api/hooks';
+import { CrownIcon } from './CrownIcon';
+import { reignLabel } from './reign-label';
+
+export function Crowns({ userId }: { userId: string }): ReactElement | null {
+  const { query, items } = usePages(getCrowns, { params: { id: userId } });
+  if (items.length === 0) return null;
+  return (
+    <Section title="Crowns">
+      {items.map(({ courtId, courtName, city, kingSince }) => (
+        <Row
+          key={courtId}
+          testID="crown"
+          leading={<CrownIcon />}
+          title={courtName}
+          subtitle={[reignLabel(kingSince), city].filter(Boolean).join(' · ')}
+          onPress={() => router.push(`/court/${courtId}`)}
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label="More crowns"
+          kind="link"
+          small
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@pickup/core/rules/days';
-import { IDLE_KING_MS } from '@pickup/core/rules/crown';
+import { IDLE_KING_DAYS } from '@pickup/core/rules/crown';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { endChallengesOf } from '../challenges/end';
@@ -10,13 +10,13 @@ import { endReign } from './throne';
 export async function vacateIfIdle(tx: Tx, courtId: string, kingId: string): Promise<void> {
   const recent = await tx.maybeOne(
     'SELECT FROM results WHERE court_id = $1 AND user_id = $2 AND rated AND played_at >= $3 LIMIT 1',
-    [courtId, kingId, new Date(Date.now() - IDLE_KING_MS)],
+    [courtId, kingId, new Date(Date.now() - IDLE_KING_DAYS * DAY_MS)],
   );
   if (recent) return;
   const { name } = await endReign(tx, courtId);
   await notify(tx, kingId, {
     kind: 'dethroned',
-    text: `Your crown at ${name} is vacant: a challenge went unplayed, and you have no rated game there in ${IDLE_KING_MS / DAY_MS} days.`,
+    text: `Your crown at ${name} is vacant: a challenge went unplayed, and you have no rated game there in ${IDLE_KING_DAYS} days.`,
     link: `/court/${courtId}`,
   });
 }

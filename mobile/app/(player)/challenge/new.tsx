@@ -1,0 +1,95 @@
+import { sendChallenge } from '@pickup/core/api/challenges';
+import { type Format, FORMATS } from '@pickup/core/api/games';
+import { CASCADE_KINGS, CASCADE_PERCENT } from '@pickup/core/rules/crown';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfHour } from 'date-fns/startOfHour';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { CourtField, OpponentField } from '@/components/challenges/ChallengeFields';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choice';
+import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { Labelled } from '@/components/ui/Field';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useWrite } from '@/lib/api/hooks';
+import { formatLabel } from '@/lib/format';
+import { useFormErrors } from '@/lib/use-form-errors';
+
+const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: formatLabel(value) }));
+
+interface Terms {
+  toId?: string;
+  courtId?: string;
+  format: Format;
+  deadline: Date;
+}
+
+export default function NewChallengeScreen(): ReactElement {
+  const link = useLocalSearchParams<{ toId?: string; courtId?: string; kind?: string }>();
+  const forCrown = link.kind === 'court_king';
+  // The id lasts as long as the terms do, so that trying again after a lost reply sends one challenge.
+  const [terms, setTerms] = useState<Terms & { id: string }>(() => ({
+    id: randomUUID(),
+    toId: link.toId,
+    courtId: link.courtId,
+    format: '1v1',
+    deadline: addWeeks(startOfHour(new Date()), 1),
+  }));
+  const change = (changes: Partial<Terms>): void =>
+    setTerms({ ...terms, ...changes, id: randomUUID() });
+  const errors = useFormErrors(['toId', 'courtId', 'deadline']);
+  const send = useWrite(sendChallenge, {
+    onSuccess: ({ id }) => router.replace(`/challenge/${id}`),
+    onError: errors.show,
+  });
+
+  function submit(): void {
+    const kind = forCrown ? 'court_king' : 'player';
+    const values = { ...terms, kind, deadline: terms.deadline.toISOString() };
+    const body = errors.validate(sendChallenge.body, values);
+    if (body) send.mutate({ body });
+  }
+
+  return (
+    <Screen
+      title={forCrown ? 'Challenge King' : 'New Challenge'}
+      footer={<Button label="Send Challenge" busy={send.isPending} onPress={submit} />}
+    >
+      <OpponentField
+        value={terms.toId}
+        error={errors.of('toId') && (terms.toId ? errors.of('toId') : 'Choose who to challenge.')}
+        onChange={link.toId ? undefined : (toId) => change({ toId })}
+      />
+      {!forCrown && (
+        <Labelled label="Format">
+          <Segmented
+            label="Format"
+            options={FORMAT_OPTIONS}
+            value={terms.format}
+            onChange={(format) => change({ format })}
+          />
+        </Labelled>
+      )}
+      <CourtField
+        value={terms.courtId}
+        error={errors.of('courtId')}
+        onChange={forCrown ? undefined : (courtId) => change({ courtId })}
+      />
+      <Labelled label="Deadline" error={errors.of('deadline')}>
+        <DateTimeInput
+          label="Deadline"
+          value={terms.deadline}
+          onChange={(deadline) => change({ deadline })}
+        />
+      </Labelled>
+      {forCrown && (
+        <Text variant="small" tone="muted">
+          Win the 1v1 to take the crown. On top of the game’s REP you get {CASCADE_PERCENT}% of the
+          last gain here of each of up to {CASCADE_KINGS} earlier kings.
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { acceptChallenge, type Challenge, declineChallenge } from '@pickup/core/api/challenges';
+import { IDLE_KING_DAYS } from '@pickup/core/rules/crown';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Layout';
+import { useWrite } from '@/lib/api/hooks';
+import { useMyId } from '@/lib/session';
+import { awaitsMe, opponentIn } from './wording';
+
+interface Props {
+  challenge: Challenge;
+}
+
+const IDLE_WARNING = `If you have no rated game at this court in the last ${IDLE_KING_DAYS} days, your crown goes vacant.`;
+
+function Answer({ challenge: { id, kind } }: Props): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const accept = useWrite(acceptChallenge);
+  const decline = useWrite(declineChallenge, { onSuccess: () => setAsking(false) });
+  return (
+    <Inline>
+      <Button label="Decline" kind="plain" grow onPress={() => setAsking(true)} />
+      <Button
+        label="Accept"
+        grow
+        busy={accept.isPending}
+        onPress={() => accept.mutate({ params: { id } })}
+      />
+      {asking && (
+        <ConfirmSheet
+          title="Decline this challenge?"
+          message={kind === 'court_king' ? IDLE_WARNING : 'It ends, and its trash talk closes.'}
+          action="Decline challenge"
+          busy={decline.isPending}
+          onConfirm={() => decline.mutate({ params: { id } })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+/** The one next step, which depends on the challenge's state and on my side of it. */
+export function ChallengeActions({ challenge }: Props): ReactElement | null {
+  const myId = useMyId();
+  const { id, format, courtId, gameId, status, canLog } = challenge;
+  if (awaitsMe(challenge, myId)) return <Answer challenge={challenge} />;
+  if (gameId)
+    return (
+      <Button label="View game" kind="secondary" onPress={() => router.push(`/game/${gameId}`)} />
+    );
+  if (!canLog) return null;
+  const opponentId = opponentIn(challenge, myId).id;
+  const params = { challengeId: id, opponentId, format, ...(courtId && { courtId }) };
+  const late = status === 'expired';
+  return (
+    <Button
+      label={late ? 'Played in time? Log it' : 'Log Game'}
+      kind={late ? 'plain' : 'primary'}
+      onPress={() => router.push({ pathname: '/log', params })}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Challenge } from '@pickup/core/api/challenges';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Tag } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useMyId } from '@/lib/session';
+import { awaitsMe, opponentIn, progressOf, STATES, termsOf } from './wording';
+
+interface Props {
+  challenge: Challenge;
+  onPress?: () => void;
+}
+
+export function ChallengeSummary({ challenge, onPress }: Props): ReactElement {
+  const myId = useMyId();
+  const opponent = opponentIn(challenge, myId);
+  const waiting = awaitsMe(challenge, myId);
+  const state = waiting
+    ? { label: 'Your move', tone: 'accent' as const }
+    : STATES[challenge.status];
+  return (
+    <Card kind={waiting ? 'urgent' : 'plain'} onPress={onPress} testID="challenge">
+      <Inline gap="md">
+        <Avatar player={opponent} />
+        <Column gap="none" grow>
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {challenge.fromId === myId ? 'You challenged' : 'Challenge from'}
+          </Text>
+          <Text variant="strong" numberOfLines={1}>
+            {opponent.displayName}
+          </Text>
+        </Column>
+        <Tag {...state} />
+      </Inline>
+      <Column gap="none">
+        <Text variant="smallStrong" tone={challenge.kind === 'court_king' ? 'honour' : 'text'}>
+          {termsOf(challenge)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {progressOf(challenge, myId)}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
