@@ -1,13 +1,7 @@
 import type { Db } from '../../src/db/types';
+import { addCourts, type NewCourt } from '../../src/features/courts/write';
 
-/** Adds an active outdoor court, and resolves to its id. */
-export async function insertCourt(
-  db: Db,
-  { name, lat, lng }: { name: string; lat: number; lng: number },
-) {
-  const { id } = await db.one<{ id: string }>(
-    `INSERT INTO courts (name, lat, lng, surface, source, status) VALUES ($1, $2, $3, 'outdoor', 'app', 'active') RETURNING id`,
-    [name, lat, lng],
-  );
-  return id;
+/** Adds an active court, outdoor unless it says otherwise, and resolves to its id. */
+export async function insertCourt(db: Db, court: NewCourt) {
+  return (await addCourts(db, [court]))[0]!;
 }

@@ -1,45 +1,52 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, idParams, numeric, pageOf, pageQuery, searchText } from './fields';
+import { id, idParams, pageOf, pageQuery, searchText } from './fields';
+import { near, placeSchema, viewport } from './places';
+
+export { latitude, longitude, near } from './places';
 
 export const SURFACES = ['indoor', 'outdoor'] as const;
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+export type Surface = (typeof SURFACES)[number];
 
-/** `LAT,LNG` in a query. */
-export const near = z
-  .string()
-  .regex(/^[^,]+,[^,]+$/, 'Near must be a latitude and a longitude, like 40.73,-74.')
-  .transform((value): { latitude: unknown; longitude: unknown } => {
-    const [lat, lng] = value.split(',');
-    return { latitude: lat, longitude: lng };
-  })
-  .pipe(z.object({ latitude: numeric(latitude), longitude: numeric(longitude) }))
-  .transform((point) => ({ lat: point.latitude, lng: point.longitude }));
+export const OSM_CREDIT = '© OpenStreetMap contributors';
+export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export const courtSchema = z.object({
   id,
   name: z.string(),
   lat: z.number(),
   lng: z.number(),
+  /** Empty when unknown. */
   address: z.string(),
   city: z.string().nullable(),
   surface: z.enum(SURFACES),
   source: z.enum(['app', 'osm', 'mapsearch', 'request']),
   osmId: z.string().nullable(),
   status: z.enum(['pending', 'active', 'rejected']),
+  hoops: z.number().nullable(),
+  lit: z.boolean().nullable(),
+  /** `restricted` is for members, pupils or customers, or by booking. */
+  access: z.enum(['public', 'restricted']).nullable(),
+  /** A starter court, whose pin may be some way off. */
+  approximate: z.boolean(),
+  /** Whose data this is, ready to show. Null for a player's request. */
+  credit: z.string().nullable(),
   kingUserId: id.nullable(),
   kingSince: z.string().nullable(),
+  /** From `near`, where the call has one. */
   distanceM: z.number().nullable(),
 });
 export type Court = z.infer<typeof courtSchema>;
+
+const filters = { surface: z.enum(SURFACES).optional() };
+export type CourtFilters = z.output<z.ZodObject<typeof filters>>;
 
 export const getNearbyCourts = endpoint({
   method: 'GET',
   path: '/courts',
   summary: 'Active courts, nearest first',
   topics: ['courts'],
-  query: pageQuery().extend({ near, surface: z.enum(SURFACES).optional() }),
+  query: pageQuery().extend({ near, ...filters }),
   reply: pageOf(courtSchema),
 });
 
@@ -48,12 +55,40 @@ export const searchCourts = endpoint({
   path: '/courts/search',
   summary: 'Courts and pending requests by name, park, street or city',
   topics: ['courts'],
-  query: pageQuery(20).extend({
-    q: searchText,
-    near: near.optional(),
-    surface: z.enum(SURFACES).optional(),
+  query: pageQuery(20).extend({ q: searchText, near: near.optional(), ...filters }),
+  reply: pageOf(courtSchema).extend({
+    /** The city that the text was taken to name, in whole or in part, even if it has no court. */
+    place: placeSchema.nullable(),
   }),
-  reply: pageOf(courtSchema),
+});
+
+export const pinSchema = courtSchema.pick({
+  id: true,
+  name: true,
+  lat: true,
+  lng: true,
+  surface: true,
+});
+export type Pin = z.infer<typeof pinSchema>;
+
+export const clusterSchema = z.object({
+  /** Stays the same while the map pans. */
+  key: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  count: z.number(),
+  /** Its courts lie within this many degrees of it, each way. */
+  span: z.number(),
+});
+export type Cluster = z.infer<typeof clusterSchema>;
+
+export const getCourtClusters = endpoint({
+  method: 'GET',
+  path: '/courts/clusters',
+  summary: "Active courts in a map's view: clusters, and pins for those that stand alone",
+  topics: ['courts'],
+  query: viewport.safeExtend(filters),
+  reply: z.object({ clusters: z.array(clusterSchema), pins: z.array(pinSchema) }),
 });
 
 export const getCourt = endpoint({

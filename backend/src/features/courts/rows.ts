@@ -1,0 +1,26 @@
+import type { Court, CourtFilters } from '@pickup/core/api/courts';
+import { distanceM, EARTH_RADIUS_M, type Point } from '@pickup/core/rules/geo';
+
+/** The columns of a Court, from `courts c`, with a null `distanceM`. */
+export const COURT = `c.id, c.name, c.lat, c.lng, c.address, c.city, c.surface, c.source,
+  c.osm_id AS "osmId", c.status, c.hoops, c.lit, c.access, c.approximate, c.credit,
+  c.king_user_id AS "kingUserId", c.king_since AS "kingSince", NULL AS "distanceM"`;
+
+/** Fills in `distanceM`, to the decimetre. */
+export function measureFrom<C extends Court>(from: Point | undefined, courts: C[]): C[] {
+  if (from)
+    for (const court of courts) court.distanceM = Math.round(distanceM(from, court) * 10) / 10;
+  return courts;
+}
+
+/** A distance on the ground as one between `point` columns, erring on the long side. */
+export function chordOf(metres: number): number {
+  return (metres + 0.01) / EARTH_RADIUS_M;
+}
+
+const ON_SURFACE = { indoor: `c.surface = 'indoor'`, outdoor: `c.surface = 'outdoor'` };
+
+/** A condition on `courts c`. It is spelled out so that the planner can pick a partial index. */
+export function passing({ surface }: CourtFilters): string {
+  return surface ? ON_SURFACE[surface] : 'true';
+}

@@ -1,0 +1,144 @@
+import type { Sql } from '../../../db/types';
+import { oneEditFrom } from '../../../one-edit';
+import { FILLER, shortForm } from '../words';
+
+/** One typed word and what may stand for it in a court. */
+export interface Term {
+  word: string;
+  /** The word as it is looked up: "4th" is "4". */
+  typed: string;
+  /** Whether it also matches the start of a longer word. */
+  unfinished: boolean;
+  /** Known words that it may be a slip for. A pair is a missed space, and needs both. */
+  guesses: string[][];
+  /** How many courts it could match, which picks the term that a search starts from. */
+  courts: number;
+}
+
+/** A start with more completions than this is taken to be too common to search by. */
+const MOST_COMPLETIONS = 60;
+const TOO_COMMON = 1_000_000;
+const MOST_GUESSES = 12;
+const SHORTEST_START = 3;
+const LONGEST_TYPO = 24;
+
+/** Looks the words up as typed. The last may be unfinished at any length, the others from three. */
+export async function readTerms(sql: Sql, words: string[]): Promise<Term[]> {
+  const terms = words.map((word, index): Term => {
+    const typed = /^\d/.test(word) ? shortForm(word) : word;
+    const unfinished = /^\d+$/.test(typed)
+      ? words.length === 1
+      : index === words.length - 1 || typed.length >= SHORTEST_START;
+    return { word, typed, unfinished, guesses: [], courts: 0 };
+  });
+  const counts = await sql.rows<{ courts: number }>(
+    `SELECT (
+       SELECT CASE WHEN count(*) < ${MOST_COMPLETIONS} THEN coalesce(sum(courts), 0) ELSE ${TOO_COMMON} END
+       FROM (SELECT courts FROM court_words WHERE word >= first AND word <= last
+             ORDER BY word LIMIT ${MOST_COMPLETIONS}) completions
+     ) AS courts
+     FROM unnest((SELECT $1::text[]), (SELECT $2::text[])) WITH ORDINALITY term (first, last, position)
+     ORDER BY position`,
+    [
+      terms.map(({ typed }) => typed),
+      terms.map(({ typed, unfinished }) => (unfinished ? `${typed}{` : typed)),
+    ],
+  );
+  return terms.map((term, index) => ({ ...term, courts: counts[index]?.courts ?? 0 }));
+}
+
+const FILLER_SLIPS = new Set([...FILLER].filter((word) => word.length > 4).flatMap(oneEditFrom));
+
+/** A misspelt "court" or "basketball", or one still being typed, which a court need not have. */
+export function isNearlyFiller({ typed }: Term): boolean {
+  return FILLER_SLIPS.has(typed) || [...FILLER].some((word) => word.startsWith(typed));
+}
+
+/** What a term could be a slip for: an edit, a missed space, or a space too many. */
+function slipsOf(term: Term, terms: Term[]): string[][] {
+  const { typed } = term;
+  const index = terms.indexOf(term);
+  const [before, after] = [terms[index - 1], terms[index + 1]];
+  const joined = [before && before.typed + typed, after && typed + after.typed];
+  const slips = joined.flatMap((word) => (word ? [[word]] : []));
+  // A changed digit is another court, and a short word alone is one slip from too many.
+  const tooShort = typed.length < (terms.length > 1 ? 2 : 4);
+  if (/^\d+$/.test(typed) || tooShort || typed.length > LONGEST_TYPO) return slips;
+  for (const edit of oneEditFrom(typed)) slips.push([edit]);
+  for (let at = 1; at < typed.length; at++) slips.push([typed.slice(0, at), typed.slice(at)]);
+  return slips;
+}
+
+type Counts = Map<string, number>;
+const toCounts = (rows: { word: string; courts: number }[]): Counts =>
+  new Map(rows.map(({ word, courts }) => [word, courts]));
+
+/** Words with the same start that are two slips from a long word, or one from an unfinished one. */
+async function distantGuesses(sql: Sql, { typed }: Term): Promise<Counts> {
+  if (typed.length < 5 || /\d/.test(typed)) return new Map();
+  return toCounts(
+    await sql.rows(
+      `SELECT word, courts FROM (
+         SELECT * FROM court_words WHERE word >= (SELECT $1::text) AND word < (SELECT $1::text || '{')
+         ORDER BY word LIMIT 1500
+       ) w
+       WHERE courts > 0 AND (levenshtein_less_equal(left(word, length($2)), $2, 1) <= 1
+         OR levenshtein_less_equal(left(word, length($2) + 1), $2, 1) <= 1
+         OR length($2) >= 7 AND levenshtein_less_equal(word, $2, 2) <= 2)
+       ORDER BY courts DESC, word LIMIT ${MOST_GUESSES}`,
+      [typed.slice(0, 3), typed],
+    ),
+  );
+}
+
+async function withGuesses(sql: Sql, term: Term, slips: string[][], known: Counts): Promise<Term> {
+  let found = slips
+    .filter((words) => words.every((word) => known.has(word)))
+    .map((words) => ({ words, courts: Math.min(...words.map((word) => known.get(word) ?? 0)) }));
+  if (term.courts === 0 && !found.some(({ words }) => words.length === 1)) {
+    for (const [word, courts] of await distantGuesses(sql, term))
+      found.push({ words: [word], courts });
+  }
+  found = found.sort((a, b) => b.courts - a.courts).slice(0, MOST_GUESSES);
+  return {
+    ...term,
+    guesses: found.map(({ words }) => words),
+    courts: found.reduce((sum, { courts }) => sum + courts, term.courts),
+  };
+}
+
+/** Adds guesses to the terms that are `doubted`. */
+export async function guessAt(
+  sql: Sql,
+  terms: Term[],
+  doubted: (term: Term) => boolean,
+): Promise<Term[]> {
+  const slips = new Map(terms.filter(doubted).map((term) => [term, slipsOf(term, terms)]));
+  if (slips.size === 0) return terms;
+  const wanted: string[] = [];
+  for (const ofTerm of slips.values()) for (const words of ofTerm) wanted.push(...words);
+  const known = toCounts(
+    await sql.rows(
+      `SELECT word, courts FROM court_words
+       WHERE word = ANY((SELECT string_to_array($1, ' '))::text[]) AND courts > 0`,
+      [wanted.join(' ')],
+    ),
+  );
+  return Promise.all(
+    terms.map((term) => {
+      const ofTerm = slips.get(term);
+      return ofTerm ? withGuesses(sql, term, ofTerm, known) : term;
+    }),
+  );
+}
+
+/** A tsquery that needs every term. Folded words hold nothing that a tsquery would read as syntax. */
+export function matching(terms: Term[], weight: 'A' | '' = ''): string {
+  const lexeme = (word: string, flags: string): string => (flags ? `${word}:${flags}` : word);
+  return terms
+    .map(({ typed, unfinished, guesses }) => {
+      const guessed = guesses.map((words) => words.map((word) => lexeme(word, weight)).join(' & '));
+      return `(${[lexeme(typed, (unfinished ? '*' : '') + weight), ...guessed].join(' | ')})`;
+    })
+    .join(' & ');
+}

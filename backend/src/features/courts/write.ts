@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import type { Court } from '@pickup/core/api/courts';
+import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
+import type { Sql, Tx } from '../../db/types';
+import { notFound } from '../../refusal';
+import { type Town, TownFinder } from '../places/town-finder';
+import { readCourt } from './read';
+import { type CourtRecord, insertRecords, RECORD, settleCourts, updateRecords } from './store';
+
+const BATCH = 2000;
+
+export type NewCourt = Pick<CourtRecord, 'name' | 'lat' | 'lng'> & Partial<CourtRecord>;
+
+/** A whole record: an outdoor court of the app's own, unless `court` says otherwise. */
+export function recordOf(court: NewCourt): CourtRecord {
+  return {
+    id: court.id ?? randomUUID(),
+    name: court.name,
+    lat: court.lat,
+    lng: court.lng,
+    address: court.address ?? '',
+    city: court.city ?? null,
+    surface: court.surface ?? 'outdoor',
+    source: court.source ?? 'app',
+    osmId: court.osmId ?? null,
+    hoops: court.hoops ?? null,
+    lit: court.lit ?? null,
+    access: court.access ?? null,
+    approximate: court.approximate ?? false,
+    credit: court.credit ?? null,
+    nameOrigin: court.nameOrigin ?? 'own',
+    timeZone: null,
+    pinnedByStaff: false,
+    otherNames: court.otherNames ?? [],
+  };
+}
+
+/** Gives a court its town's time zone and, if it has none and the town is near enough, its city. */
+export function setTown(record: CourtRecord, town: Town | undefined): void {
+  record.timeZone = town?.timeZone ?? null;
+  if (town && distanceM(record, town) <= NEAR_CITY_M) record.city ??= town.name;
+}
+
+async function findTowns(
+  sql: Sql,
+  records: CourtRecord[],
+  finder = new TownFinder(),
+): Promise<void> {
+  const towns = await finder.townsOf(sql, records);
+  records.forEach((record, index) => setTown(record, towns[index]));
+}
+
+/** Adds active courts as they are, with no check for doubles, and resolves to their ids in order. */
+export async function addCourts(sql: Sql, courts: NewCourt[]): Promise<string[]> {
+  const towns = new TownFinder();
+  const ids: string[] = [];
+  for (let start = 0; start < courts.length; start += BATCH) {
+    const records = courts.slice(start, start + BATCH).map(recordOf);
+    await findTowns(sql, records, towns);
+    await insertRecords(sql, records);
+    ids.push(...records.map((record) => record.id));
+  }
+  if (courts.length >= BATCH) await settleCourts(sql);
+  return ids;
+}
+
+export type CourtDetails = Pick<Court, 'name' | 'lat' | 'lng' | 'surface'> & { address?: string };
+
+export async function addPendingCourt(
+  sql: Sql,
+  requestedBy: string,
+  { name, lat, lng, surface, address }: CourtDetails,
+): Promise<Court> {
+  const record = recordOf({ name, lat, lng, surface, address, source: 'request' });
+  await findTowns(sql, [record]);
+  await insertRecords(sql, [record], requestedBy);
+  return readCourt(sql, record.id);
+}
+
+async function lockRecord(tx: Tx, courtId: string): Promise<CourtRecord> {
+  const record = await tx.maybeOne<CourtRecord>(
+    `SELECT ${RECORD} FROM courts c WHERE c.id = $1 FOR NO KEY UPDATE`,
+    [courtId],
+  );
+  if (!record) throw notFound('court');
+  return record;
+}
+
+/** A correction by staff, which no later import undoes. */
+export async function correctCourt(
+  tx: Tx,
+  courtId: string,
+  changes: Partial<CourtDetails>,
+): Promise<Court> {
+  const before = await lockRecord(tx, courtId);
+  const { name = before.name, lat = before.lat, lng = before.lng } = changes;
+  const { surface = before.surface, address = before.address } = changes;
+  const record = { ...before, name, lat, lng, surface, address };
+  if (name !== before.name) record.nameOrigin = 'staff';
+  if (lat !== before.lat || lng !== before.lng) {
+    Object.assign(record, { pinnedByStaff: true, approximate: false, city: null });
+  }
+  await findTowns(tx, [record]);
+  await updateRecords(tx, [record]);
+  return readCourt(tx, courtId);
+}
+
+export async function setCourtStatus(
+  sql: Sql,
+  courtId: string,
+  status: Court['status'],
+): Promise<void> {
+  await sql.run('UPDATE courts SET status = $2 WHERE id = $1', [courtId, status]);
+}
+
+/** Hides a court behind another, which is then found by its names too. Moves no games or runs. */
+export async function mergeCourtInto(tx: Tx, courtId: string, targetId: string): Promise<void> {
+  const merged = await lockRecord(tx, courtId);
+  const target = await lockRecord(tx, targetId);
+  const names = new Set([...target.otherNames, merged.name, ...merged.otherNames]);
+  names.delete(target.name);
+  await updateRecords(tx, [{ ...target, otherNames: [...names] }]);
+  // Courts merged into it earlier are pointed on, so that an old id resolves in one step.
+  await tx.run(
+    `UPDATE courts SET status = 'rejected', merged_into = $2 WHERE id = $1 OR merged_into = $1`,
+    [courtId, targetId],
+  );
+}
