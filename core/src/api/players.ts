@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { isTimeZone } from '../rules/days';
+import { normaliseCode } from '../rules/friend-code';
 import { endpoint } from './endpoint';
 import { done, id, idParams, numeric, text } from './fields';
+import { mediaUrl } from './media';
 
 export const POSITIONS = ['guard', 'forward', 'center'] as const;
 export const FORMER_PLAYER = 'Former player';
@@ -96,6 +98,8 @@ export const saveProfile = endpoint({
     cityId: numeric(z.int32('Pick your home city from the list.').min(1)),
     position: z.enum(POSITIONS, 'Pick a position: guard, forward or center.'),
     timeZone,
+    photoUrl: mediaUrl.nullish().describe('Null removes the photo. Left out, it stays'),
+    inviteCode: text(300, 0).overwrite(normaliseCode).nullish(),
   }),
   reply: meSchema,
 });

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { CitySheet } from '@/components/places/CitySheet';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
-import { Field, Labelled } from '@/components/ui/Field';
+import { ErrorText, Field, Labelled } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
+import { Column, Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { HandleField } from './HandleField';
 import type { ProfileForm } from './use-profile-form';
@@ -13,11 +16,42 @@ const POSITIONS = [
   { value: 'center', label: 'Center' },
 ] as const;
 
+function PhotoField({ form }: { form: ProfileForm }): ReactElement {
+  const { draft, change, errorOf, pickPhoto, uploading } = form;
+  return (
+    <Column gap="xs">
+      <Inline gap="md">
+        <Avatar player={{ ...draft, displayName: draft.displayName.trim() || '?' }} size={64} />
+        <Inline grow wrap gap="none">
+          <Button
+            label={draft.photoUrl ? 'Change photo' : 'Add a photo'}
+            kind="plain"
+            icon="image-outline"
+            small
+            busy={uploading}
+            onPress={pickPhoto}
+          />
+          {draft.photoUrl && (
+            <IconButton
+              icon="trash-outline"
+              tone="muted"
+              label="Remove photo"
+              onPress={() => change({ photoUrl: null })}
+            />
+          )}
+        </Inline>
+      </Inline>
+      <ErrorText>{errorOf('photoUrl')}</ErrorText>
+    </Column>
+  );
+}
+
 export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
   const { draft, change, errorOf } = form;
   const [pickingCity, setPickingCity] = useState(false);
   return (
     <>
+      <PhotoField form={form} />
       <HandleField
         value={draft.handle}
         error={errorOf('handle')}
@@ -58,6 +92,16 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
           }}
         />
       )}
+    </>
+  );
+}
+
+/** On a small phone the field at fault may be scrolled out of sight, so the button points to it. */
+export function ProfileSubmit({ form, label }: { form: ProfileForm; label: string }): ReactElement {
+  return (
+    <>
+      {form.hasErrors && <ErrorText>Not saved yet. Check the fields marked in red.</ErrorText>}
+      <Button label={label} busy={form.busy} onPress={form.submit} />
     </>
   );
 }

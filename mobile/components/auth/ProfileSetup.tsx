@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
+import { useOpenedInvite } from '@/lib/friends/use-opened-invite';
 import { savedValue } from '@/lib/saved-value';
 import type { Session } from '@/lib/session';
 import { adoptToken, signOut } from '@/lib/sign-in';
 import { showError } from '@/lib/toast';
-import { ProfileFields } from './ProfileFields';
+import { useMe } from '@/lib/use-me';
+import { ProfileFields, ProfileSubmit } from './ProfileFields';
 import { type ProfileDraft, useProfileForm } from './use-profile-form';
 
 const BLANK: ProfileDraft = {
@@ -21,8 +24,11 @@ const BLANK: ProfileDraft = {
 const typed = savedValue<Partial<ProfileDraft>>('profile-setup', {});
 
 export function ProfileSetup({ session }: { session: Session }): ReactElement {
+  const inviteCode = useOpenedInvite();
+  // Apple and Google pass on a name, which is kept as a suggestion.
+  const displayName = useMe().data?.displayName ?? '';
   const form = useProfileForm({
-    draft: { ...BLANK, ...typed.useValue() },
+    draft: { ...BLANK, displayName, inviteCode, ...typed.useValue() },
     onChange: (changes) => void typed.update((now) => ({ ...now, ...changes })).catch(showError),
     onSaved: () => adoptToken(session.token),
   });
@@ -38,9 +44,19 @@ export function ProfileSetup({ session }: { session: Session }): ReactElement {
           onPress={() => signOut().catch(showError)}
         />
       }
-      footer={<Button label="Start playing" busy={form.saving} onPress={form.submit} />}
+      footer={<ProfileSubmit form={form} label="Start playing" />}
     >
       <ProfileFields form={form} />
+      <Field
+        label="Invite code"
+        hint="Optional. It sends a friend request to whoever invited you."
+        value={form.draft.inviteCode ?? ''}
+        onChangeText={(typedCode) => form.change({ inviteCode: typedCode })}
+        error={form.errorOf('inviteCode')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import { type Me, type Player, saveProfile } from '@pickup/core/api/players';
 import { useState } from 'react';
 import { useWrite } from '@/lib/api/hooks';
+import { pickMedia } from '@/lib/media/pick';
+import { uploadPicked } from '@/lib/media/upload';
+import { showError } from '@/lib/toast';
 import { useFormErrors } from '@/lib/use-form-errors';
 
 export type ProfileDraft = Pick<Player, 'city' | 'cityId' | 'position' | 'photoUrl'> & {
@@ -13,8 +16,12 @@ export interface ProfileForm {
   draft: ProfileDraft;
   change(changes: Partial<ProfileDraft>): void;
   errorOf(field: keyof ProfileDraft): string | undefined;
+  hasErrors: boolean;
   submit(): void;
-  saving: boolean;
+  /** Saving, or still uploading the photo that would be saved. */
+  busy: boolean;
+  pickPhoto(): void;
+  uploading: boolean;
 }
 
 interface Options {
@@ -23,25 +30,39 @@ interface Options {
   onSaved(me: Me): unknown;
 }
 
-const FIELDS = ['handle', 'displayName', 'cityId', 'position', 'inviteCode'];
+const FIELDS = ['handle', 'displayName', 'cityId', 'position', 'photoUrl', 'inviteCode'] as const;
 
 /** The form behind both Profile Setup and Edit profile. */
 export function useProfileForm({ draft, onChange, onSaved }: Options): ProfileForm {
   const errors = useFormErrors(FIELDS);
   const [submitted, setSubmitted] = useState(draft);
+  const [uploading, setUploading] = useState(false);
   const save = useWrite(saveProfile, { onSuccess: onSaved, onError: errors.show });
+  // An error is about what was submitted, so it goes once the field has been changed.
+  const errorOf = (field: keyof ProfileDraft): string | undefined =>
+    draft[field] === submitted[field] ? errors.of(field) : undefined;
+
+  async function pickPhoto(): Promise<void> {
+    const picked = await pickMedia({ from: 'library', kind: 'photo', avatar: true });
+    if (!picked) return;
+    setUploading(true);
+    const { url } = await uploadPicked(picked).finally(() => setUploading(false));
+    onChange({ photoUrl: url });
+  }
+
   return {
     draft,
     change: onChange,
-    // An error is about what was submitted, so it goes once the field has been changed.
-    errorOf: (field) => (draft[field] === submitted[field] ? errors.of(field) : undefined),
+    errorOf,
+    hasErrors: FIELDS.some(errorOf),
     submit() {
       setSubmitted(draft);
       const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-      const inviteCode = draft.inviteCode?.trim() || undefined;
-      const body = errors.validate(saveProfile.body, { ...draft, inviteCode, timeZone });
+      const body = errors.validate(saveProfile.body, { ...draft, timeZone });
       if (body) save.mutate({ body });
     },
-    saving: save.isPending,
+    busy: save.isPending || uploading,
+    pickPhoto: () => void pickPhoto().catch(showError),
+    uploading,
   };
 }

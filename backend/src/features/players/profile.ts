@@ -2,9 +2,12 @@ import type { Parsed, Reply } from '@pickup/core/api/endpoint';
 import type { checkHandle, Me, saveProfile } from '@pickup/core/api/players';
 import type { App } from '../../context';
 import { violates } from '../../db/sql';
-import type { Sql } from '../../db/types';
+import type { Sql, Tx } from '../../db/types';
 import { conflict, invalid } from '../../refusal';
 import type { Caller } from '../auth/sign-ins';
+import { indexPlayerName } from '../friends/names';
+import { findInviter, followInvite } from '../friends/referrals';
+import { claimMedia, releaseMedia } from '../media/uses';
 import { refuseSlurs } from '../moderation/word-filter';
 import { readMe } from './card';
 
@@ -23,24 +26,44 @@ export async function readHandleState(
   return holder ? { available: false, reason: HANDLE_TAKEN } : { available: true };
 }
 
-export async function storeProfile(
-  { db }: App,
-  me: Caller,
-  profile: Parsed<typeof saveProfile>['body'],
-): Promise<Me> {
+type Profile = Parsed<typeof saveProfile>['body'];
+
+async function storeDetails(tx: Tx, userId: string, profile: Profile): Promise<void> {
   const { handle, displayName, cityId, position, timeZone } = profile;
-  refuseSlurs({ handle, displayName });
   try {
-    const changed = await db.run(
+    const changed = await tx.run(
       `UPDATE users u SET handle = $2, display_name = $3, city_id = p.id, city = p.name, position = $5, time_zone = $6
        FROM places p WHERE u.id = $1 AND u.deleted_at IS NULL AND p.id = $4`,
-      [me.id, handle, displayName, cityId, position, timeZone],
+      [userId, handle, displayName, cityId, position, timeZone],
     );
     if (!changed) throw invalid('cityId', 'Pick your home city from the list.');
   } catch (error) {
     if (violates(error, 'users_handle_key')) throw conflict('handle_taken', HANDLE_TAKEN, 'handle');
     throw error;
   }
+  await indexPlayerName(tx, userId, profile);
+}
+
+async function storePhoto(tx: Tx, ownerId: string, url: string | null): Promise<void> {
+  const { before } = await tx.one<{ before: string | null }>(
+    'SELECT photo_url AS before FROM users WHERE id = $1',
+    [ownerId],
+  );
+  if (url === before) return;
+  if (url) await claimMedia(tx, { ownerId, url, use: 'avatar', field: 'photoUrl' });
+  await releaseMedia(tx, before);
+  await tx.run('UPDATE users SET photo_url = $2 WHERE id = $1', [ownerId, url]);
+}
+
+export async function storeProfile({ db }: App, me: Caller, profile: Profile): Promise<Me> {
+  const { handle, displayName, photoUrl, inviteCode } = profile;
+  refuseSlurs({ handle, displayName });
+  const inviterId = inviteCode ? await findInviter(db, me.id, inviteCode) : undefined;
+  await db.transaction(async (tx) => {
+    await storeDetails(tx, me.id, profile);
+    if (photoUrl !== undefined) await storePhoto(tx, me.id, photoUrl);
+    if (inviterId) await followInvite(tx, me, inviterId);
+  });
   return readMe(db, me.id);
 }
 
