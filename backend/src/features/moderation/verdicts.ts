@@ -1,0 +1,81 @@
+import type { Parsed } from '@pickup/core/api/endpoint';
+import { type ReportKind, type resolveReport, verdictsFor } from '@pickup/core/api/moderation';
+import type { App } from '../../context';
+import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { conflict, forbidden, invalid, notFound } from '../../refusal';
+import { endSignIns } from '../auth/sign-ins';
+import { voidLocked } from '../games/edit';
+import { lockGame } from '../games/stored';
+import { retirePlayer } from '../kings/vacancy';
+import { sweepMedia } from '../media/files';
+import { SUBJECTS } from './subjects';
+
+type Decision = Parsed<typeof resolveReport>['body'];
+
+interface OpenReport {
+  kind: ReportKind;
+  subjectId: string;
+  ownerId: string;
+}
+
+/** Closes the report first, so that of two staff who decide at once only one acts. */
+async function close(
+  tx: Tx,
+  staffId: string,
+  reportId: string,
+  { verdict }: Decision,
+): Promise<OpenReport> {
+  const report = await tx.maybeOne<OpenReport & { closed: boolean }>(
+    `SELECT kind, subject_id AS "subjectId", owner_id AS "ownerId", verdict IS NOT NULL AS closed
+     FROM reports WHERE id = $1 FOR UPDATE`,
+    [reportId],
+  );
+  if (!report) throw notFound('report');
+  if (report.closed) throw conflict('decided', 'That report has already been decided.');
+  const allowed = verdictsFor(report.kind);
+  if (!allowed.includes(verdict))
+    throw invalid('verdict', `For this report, the verdict must be one of: ${allowed.join(', ')}.`);
+  await tx.run(
+    `UPDATE reports SET verdict = $2, resolved_by = $3, resolved_at = $4, excerpt = '', media_url = NULL WHERE id = $1`,
+    [reportId, verdict, staffId, new Date()],
+  );
+  return report;
+}
+
+/** Every read hides what an inactive account made, so nothing needs deleting. */
+async function ban(tx: Tx, userId: string): Promise<void> {
+  const banned = await tx.run(
+    `UPDATE users SET banned_at = coalesce(banned_at, $2) WHERE id = $1 AND role <> 'staff'`,
+    [userId, new Date()],
+  );
+  if (!banned) throw forbidden('Staff cannot be banned.');
+  await retirePlayer(tx, userId);
+  await endSignIns(tx, userId);
+}
+
+export async function decideReport(
+  app: App,
+  staffId: string,
+  reportId: string,
+  decision: Decision,
+): Promise<void> {
+  const { verdict, reason } = decision;
+  await app.db.transaction(async (tx) => {
+    const { kind, subjectId, ownerId } = await close(tx, staffId, reportId, decision);
+    if (verdict === 'dismiss') return;
+    if (verdict === 'void') {
+      if (!reason) throw invalid('reason', 'Give a reason for voiding this game.');
+      return voidLocked(tx, await lockGame(tx, subjectId), `Staff: ${reason}`, staffId);
+    }
+    const { noun, remove } = SUBJECTS[kind];
+    await remove?.(tx, subjectId, ownerId);
+    if (verdict === 'ban') return ban(tx, ownerId);
+    await notify(tx, ownerId, {
+      kind: 'post_removed',
+      text: `Staff removed a ${noun} of yours that broke the rules.`,
+      link: '/profile',
+    });
+  });
+  await sweepMedia(app);
+}

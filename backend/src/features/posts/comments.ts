@@ -1,0 +1,72 @@
+import type { Page, PageQuery } from '@pickup/core/api/fields';
+import type { Comment } from '@pickup/core/api/posts';
+import { toPage } from '../../db/paging';
+import type { Sql, Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { notFound } from '../../refusal';
+import { refuseSlurs } from '../moderation/word-filter';
+import { playerRefSql } from '../players/rows';
+import { newestAfter } from './cursors';
+import { countActs } from './totals';
+import { requirePost, shownSql } from './view';
+
+const COLUMNS = `c.id, c.post_id AS "postId", c.author_id AS "authorId", ${playerRefSql('u')} AS author,
+  c.text, c.created_at AS "createdAt"`;
+
+export async function listComments(
+  sql: Sql,
+  viewerId: string,
+  postId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Comment>> {
+  await requirePost(sql, viewerId, postId);
+  const rows = await sql.rows<Comment>(
+    `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
+     WHERE c.post_id = $2 AND (c.created_at, c.id) < ($3, $4) AND ${shownSql('u')}
+     ORDER BY c.created_at DESC, c.id DESC LIMIT (SELECT $5::int)`,
+    [viewerId, postId, ...newestAfter(cursor), limit + 1],
+  );
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row) => row,
+  );
+}
+
+export async function storeComment(
+  tx: Tx,
+  userId: string,
+  postId: string,
+  text: string,
+): Promise<Comment> {
+  refuseSlurs({ text });
+  const post = await requirePost(tx, userId, postId, { lock: true });
+  const comment = await tx.one<Comment>(
+    `WITH c AS (INSERT INTO comments (post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4) RETURNING *)
+     SELECT ${COLUMNS} FROM c JOIN users u ON u.id = c.author_id`,
+    [postId, userId, text, new Date()],
+  );
+  await countActs(tx, 'comment', userId, [postId], 1);
+  await notify(tx, post.authorId, {
+    kind: 'post_comment',
+    actorId: userId,
+    text: `commented on your ${post.type}.`,
+    link: `/post/${postId}`,
+  });
+  return comment;
+}
+
+/** False if this player has no such comment. */
+export async function dropComment(tx: Tx, commentId: string, authorId: string): Promise<boolean> {
+  const comment = await tx.maybeOne<{ postId: string }>(
+    'DELETE FROM comments WHERE id = $1 AND author_id = $2 RETURNING post_id AS "postId"',
+    [commentId, authorId],
+  );
+  if (comment) await countActs(tx, 'comment', authorId, [comment.postId], -1);
+  return comment !== undefined;
+}
+
+export async function deleteOwnComment(tx: Tx, userId: string, commentId: string): Promise<void> {
+  if (!(await dropComment(tx, commentId, userId))) throw notFound('comment of yours');
+}

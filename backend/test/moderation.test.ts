@@ -1,0 +1,151 @@
+import { getFeed, getStories, getTrending } from '@pickup/core/api/feed';
+import { getGame } from '@pickup/core/api/games';
+import {
+  getReports,
+  type ReportKind,
+  resolveReport,
+  sendReport,
+  type Verdict,
+} from '@pickup/core/api/moderation';
+import { getNotifications } from '@pickup/core/api/notifications';
+import { getComments } from '@pickup/core/api/posts';
+import { DAY_MS } from '@pickup/core/rules/days';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { refuseSlurs } from '../src/features/moderation/word-filter';
+import { upload } from './support/media';
+import { allPages, comment, publish } from './support/posts';
+import { useWorld } from './support/use-world';
+import { PASSWORD, type TestPlayer } from './support/world';
+
+const world = useWorld();
+let staff: TestPlayer;
+beforeAll(async () => {
+  staff = await world.staff();
+});
+
+const report = (player: TestPlayer, kind: ReportKind, subjectId: string) =>
+  player.attempt(sendReport, { body: { kind, subjectId, reason: 'abuse' } });
+const queued = async (id: string) =>
+  (await staff.call(getReports)).items.filter(({ subjectId }) => subjectId === id);
+const resolve = (id: string, verdict: Verdict, reason?: string, as = staff) =>
+  as.attempt(resolveReport, { params: { id }, body: { verdict, reason } });
+const decide = async (subjectId: string, verdict: Verdict, reason?: string) =>
+  (await resolve((await queued(subjectId))[0].id, verdict, reason)).status;
+const statusOf = async (url: string) => (await world.anonymous.send('GET', url)).status;
+
+test('reports of one thing share a row, which only staff see and only one verdict closes', async () => {
+  const [author, a, b] = await world.friends(3);
+  const post = await publish(author, { caption: 'Rude' });
+  await Promise.all([a, a, b].map((player) => report(player, 'post', post.id)));
+  expect((await report(author, 'post', post.id)).status).toBe(400);
+  expect((await report(a, 'comment', post.id)).status).toBe(404);
+  const rows = await queued(post.id);
+  expect(rows).toMatchObject([{ reporters: 2, excerpt: 'Rude', owner: { id: author.id } }]);
+  expect((await a.attempt(getReports)).status).toBe(403);
+  expect((await resolve(rows[0].id, 'remove', undefined, a)).status).toBe(403);
+  expect((await resolve(rows[0].id, 'void', 'No')).status).toBe(400);
+
+  const both = await Promise.all([resolve(rows[0].id, 'dismiss'), resolve(rows[0].id, 'dismiss')]);
+  expect(both.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect([await queued(post.id), await statusOf(post.mediaUrl)]).toEqual([[], 200]);
+});
+
+test('staff remove a post, a comment, a message and a court photo, and the owner is told', async () => {
+  const [owner, reporter] = await world.friends();
+  const [post, other] = [await publish(owner), await publish(reporter)];
+  const deadline = new Date(Date.now() + DAY_MS).toISOString();
+  const terms = { toId: reporter.id, kind: 'player', format: '1v1', deadline };
+  const thread = `/challenges/${(await owner.send('POST', '/challenges', terms)).body.id}/messages`;
+  const photos = `/courts/${await world.homeCourt()}/photos`;
+  const message = await owner.send('POST', thread, { id: post.id, text: 'Rude' });
+  const subjects = {
+    post: post.id,
+    comment: (await comment(owner, other)).id,
+    message: message.body.id,
+    court_photo: (await owner.send('POST', photos, { url: await upload(owner) })).body.id,
+  };
+  expect((await report(await world.player(), 'message', subjects.message)).status).toBe(404);
+  for (const [kind, id] of Object.entries(subjects)) {
+    expect((await report(reporter, kind as ReportKind, id)).status).toBe(200);
+    expect(await decide(id, 'remove')).toBe(200);
+  }
+  for (const list of [thread, photos, `/posts/${other.id}/comments`, `/users/${owner.id}/posts`])
+    expect((await reporter.send('GET', list)).body.items).toEqual([]);
+  expect(await statusOf(post.mediaUrl)).toBe(404);
+  const { items } = await owner.call(getNotifications);
+  expect(items.filter(({ kind }) => kind === 'post_removed')).toHaveLength(4);
+});
+
+test('voiding a reported game needs a reason, and gives the REP back', async () => {
+  const [a, b] = await world.friends();
+  const { id } = await world.beat(a, b);
+  expect((await report(await world.player(), 'game', id)).status).toBe(404);
+  await report(b, 'game', id);
+  expect(await decide(id, 'void')).toBe(400);
+  expect(await decide(id, 'void', 'Never played')).toBe(200);
+  expect(await b.call(getGame, { params: { id } })).toMatchObject({
+    status: 'void',
+    reason: 'Staff: Never played',
+  });
+  expect([(await a.me()).rep, await world.ledgerFaults()]).toEqual([1000, []]);
+});
+
+test('a ban ends every sign-in and hides all that the player made', async () => {
+  const [banned, friend] = await world.friends();
+  await world.beat(banned, friend);
+  const [post, mine] = [await publish(banned), await publish(friend)];
+  await publish(banned, { type: 'story' });
+  await comment(banned, mine);
+  await report(friend, 'user', banned.id);
+  expect(await decide(banned.id, 'ban')).toBe(200);
+
+  expect((await banned.send('GET', '/me')).status).toBe(401);
+  const signIn = { email: banned.email, password: PASSWORD };
+  expect((await world.anonymous.send('POST', '/auth/login', signIn)).status).toBe(403);
+  const lists = [
+    await allPages(friend, getFeed, 2),
+    await allPages(friend, getStories, 2),
+    await allPages(friend, getTrending, 2),
+    await allPages(friend, getComments, 2, { id: mine.id }),
+  ];
+  expect(JSON.stringify(lists)).toContain(mine.id);
+  expect(JSON.stringify(lists)).not.toContain(banned.id);
+  expect(await statusOf(post.mediaUrl)).toBe(404);
+
+  await report(friend, 'user', staff.id);
+  expect(await decide(staff.id, 'ban')).toBe(403);
+});
+
+test('staff can still see a reported story after it ends', async () => {
+  const [a, b] = await world.friends();
+  const story = await publish(a, { type: 'story' });
+  await report(b, 'post', story.id);
+  await world.pass(DAY_MS);
+  expect(await statusOf((await queued(story.id))[0].media!.url)).toBe(200);
+});
+
+describe('the word filter', () => {
+  test.each([
+    'You are trash, I will kick your ass 21-0',
+    'Get that weak shit out of here',
+    'Found a chink in your defense, spicy finish',
+    'Fagundes, Fagan, Kikelomo, Labeed, Nigel, Nigar, Dykstra, Trang, Gookin, Cockburn',
+    'Kike Van Dyke at Dyke Road, Scunthorpe',
+    'Niger, Nigeria, Pakistan and Montenegro',
+    'snigger at the pachinko, flame retardant, gobbledygook',
+    'van_dyke_23',
+    'Bigger trigger, 1v1 at 7?',
+  ])('lets through: %s', (text) => expect(() => refuseSlurs({ text })).not.toThrow());
+
+  test.each([
+    'you retard',
+    'RETAAARDED!',
+    'r3tard',
+    'big_retard_99',
+    'BigRetard99',
+    're\u200btard',
+    'f@ggot',
+    'you kike',
+    'tranny',
+  ])('refuses: %s', (text) => expect(() => refuseSlurs({ text })).toThrow(/do not allow/));
+});
