@@ -24,8 +24,8 @@ const NAMES = /\b(Kike|Dykes?|Paki)\b/g;
 
 function hasSlur(text: string): boolean {
   const plain = text.replace(/\p{Cf}/gu, '').replaceAll('_', ' ');
-  // A handle runs its words together: "BigSlur99".
-  const split = plain.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\d+/g, ' ');
+  // A handle runs its words together, and a closing "!" would be read as a letter.
+  const split = plain.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\P{L}+/gu, ' ');
   return [plain, split].some((form) => matcher.hasMatch(form.replace(NAMES, ' ')));
 }
 
