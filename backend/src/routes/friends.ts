@@ -1,3 +1,4 @@
+import { getComparison } from '@pickup/core/api/compare';
 import { DONE } from '@pickup/core/api/fields';
 import {
   acceptFriend,
@@ -14,6 +15,7 @@ import {
 } from '@pickup/core/api/friends';
 import { addFriend } from '../features/friends/add';
 import { block, listBlocked, unblock } from '../features/friends/blocks';
+import { compare } from '../features/friends/compare';
 import { listFriends, listRequests } from '../features/friends/list';
 import { acceptRequest, removeFriend, removeRequest } from '../features/friends/requests';
 import { findPlayers } from '../features/friends/search';
@@ -25,6 +27,7 @@ export const routes: Route[] = [
   route(getFriendRequests, ({ db, me, query }) => listRequests(db, me.id, query)),
   route(getSuggestions, ({ db, me }) => suggestFriends(db, me.id)),
   route(searchPlayers, ({ db, me, query }) => findPlayers(db, me.id, query)),
+  route(getComparison, ({ db, me, params }) => compare(db, me.id, params.id)),
   route(requestFriend, ({ db, me, body }) => addFriend(db, me.id, body)),
   route(acceptFriend, ({ db, me, params }) =>
     db.transaction((tx) => acceptRequest(tx, me.id, params.userId)).then(() => DONE),

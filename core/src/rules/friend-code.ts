@@ -8,7 +8,7 @@ const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
 
 /** The stored form of a typed code, or of a pasted invite link. */
 export function normaliseCode(typed: string): string {
-  const code = /\/i\/([^/?#\s]+)/.exec(typed)?.[1] ?? typed;
+  const code = /\/i\/([^/?#\s]+)/i.exec(typed)?.[1] ?? typed;
   return code.replace(SEPARATORS, '').toUpperCase();
 }
 
@@ -19,4 +19,11 @@ export function isCode(code: string): boolean {
 /** In two halves, to be read aloud. */
 export function spacedCode(code: string): string {
   return `${code.slice(0, CODE_LENGTH / 2)}-${code.slice(CODE_LENGTH / 2)}`;
+}
+
+/** The code in a scanned invite link. Any other QR gives undefined. */
+export function codeInLink(link: string): string | undefined {
+  const path = /^(?:https?:\/\/[^/\s]+(?:\/app)?\/|pickup:\/\/\/?)i\/[^/?#\s]+\/?(?:[?#]\S*)?$/i;
+  const code = path.test(link) ? normaliseCode(link) : '';
+  return isCode(code) ? code : undefined;
 }

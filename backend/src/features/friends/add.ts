@@ -8,7 +8,8 @@ import { sendRequest } from './requests';
 
 /** Whose code this is. The code of someone who blocked the caller reads as nobody's. */
 export async function personByCode(db: Db, userId: string, code: string): Promise<Person> {
-  const person = await findPerson(db, userId, await ownerOfCode(db, { userId }, code));
+  const owner = await ownerOfCode(db, { userId }, code);
+  const person = await findPerson(db, userId, owner.id);
   if (!person) throw unknownCode('code');
   return person;
 }

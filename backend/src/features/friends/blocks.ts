@@ -1,23 +1,28 @@
 import type { Reply } from '@pickup/core/api/endpoint';
 import type { PageQuery } from '@pickup/core/api/fields';
 import type { getBlocked } from '@pickup/core/api/friends';
-import { toPage } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
-import { newestFirst } from './newest-first';
+import { endChallengesBetween } from '../challenges/end';
+import { lockPlayers } from '../ledger/lock';
+import { afterCursor, pageByTime } from './newest-first';
 import { lockPair, partPair } from './pair';
+import { refColumns } from './people';
 
 export async function block(tx: Tx, userId: string, otherId: string): Promise<void> {
   if (userId === otherId) throw invalid('id', 'You cannot block yourself.');
   await lockPair(tx, userId, otherId);
   const exists = 'SELECT id FROM users WHERE id = $1 AND handle IS NOT NULL AND deleted_at IS NULL';
   if (!(await tx.maybeOne(exists, [otherId]))) throw notFound('player');
+  // A new challenge locks the same two players, so none can slip in behind the block.
+  await lockPlayers(tx, [userId, otherId]);
   await tx.run('INSERT INTO blocks VALUES ($1, $2, $3) ON CONFLICT DO NOTHING', [
     userId,
     otherId,
     new Date(),
   ]);
   await partPair(tx, userId, otherId);
+  await endChallengesBetween(tx, userId, otherId);
 }
 
 export async function unblock(sql: Sql, userId: string, otherId: string): Promise<void> {
@@ -32,16 +37,11 @@ export async function listBlocked(
   { limit, cursor }: PageQuery,
 ): Promise<Blocked> {
   const rows = await sql.rows<Blocked['items'][number]>(
-    `SELECT u.id, u.handle, u.display_name AS "displayName", u.photo_url AS "photoUrl", b.created_at AS "blockedAt"
+    `SELECT ${refColumns('u')}, b.created_at AS "blockedAt"
      FROM blocks b JOIN users u ON u.id = b.blocked_id
      WHERE b.blocker_id = $1 AND (b.created_at, b.blocked_id) < ($2, $3)
      ORDER BY b.created_at DESC, b.blocked_id DESC LIMIT $4`,
-    [userId, ...newestFirst(cursor), limit + 1],
+    [userId, ...afterCursor(cursor), limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.blockedAt, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.blockedAt);
 }

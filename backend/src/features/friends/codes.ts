@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
+import type { Invite } from '@pickup/core/api/invites';
 import { CODE_ALPHABET, CODE_LENGTH } from '@pickup/core/rules/friend-code';
+import type { App } from '../../context';
 import type { Db, Sql } from '../../db/types';
 import { Refusal } from '../../refusal';
 import { countGuess, refundGuess } from '../auth/guesses';
@@ -14,7 +16,7 @@ function randomCode(): string {
 }
 
 /** A player's code, made the first time it is asked for. */
-export async function codeOf(sql: Sql, userId: string): Promise<string> {
+async function codeOf(sql: Sql, userId: string): Promise<string> {
   for (;;) {
     const text = 'SELECT code FROM friend_codes WHERE user_id = $1';
     const stored = await sql.maybeOne<{ code: string }>(text, [userId]);
@@ -27,9 +29,14 @@ export async function codeOf(sql: Sql, userId: string): Promise<string> {
   }
 }
 
-export async function replaceCode(sql: Sql, userId: string): Promise<string> {
-  await sql.run('DELETE FROM friend_codes WHERE user_id = $1', [userId]);
-  return codeOf(sql, userId);
+export async function inviteOf({ db, publicUrl }: App, userId: string): Promise<Invite> {
+  const code = await codeOf(db, userId);
+  return { code, url: `${publicUrl}/i/${code}` };
+}
+
+export async function replaceCode(app: App, userId: string): Promise<Invite> {
+  await app.db.run('DELETE FROM friend_codes WHERE user_id = $1', [userId]);
+  return inviteOf(app, userId);
 }
 
 export function unknownCode(field: string): Refusal {
@@ -40,23 +47,29 @@ export function unknownCode(field: string): Refusal {
 /** Who is trying a code: an account, or else the address of a visitor to the public page. */
 export type Guesser = { userId: string } | { address: string };
 
-/** The id of a code's owner. Wrong codes are counted, so call it outside any transaction. */
+interface Owner {
+  id: string;
+  displayName: string;
+}
+
+/** Wrong codes are counted, so call it outside any transaction. */
 export async function ownerOfCode(
   db: Db,
   guesser: Guesser,
   code: string,
   field = 'code',
-): Promise<string> {
+): Promise<Owner> {
   const [subject, max] =
     'userId' in guesser
       ? [`code:${guesser.userId}`, MAX_WRONG_BY_ACCOUNT]
       : [`code:${guesser.address}`, MAX_WRONG_BY_ADDRESS];
   await countGuess(db, subject, max);
-  const owner = await db.maybeOne<{ id: string }>(
-    'SELECT u.id FROM friend_codes c JOIN users u ON u.id = c.user_id WHERE c.code = $1 AND u.active',
+  const owner = await db.maybeOne<Owner>(
+    `SELECT u.id, u.display_name AS "displayName" FROM friend_codes c JOIN users u ON u.id = c.user_id
+     WHERE c.code = $1 AND u.active`,
     [code],
   );
   if (!owner) throw unknownCode(field);
   await refundGuess(db, subject);
-  return owner.id;
+  return owner;
 }

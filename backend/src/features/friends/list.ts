@@ -12,7 +12,7 @@ import { FIRST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { type PlayerRow, playerSql, toPlayer } from '../players/rows';
 import { nameMatchesSql, searchPrefix } from './names';
-import { newestFirst } from './newest-first';
+import { afterCursor, pageByTime } from './newest-first';
 import { personColumns } from './people';
 
 const SORT_NAME_LENGTH = 40;
@@ -51,13 +51,15 @@ export async function listFriends(
   userId: string,
   { limit, cursor, sort, q }: Parsed<typeof getFriends>['query'],
 ): Promise<Page<Player>> {
+  const prefix = searchPrefix(q ?? '');
+  if (q !== undefined && prefix === '' && q !== '@') return { items: [], next: null };
   const order = ORDERS[sort];
   const after = readCursor(cursor, order.shape) ?? [order.first, FIRST_ID];
   const rows = await sql.rows<{ key: string | number; player: PlayerRow }>(order.sql, [
     userId,
     ...after,
     limit + 1,
-    q === undefined ? '' : searchPrefix(q),
+    prefix,
   ]);
   return toPage(
     rows,
@@ -82,15 +84,10 @@ export async function listRequests(
   const whose = [userId, direction];
   const rows = await sql.rows<FriendRequest>(REQUESTS, [
     ...whose,
-    ...newestFirst(cursor),
+    ...afterCursor(cursor),
     limit + 1,
   ]);
-  const page = toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+  const page = pageByTime(rows, limit, (row) => row.createdAt);
   const { total } =
     cursor === undefined && page.next === null
       ? { total: rows.length }

@@ -4,6 +4,7 @@ import { lockName } from '../../db/locks';
 import type { Tx } from '../../db/types';
 import { publish } from '../../realtime/publish';
 import { conflict, notFound } from '../../refusal';
+import { unlockAchievements } from '../achievements/unlock';
 import { findPerson } from './people';
 
 const BOTH_ROWS = '(user_id, other_id) IN (($1::uuid, $2::uuid), ($2, $1))';
@@ -44,6 +45,7 @@ export async function joinPair(
      ON CONFLICT (user_id, other_id) DO UPDATE SET status = 'accepted'`,
     [one, other, via, new Date()],
   );
+  await unlockAchievements(tx, [one, other]);
   await announcePair(tx, [one, other], ['friends', 'posts']);
 }
 

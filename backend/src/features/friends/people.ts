@@ -1,11 +1,15 @@
-import type { Sql } from '../../db/types';
 import type { Person } from '@pickup/core/api/friends';
+import type { Sql } from '../../db/types';
 import { blockedSql } from '../players/privacy';
 
-/** The columns of a `Person`, but for the relation. `user` is the alias of a users row. */
+/** The columns of a `PlayerRef`. `user` is the alias of a users row. */
+export function refColumns(user: string): string {
+  return `${user}.id, ${user}.handle, ${user}.display_name AS "displayName", ${user}.photo_url AS "photoUrl"`;
+}
+
+/** The columns of a `Person`, but for the relation. */
 export function personColumns(user: string): string {
-  return `${user}.id, ${user}.handle, ${user}.display_name AS "displayName",
-    ${user}.photo_url AS "photoUrl", ${user}.city, ${user}.rep`;
+  return `${refColumns(user)}, ${user}.city, ${user}.rep`;
 }
 
 /** For players already known not to be blocked. */

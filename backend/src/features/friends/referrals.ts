@@ -1,13 +1,17 @@
-import type { Db, Tx } from '../../db/types';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
+import type { Referral } from '@pickup/core/api/invites';
+import type { Db, Sql, Tx } from '../../db/types';
 import { invalid } from '../../refusal';
-import { isBlocked } from '../players/privacy';
+import { blockedSql, isBlocked } from '../players/privacy';
 import { ownerOfCode, unknownCode } from './codes';
+import { afterCursor, pageByTime } from './newest-first';
 import { announcePair } from './pair';
+import { refColumns } from './people';
 import { sendRequest } from './requests';
 
 /** The player behind a profile's invite code. Call it before the transaction, as it counts guesses. */
 export async function findInviter(db: Db, userId: string, code: string): Promise<string> {
-  const inviterId = await ownerOfCode(db, { userId }, code, 'inviteCode');
+  const { id: inviterId } = await ownerOfCode(db, { userId }, code, 'inviteCode');
   if (inviterId === userId) throw invalid('inviteCode', 'That is your own code.');
   if (await isBlocked(db, userId, inviterId)) throw unknownCode('inviteCode');
   return inviterId;
@@ -31,4 +35,19 @@ export async function followInvite(
 ): Promise<void> {
   await sendRequest(tx, invitee.id, inviterId, 'link');
   if (!invitee.hasProfile) await recordReferral(tx, invitee.id, inviterId);
+}
+
+export async function listReferrals(
+  sql: Sql,
+  userId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Referral>> {
+  const rows = await sql.rows<Referral>(
+    `SELECT ${refColumns('u')}, r.joined_at AS "joinedAt", u.ranked AS "hasPlayed"
+     FROM referrals r JOIN users u ON u.id = r.invitee_id
+     WHERE r.inviter_id = $1 AND (r.joined_at, r.invitee_id) < ($2, $3) AND u.active AND NOT ${blockedSql('$1', 'u.id')}
+     ORDER BY r.joined_at DESC, r.invitee_id DESC LIMIT $4`,
+    [userId, ...afterCursor(cursor), limit + 1],
+  );
+  return pageByTime(rows, limit, (row) => row.joinedAt);
 }

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import type { Claim, ClaimLink } from '@pickup/core/api/invites';
+import type { PlayerRef } from '@pickup/core/api/players';
+import type { App } from '../../context';
+import type { Sql, Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
+import { conflict, notFound, type Refusal } from '../../refusal';
+import { giveGuestGames } from '../games/guests';
+import { blockedSql } from '../players/privacy';
+import { playerRefSql } from '../players/rows';
+import { type Guest, readGuestCard } from './guest-card';
+import { announcePair, approach, joinPair } from './pair';
+import { recordReferral } from './referrals';
+
+function spent(): Refusal {
+  return conflict('already_claimed', 'This card has already been claimed.');
+}
+
+export async function issueClaimLink(
+  { db, publicUrl }: App,
+  ownerId: string,
+  guestId: string,
+  replace: boolean,
+): Promise<ClaimLink> {
+  const guest = await db.maybeOne<{ name: string; claimed: boolean }>(
+    'SELECT name, claimed_by IS NOT NULL AS claimed FROM guests WHERE owner_id = $1 AND id = $2',
+    [ownerId, guestId],
+  );
+  if (!guest) throw notFound('guest');
+  if (guest.claimed) throw spent();
+  const { token } = await db.one<{ token: string }>(
+    `INSERT INTO guest_claims AS c VALUES ($1, $2, $3, $4) ON CONFLICT (owner_id, guest_id)
+     DO UPDATE SET token = CASE WHEN $5 THEN excluded.token ELSE c.token END RETURNING token`,
+    [randomUUID(), ownerId, guestId, new Date(), replace],
+  );
+  const card = await readGuestCard(db, { ownerId, guestId, name: guest.name });
+  return { url: `${publicUrl}/claim/${token}`, token, card };
+}
+
+interface Link extends Guest {
+  sender: PlayerRef;
+  claimedBy: string | null;
+  /** The viewer signed up after the link was made. */
+  isNewcomer: boolean | null;
+}
+
+const LINK = `SELECT c.owner_id AS "ownerId", c.guest_id AS "guestId", g.name, g.claimed_by AS "claimedBy",
+    ${playerRefSql('u')} AS sender, (SELECT created_at >= c.created_at FROM users WHERE id = $2) AS "isNewcomer"
+  FROM guest_claims c JOIN guests g ON g.owner_id = c.owner_id AND g.id = c.guest_id
+    JOIN users u ON u.id = c.owner_id
+  WHERE c.token = $1 AND u.active AND NOT ${blockedSql('$2::uuid', 'u.id')}`;
+
+async function findLink(sql: Sql, token: string, viewerId: string | null): Promise<Link> {
+  const link = await sql.maybeOne<Link>(LINK, [token, viewerId]);
+  if (!link) throw notFound('claim link');
+  if (link.claimedBy && link.claimedBy !== viewerId) throw spent();
+  return link;
+}
+
+/** `viewerId` is null on the public page. */
+export async function readClaim(sql: Sql, token: string, viewerId: string | null): Promise<Claim> {
+  const link = await findLink(sql, token, viewerId);
+  const card = await readGuestCard(sql, link, viewerId);
+  const unclaimed = link.ownerId === viewerId ? 'own_guest' : 'open';
+  return { state: link.claimedBy ? 'claimed' : unclaimed, sender: link.sender, card };
+}
+
+/** The claimer may repeat it, as the first reply can be lost. */
+export async function redeemClaim(tx: Tx, token: string, userId: string): Promise<Claim> {
+  const { ownerId, guestId, isNewcomer } = await findLink(tx, token, userId);
+  if (ownerId === userId)
+    throw conflict('own_guest', 'This is your own guest. Send the link to them.');
+  await approach(tx, userId, ownerId);
+  if (await giveGuestGames(tx, ownerId, guestId, userId)) {
+    if (isNewcomer) await recordReferral(tx, userId, ownerId);
+    await joinPair(tx, userId, ownerId, 'link');
+    await announcePair(tx, [userId, ownerId], ['games', 'players']);
+    await notify(tx, ownerId, {
+      kind: 'guest_claimed',
+      actorId: userId,
+      text: 'claimed their guest games and is now your friend.',
+      link: `/player/${userId}`,
+    });
+  }
+  return readClaim(tx, token, userId);
+}

@@ -1,0 +1,85 @@
+import { claimParams } from '@pickup/core/api/invites';
+import { check } from '@pickup/core/api/problem';
+import { isCode, normaliseCode, spacedCode } from '@pickup/core/rules/friend-code';
+import { recordInWords } from '@pickup/core/rules/record';
+import type { Request, RequestHandler, Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+import type { App } from '../context';
+import { type AppLinks, readAppLinks } from '../features/friends/app-links';
+import { readClaim } from '../features/friends/claims';
+import { ownerOfCode, unknownCode } from '../features/friends/codes';
+import { limitByAddress } from '../middleware/rate-limits';
+import { html, type Markup, type PublicPage, sendPage } from '../public-page';
+import { accepted, Refusal } from '../refusal';
+
+function waysIn({ APP_STORE_URL, PLAY_STORE_URL }: AppLinks, screen: string): Markup {
+  // Google Play hands the referrer to the installed app, which is how a link survives an install.
+  const play = PLAY_STORE_URL ? new URL(PLAY_STORE_URL) : undefined;
+  play?.searchParams.set('referrer', `/${screen}`);
+  return html`<a class="button" href="pickup://${screen}">Open in the app</a>
+    ${APP_STORE_URL && html`<a class="button plain" href="${APP_STORE_URL}">Get it for iPhone</a>`}
+    ${play && html`<a class="button plain" href="${play.href}">Get it for Android</a>`}
+    <a class="button plain" href="/app/${screen}">Continue in the browser</a>`;
+}
+
+async function invitePage({ db }: App, links: AppLinks, request: Request): Promise<PublicPage> {
+  const code = normaliseCode(String(request.params.code));
+  if (!isCode(code)) throw unknownCode('code');
+  const { displayName } = await ownerOfCode(
+    db,
+    { address: ipKeyGenerator(request.ip ?? '') },
+    code,
+  );
+  const description = 'Log your games, have opponents confirm them, and climb the ladder.';
+  return {
+    title: `${displayName} invited you to play`,
+    description,
+    body: html`<p class="muted">${description}</p>
+      <section class="card">
+        <p class="label">Invite code</p>
+        <p class="figure">${spacedCode(code)}</p>
+        <p class="muted">Installing the app first? Type this code when you set up your card.</p>
+      </section>
+      ${waysIn(links, `i/${code}`)}`,
+  };
+}
+
+async function claimPage({ db }: App, links: AppLinks, request: Request): Promise<PublicPage> {
+  const { token } = accepted(check(claimParams, request.params));
+  const { sender, card } = await readClaim(db, token, null);
+  const description = `${sender.displayName} kept score while you played as ${card.name}.`;
+  return {
+    title: 'Claim your card',
+    description,
+    body: html`<p class="muted">${description}</p>
+      <section class="card">
+        <p class="label">Waiting for you</p>
+        <p class="figure">${recordInWords(card)}</p>
+        <p class="muted">Sign up to keep those games and their ${card.xp} XP.</p>
+      </section>
+      ${waysIn(links, `claim/${token}`)}
+      <p class="muted">Installing the app first? Open this link again afterwards.</p>`,
+  };
+}
+
+export function raw(router: Router, app: App): void {
+  const links = readAppLinks(app.config.env);
+  const serve =
+    (draw: typeof invitePage): RequestHandler =>
+    async (request, response) => {
+      try {
+        sendPage(response, await draw(app, links, request));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        sendPage(response, {
+          status: error.status,
+          title: 'This link does not work',
+          body: html`<p class="muted">${error.message}</p>
+            <a class="button" href="/app/">Open Pickup</a>`,
+        });
+      }
+    };
+  const limit = limitByAddress();
+  router.get('/i/:code', limit, serve(invitePage));
+  router.get('/claim/:token', limit, serve(claimPage));
+}
