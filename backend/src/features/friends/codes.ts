@@ -4,7 +4,7 @@ import { CODE_ALPHABET, CODE_LENGTH } from '@pickup/core/rules/friend-code';
 import type { App } from '../../context';
 import type { Db, Sql } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { countGuess, refundGuess } from '../auth/guesses';
+import { countGuess, refuseIfGuessedOut } from '../auth/guesses';
 
 const MAX_WRONG_BY_ACCOUNT = 15;
 // A whole gym may share one address.
@@ -63,13 +63,16 @@ export async function ownerOfCode(
     'userId' in guesser
       ? [`code:${guesser.userId}`, MAX_WRONG_BY_ACCOUNT]
       : [`code:${guesser.address}`, MAX_WRONG_BY_ADDRESS];
-  await countGuess(db, subject, max);
   const owner = await db.maybeOne<Owner>(
     `SELECT u.id, u.display_name AS "displayName" FROM friend_codes c JOIN users u ON u.id = c.user_id
      WHERE c.code = $1 AND u.active`,
     [code],
   );
-  if (!owner) throw unknownCode(field);
-  await refundGuess(db, subject);
+  if (!owner) {
+    await countGuess(db, subject, max);
+    throw unknownCode(field);
+  }
+  // A camera sends a right code many times at once, so those are checked without being counted.
+  await refuseIfGuessedOut(db, subject, max);
   return owner;
 }
