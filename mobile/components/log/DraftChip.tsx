@@ -1,3 +1,21 @@
-export function DraftChip(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { savedDraft } from '@/lib/log/draft';
+import { matchupLabel } from '@/lib/log/entry';
+import { entriesOf } from '@/lib/log/steps';
+
+export function DraftChip(): ReactElement | null {
+  const draft = savedDraft.useValue();
+  if (!draft?.hasWork) return null;
+  const count = entriesOf(draft).length;
+  return (
+    <Row
+      title="Finish your draft"
+      subtitle={count > 1 ? `${count} games not submitted` : matchupLabel(draft.entry)}
+      leading={<Icon name="create-outline" tone="accent" />}
+      onPress={() => router.push('/log')}
+    />
+  );
 }

@@ -1,3 +1,34 @@
-export function PendingSync(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { plural } from '@/lib/format';
+import { needsAnswer, useQueue } from '@/lib/queue/store';
+
+/** The pending badge. It leads to the queue, and draws nothing when every game is in. */
+export function PendingSync(): ReactElement | null {
+  const queue = useQueue();
+  if (queue.length === 0) return null;
+  const stuck = queue.filter(needsAnswer).length;
+  return (
+    <Row
+      testID="pending-sync"
+      title={stuck < queue.length ? 'Pending sync' : 'Not sent'}
+      subtitle={
+        stuck > 0
+          ? `${plural(stuck, 'game needs', 'games need')} you`
+          : `${plural(queue.length, 'game')} safe on this phone`
+      }
+      leading={
+        <Icon
+          name={stuck > 0 ? 'alert-circle' : 'cloud-upload-outline'}
+          tone={stuck > 0 ? 'accent' : 'progress'}
+        />
+      }
+      trailing={<Badge count={queue.length} />}
+      selected={stuck > 0}
+      onPress={() => router.push('/queue')}
+    />
+  );
 }

@@ -1,3 +1,12 @@
+import { useEffect } from 'react';
+import { useWhenConnected } from '@/lib/connection';
+import { useOfflineCopies } from '@/lib/log/use-people';
+import { syncNow, watchQueue } from '@/lib/queue/sync';
+
+/** Sends queued games at every chance, and keeps on disk what logging needs with no signal. */
 export function QueueSync(): null {
+  useEffect(() => watchQueue(), []);
+  useWhenConnected(syncNow);
+  useOfflineCopies();
   return null;
 }

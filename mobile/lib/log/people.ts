@@ -13,6 +13,8 @@ export interface Person extends PlayerRef {
 export const savedMe = savedValue<Person | null>('people-me', null);
 export const savedFriends = savedValue<Person[] | null>('people-friends', null);
 export const savedGuests = savedValue<Person[]>('people-guests', []);
+/** Guests made on this phone whom the server has not listed yet. */
+export const newGuests = savedValue<Person[]>('people-new-guests', []);
 
 export function accountPerson(player: PlayerRef & { rep?: number }): Person {
   const { id, handle, displayName, photoUrl, rep } = player;
@@ -24,9 +26,19 @@ export function guestPerson(name: string, id: string = randomUUID()): Person {
 }
 
 /** Lets a guest be picked again, under the same id, before any game of theirs has synced. */
-export function rememberGuests(people: readonly Person[]): Promise<void> {
-  const guests = people.filter(({ isGuest }) => isGuest);
-  return savedGuests.update((known) => distinct([...guests, ...known]));
+export async function rememberGuests(people: readonly Person[]): Promise<void> {
+  const listed = await savedGuests.read();
+  const guests = without(people, listed).filter(({ isGuest }) => isGuest);
+  await newGuests.update((known) => distinct([...guests, ...known]));
+}
+
+export function without(people: readonly Person[], others: readonly { id: string }[]): Person[] {
+  const ids = new Set(others.map(({ id }) => id));
+  return people.filter(({ id }) => !ids.has(id));
+}
+
+export function namesOf(people: readonly Person[]): string {
+  return people.map(({ displayName }) => displayName).join(', ');
 }
 
 export function peopleMatching(people: readonly Person[], typed: string): Person[] {

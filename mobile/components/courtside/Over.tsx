@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from 'react';
+import { ClaimLinkButton } from '@/components/friends/ClaimLinkButton';
+import { Notice } from '@/components/log/Notice';
+import { PendingSync } from '@/components/log/PendingSync';
+import { ShareImageSheet } from '@/components/share/ShareImageSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Empty } from '@/components/ui/States';
+import { type Day, tableOf } from '@/lib/courtside/day';
+import { changeDay, savedDay } from '@/lib/courtside/store';
+import { SERVER_URL } from '@/lib/device/server-url';
+import { shareText } from '@/lib/device/share';
+import { plural } from '@/lib/format';
+import { newGuests } from '@/lib/log/people';
+import { useGuests } from '@/lib/log/use-people';
+import { goBack } from '@/lib/navigation';
+import { showError } from '@/lib/toast';
+import { DayTable } from './DayTable';
+
+/** The server can make a link only for a guest whose games it has, and who has not joined yet. */
+function GuestLinks({ day }: { day: Day }): ReactElement | null {
+  const unclaimed = useGuests().map(({ id }) => id);
+  const unsynced = newGuests.useValue()?.map(({ id }) => id) ?? [];
+  const guests = tableOf(day).filter(({ id }) => unclaimed.includes(id));
+  if (guests.length === 0) return null;
+  return (
+    <Section title="Guests">
+      <Notice>A claim link gives a guest their games when they join.</Notice>
+      {guests.map(({ id, person: { displayName } }) => (
+        <Row
+          key={id}
+          title={displayName}
+          subtitle={unsynced.includes(id) ? 'Link ready once the games sync' : undefined}
+          actions={!unsynced.includes(id) && <ClaimLinkButton guestId={id} name={displayName} />}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function shareConfirmLink({ games, court }: Day): Promise<void> {
+  const played = `${plural(games.length, 'game')} at ${court?.name}`;
+  return shareText(`We played ${played}. Confirm yours on Pickup: ${SERVER_URL}/app/inbox`);
+}
+
+function closeDay(): void {
+  goBack();
+  savedDay.update(() => null).catch(showError);
+}
+
+export function Over({ day }: { day: Day }): ReactElement {
+  const [sheet, setSheet] = useState<'share' | 'close'>();
+  const hide = (): void => setSheet(undefined);
+  const hasGames = day.games.length > 0;
+  return (
+    <Screen
+      title="The day’s table"
+      footer={
+        <Inline>
+          <Button
+            label="Keep playing"
+            kind="plain"
+            grow
+            onPress={() => changeDay((now) => ({ ...now, phase: 'playing' }))}
+          />
+          <Button label="Close the day" grow onPress={() => setSheet('close')} />
+        </Inline>
+      }
+    >
+      <PendingSync />
+      {hasGames ? (
+        <>
+          <Card kind="hero">
+            <DayTable day={day} />
+          </Card>
+          <Button
+            label="Share as image"
+            icon="image-outline"
+            kind="secondary"
+            onPress={() => setSheet('share')}
+          />
+          <Button
+            label="Share confirm link"
+            icon="chatbubbles-outline"
+            kind="secondary"
+            onPress={() => void shareConfirmLink(day).catch(showError)}
+          />
+          <Notice>
+            These are the scores as you kept them. A game moves REP once it is confirmed, so post
+            the link in the group chat.
+          </Notice>
+          <GuestLinks day={day} />
+        </>
+      ) : (
+        <Empty title="No games yet" hint="Save a game and everyone’s record shows here." />
+      )}
+      {sheet === 'share' && (
+        <ShareImageSheet fileName="pickup-day" onClose={hide}>
+          <DayTable day={day} />
+        </ShareImageSheet>
+      )}
+      {sheet === 'close' && (
+        <ConfirmSheet
+          title="Close the day?"
+          message="The table and the line are cleared. Every saved game is kept, and sent if it has not been yet."
+          action="Close and clear"
+          onConfirm={closeDay}
+          onClose={hide}
+        />
+      )}
+    </Screen>
+  );
+}

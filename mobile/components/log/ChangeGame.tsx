@@ -1,0 +1,158 @@
+import { editGame, type Game, getGame } from '@pickup/core/api/games';
+import { type ReactElement, useState } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, isShowable, Loading, Missing } from '@/components/ui/States';
+import { keyOf, queryClient, refresh } from '@/lib/api/cache';
+import { call } from '@/lib/api/client';
+import { useRead } from '@/lib/api/hooks';
+import { amendDay } from '@/lib/courtside/store';
+import { savedEdit } from '@/lib/log/draft';
+import { type Entry, entryOf, peopleOf, validInput } from '@/lib/log/entry';
+import { type Draft, draftOf } from '@/lib/log/steps';
+import { goBack } from '@/lib/navigation';
+import { replaceQueued } from '@/lib/queue/actions';
+import { describeRejection } from '@/lib/queue/describe';
+import { useIsQueueLoaded, useQueue } from '@/lib/queue/store';
+import { showError, toast } from '@/lib/toast';
+import { LogForm } from './LogForm';
+import { Notice } from './Notice';
+
+const TITLE = 'Edit game';
+
+async function saveStored(entry: Entry): Promise<void> {
+  const params = { id: entry.id };
+  const game = await call(editGame, { params, body: validInput(entry) }).finally(
+    () => void refresh(editGame.topics),
+  );
+  queryClient.setQueryData(keyOf(getGame, { params }), game);
+}
+
+/** A game that synced while it was being changed is edited on the server instead. */
+async function saveQueued(entry: Entry): Promise<void> {
+  if (!(await replaceQueued(entry))) await saveStored(entry);
+}
+
+interface EditorProps {
+  kind: 'queued' | 'stored';
+  original: Entry;
+  /** Tells a change that was left half done from one to an older version of the game. */
+  version: string;
+  accountsFixed?: boolean;
+  submitLabel: string;
+  notice?: ReactElement;
+}
+
+function Editor({ original, version, notice, ...form }: EditorProps): ReactElement {
+  const [of] = useState(`${original.id}@${version}`);
+  const [untouched] = useState(() => draftOf(original, 'review', { extras: peopleOf(original) }));
+  const [isLeaving, setLeaving] = useState(false);
+  const saved = savedEdit.useValue();
+  const draft = saved?.of === of ? saved.draft : untouched;
+
+  function close(): Promise<void> {
+    setLeaving(false);
+    goBack();
+    return savedEdit.update(() => null);
+  }
+
+  async function save({ entry }: Draft): Promise<void> {
+    await (form.kind === 'queued' ? saveQueued(entry) : saveStored(entry));
+    await amendDay(entry.id, entry);
+    toast.success('Game saved');
+    await close();
+  }
+
+  return (
+    <>
+      <LogForm
+        title={TITLE}
+        {...form}
+        draft={draft}
+        intro={notice}
+        onChange={(next) => void savedEdit.update(() => ({ of, draft: next })).catch(showError)}
+        onSubmit={save}
+        onLeave={() => (draft.hasWork ? setLeaving(true) : goBack())}
+      />
+      {isLeaving && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="The game stays as it was."
+          action="Discard changes"
+          onConfirm={() => void close().catch(showError)}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function isSettled({ status, rated, correctionOf }: Game): boolean {
+  return correctionOf !== null || (status === 'confirmed' && rated);
+}
+
+function effectOfEdit(game: Game): string {
+  if (isSettled(game))
+    return 'A change takes back this game’s REP and XP until an opponent confirms it. If they dispute it, or 48 hours pass, the confirmed result comes back.';
+  if (game.status === 'disputed')
+    return `Disputed: “${game.reason}”. Correct it, or send it again as it is.`;
+  return game.status === 'pending'
+    ? 'A change clears any confirmations and starts the 48 hours again.'
+    : 'A change takes back this game’s XP and counts it afresh.';
+}
+
+export function EditStored({ id }: { id: string }): ReactElement {
+  const query = useRead(getGame, { params: { id } });
+  const game = isShowable(query) ? query.data : undefined;
+  // The form starts from the latest revision that can be had.
+  const [isReady, setReady] = useState(false);
+  if (!isReady && !query.isFetching) setReady(true);
+  if (game?.can.edit && isReady)
+    return (
+      <Editor
+        kind="stored"
+        original={entryOf(game)}
+        version={String(game.revision)}
+        accountsFixed={isSettled(game)}
+        submitLabel={game.status === 'disputed' ? 'Send again' : 'Save changes'}
+        notice={<Notice>{effectOfEdit(game)}</Notice>}
+      />
+    );
+  return (
+    <Screen title={TITLE}>
+      {game && isReady ? (
+        <Empty
+          title="This game cannot be edited"
+          hint="Only its logger can change a game, and only for 7 days after it is confirmed."
+        />
+      ) : (
+        <Missing query={query} />
+      )}
+    </Screen>
+  );
+}
+
+export function EditQueued({ id }: { id: string }): ReactElement {
+  const isLoaded = useIsQueueLoaded();
+  const current = useQueue().find(({ input }) => input.id === id);
+  // It may sync at any moment, which must not close the form.
+  const [queued, setQueued] = useState(current);
+  if (!queued && current) setQueued(current);
+  if (!queued)
+    return isLoaded ? (
+      <EditStored id={id} />
+    ) : (
+      <Screen title={TITLE}>
+        <Loading />
+      </Screen>
+    );
+  return (
+    <Editor
+      kind="queued"
+      original={queued.entry}
+      version="queued"
+      submitLabel="Save and send"
+      notice={queued.rejection && <Notice isFault>{describeRejection(queued)}</Notice>}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { type Entry, peopleOf, problemsOf } from '@/lib/log/entry';
+import { distinct } from '@/lib/log/matches';
+import { type Draft, firstFault, stepAfter, stepBack, stepOf } from '@/lib/log/steps';
+import { messageOf, reportUnexpected } from '@/lib/toast';
+import { Notice } from './Notice';
+import { StepHeader } from './StepHeader';
+import { FormatStep } from './steps/FormatStep';
+import { PlaceStep } from './steps/PlaceStep';
+import { ReviewStep } from './steps/ReviewStep';
+import { ScoreStep } from './steps/ScoreStep';
+import { SidesStep } from './steps/SidesStep';
+
+interface Props {
+  title: string;
+  kind: 'new' | 'queued' | 'stored';
+  draft: Draft;
+  accountsFixed?: boolean;
+  submitLabel: string;
+  /** Shown between the question and the step's own controls. */
+  intro?: ReactNode;
+  /** Shown beneath them. */
+  outro?: ReactNode;
+  actions?: ReactNode;
+  onChange(draft: Draft): void;
+  onSubmit(draft: Draft): Promise<unknown>;
+  onLeave(): void;
+}
+
+/** The steps of Log Game, for new games and for changing one. */
+export function LogForm(props: Props): ReactElement {
+  const { kind, draft, onChange } = props;
+  const { step, entry } = draft;
+  // Faults show on a step only once the player has tried to leave it.
+  const [tried, setTried] = useState<string>();
+  const placeOf = (at: Draft): string => `${at.entry.id}:${at.step}`;
+  const submit = useMutation({ mutationFn: props.onSubmit, onError: reportUnexpected });
+
+  function changed(changes: Partial<Entry>): Draft {
+    const next = { ...entry, ...changes };
+    const isWork = kind !== 'new' || ['sides', 'scores', 'stats'].some((key) => key in changes);
+    return {
+      ...draft,
+      entry: next,
+      extras: distinct([...draft.extras, ...peopleOf(next)]),
+      hasWork: draft.hasWork || isWork,
+    };
+  }
+
+  function goOn(next: Draft): void {
+    const isBlocked = problemsOf(next.entry).some((problem) => stepOf(problem) === step);
+    setTried(isBlocked ? placeOf(next) : undefined);
+    submit.reset();
+    onChange(isBlocked ? next : { ...next, step: stepAfter(step, next.entry) });
+  }
+
+  function finish(): void {
+    const fault = firstFault(draft);
+    if (!fault) return submit.mutate(draft);
+    setTried(placeOf(fault));
+    onChange(fault);
+  }
+
+  function back(): void {
+    const review = step === 'review' ? undefined : ({ ...draft, step: 'review' } as const);
+    const previous = kind === 'new' ? stepBack(draft) : review;
+    if (previous) onChange(previous);
+    else props.onLeave();
+  }
+
+  const stepProps = {
+    entry,
+    problems: tried === placeOf(draft) ? problemsOf(entry) : [],
+    onChange: (changes: Partial<Entry>) => onChange(changed(changes)),
+    onAnswer: (changes: Partial<Entry>) => goOn(changed(changes)),
+  };
+  const canSubmit = step === 'review' || (step === 'score' && draft.isRematch);
+  const footer = step !== 'format' && (
+    <>
+      {submit.error && <Notice isFault>{messageOf(submit.error)}</Notice>}
+      <Inline>
+        {step !== 'review' && (
+          <Button
+            label={step === 'score' ? 'Review' : 'Next'}
+            kind={canSubmit ? 'plain' : 'primary'}
+            grow={!canSubmit}
+            onPress={() => goOn(draft)}
+          />
+        )}
+        {canSubmit && (
+          <Button label={props.submitLabel} busy={submit.isPending} grow onPress={finish} />
+        )}
+      </Inline>
+    </>
+  );
+
+  return (
+    // The key starts each step scrolled to its top.
+    <Screen
+      key={placeOf(draft)}
+      title={props.title}
+      onBack={back}
+      actions={props.actions}
+      footer={footer}
+    >
+      <StepHeader draft={draft} onTurn={(to) => onChange({ ...draft, step: to })} />
+      {props.intro}
+      {step === 'format' && <FormatStep {...stepProps} />}
+      {step === 'place' && <PlaceStep {...stepProps} />}
+      {step === 'sides' && (
+        <SidesStep {...stepProps} extras={draft.extras} accountsFixed={props.accountsFixed} />
+      )}
+      {step === 'score' && <ScoreStep {...stepProps} />}
+      {step === 'review' && <ReviewStep draft={draft} kind={kind} onChange={onChange} />}
+      {props.outro}
+    </Screen>
+  );
+}

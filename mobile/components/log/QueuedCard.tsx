@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Tag } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Layout';
+import { amendDay } from '@/lib/courtside/store';
+import { canWithdraw, sendAgain, withdraw } from '@/lib/queue/actions';
+import { describeRejection } from '@/lib/queue/describe';
+import { needsAnswer, type QueuedGame } from '@/lib/queue/store';
+import { useSync } from '@/lib/queue/sync';
+import { showError, toast } from '@/lib/toast';
+import { EntryCard } from './EntryCard';
+import { Notice } from './Notice';
+import { SameGame } from './SameGame';
+
+async function discard(id: string): Promise<void> {
+  if (await withdraw(id)) await amendDay(id, null);
+  else toast.error('That game has just been sent.');
+}
+
+function statusOf({ rejection, twin }: QueuedGame): ReactElement {
+  if (rejection) return <Tag label="Rejected" tone="loss" icon="alert-circle" />;
+  if (twin) return <Tag label="Needs your answer" tone="accent" icon="help-circle" />;
+  return <Tag label="Pending sync" tone="progress" icon="cloud-upload-outline" />;
+}
+
+/** A game that is only on this phone, with whatever can be done about it. */
+export function QueuedCard({ game }: { game: QueuedGame }): ReactElement {
+  const { entry, rejection, twin, mayHaveLanded } = game;
+  const [isDiscarding, setDiscarding] = useState(false);
+  const hasFailed = useSync(({ trouble }) => trouble !== undefined);
+  return (
+    <EntryCard
+      entry={entry}
+      status={statusOf(game)}
+      urgent={needsAnswer(game)}
+      testID="queued-game"
+    >
+      {rejection && <Notice isFault>{describeRejection(game)}</Notice>}
+      {twin && <SameGame id={entry.id} twin={twin} />}
+      {mayHaveLanded && !rejection && hasFailed && (
+        <Notice>It may have arrived already, so it can be changed only after it syncs.</Notice>
+      )}
+      {!twin && canWithdraw(game) && (
+        <Inline wrap>
+          {!mayHaveLanded && (
+            <Button
+              label={rejection ? 'Fix' : 'Edit'}
+              kind={rejection ? 'secondary' : 'plain'}
+              small
+              grow
+              onPress={() => router.push({ pathname: '/log', params: { queuedId: entry.id } })}
+            />
+          )}
+          {rejection && (
+            <Button
+              label="Send again"
+              kind="plain"
+              small
+              onPress={() => void sendAgain(entry.id).catch(showError)}
+            />
+          )}
+          <Button label="Discard" kind="plain" small onPress={() => setDiscarding(true)} />
+        </Inline>
+      )}
+      {isDiscarding && (
+        <ConfirmSheet
+          title="Discard this game?"
+          message="It will be deleted from this phone and not sent. This cannot be undone."
+          action="Discard game"
+          onConfirm={() => {
+            setDiscarding(false);
+            discard(entry.id).catch(showError);
+          }}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </EntryCard>
+  );
+}

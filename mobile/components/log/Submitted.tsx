@@ -1,0 +1,48 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GameRow } from '@/components/game/GameRow';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { plural } from '@/lib/format';
+import { goBack } from '@/lib/navigation';
+import { needsAnswer, useDelivered, useQueue } from '@/lib/queue/store';
+import { useMyId } from '@/lib/session';
+import { QueuedCard } from './QueuedCard';
+import { SyncStatus } from './SyncStatus';
+
+/** Follows the games just submitted. A single one gives way to its Game Result as soon as it is in. */
+export function Submitted({ ids, onMore }: { ids: string[]; onMore(): void }): ReactElement {
+  const myId = useMyId();
+  const delivered = useDelivered();
+  const arrived = ids.flatMap((id) => delivered[id] ?? []);
+  const queued = useQueue().filter(({ input }) => ids.includes(input.id) && !delivered[input.id]);
+  const [only] = arrived;
+  if (only && ids.length === 1) return <Redirect href={`/game/${only.id}`} />;
+  const stuck = queued.filter(needsAnswer).length;
+  const count = arrived.length + queued.length;
+  const saved = `${plural(count, 'game')} ${queued.length > 0 ? 'saved' : 'logged'}`;
+  return (
+    <Screen
+      title="Log Game"
+      footer={
+        <Inline>
+          <Button label="Log another" kind="plain" grow onPress={onMore} />
+          <Button label="Done" grow onPress={goBack} />
+        </Inline>
+      }
+    >
+      <Text variant="title" role="heading" aria-level={2}>
+        {stuck > 0 ? `${plural(stuck, 'game needs', 'games need')} you` : saved}
+      </Text>
+      {queued.length > stuck && <SyncStatus />}
+      {queued.map((game) => (
+        <QueuedCard key={game.input.id} game={game} />
+      ))}
+      {arrived.map((game) => (
+        <GameRow key={game.id} game={game} userId={myId} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { MAX_BATCH } from '@pickup/core/api/games';
+import { confirmsAtOnce } from '@pickup/core/rules/game-life';
+import { isRated, teamOf } from '@pickup/core/rules/sides';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Toggle } from '@/components/ui/Choice';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Layout';
+import { checkEntry, type Entry, problemsOf } from '@/lib/log/entry';
+import { addGame, canAddGame, type Draft, entriesOf, removeGame, turnTo } from '@/lib/log/steps';
+import { useMyId } from '@/lib/session';
+import { EntryCard } from '../EntryCard';
+import { Notice } from '../Notice';
+
+interface Props {
+  draft: Draft;
+  /** `queued` and `stored` change one game that was logged before. */
+  kind: 'new' | 'queued' | 'stored';
+  onChange(draft: Draft): void;
+}
+
+function Outlook({ entry }: { entry: Entry }): ReactElement {
+  const myId = useMyId();
+  const checked = checkEntry(entry);
+  if (!checked.ok) return <Notice isFault>{problemsOf(entry)[0]?.message ?? ''}</Notice>;
+  const game = checked.value;
+  if (confirmsAtOnce(game, myId))
+    return <Notice>Unrated: with no other account in it, it counts at once for half XP.</Notice>;
+  if (!isRated(game))
+    return <Notice>Unrated: one side has no account, so it gives half XP and no REP.</Notice>;
+  const who = teamOf(game, myId) ? 'an opponent' : 'the losing side';
+  return <Notice>{`It counts when ${who} confirms, or after 48 hours with no dispute.`}</Notice>;
+}
+
+const LINKS = [
+  { key: 'runId', label: 'Part of the run' },
+  { key: 'challengeId', label: 'Settles the challenge' },
+] as const;
+
+/** The server refuses a game that does not fit its run or challenge, so the tie can be cut. */
+function Links({ entry, onChange }: { entry: Entry; onChange(entry: Entry): void }): ReactElement {
+  const [first] = useState(entry);
+  return (
+    <>
+      {LINKS.filter(({ key }) => first[key]).map(({ key, label }) => (
+        <Toggle
+          key={key}
+          label={label}
+          value={entry[key] !== undefined}
+          onChange={(isOn) => onChange({ ...entry, [key]: isOn ? first[key] : undefined })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function ReviewStep({ draft, kind, onChange }: Props): ReactElement {
+  const [removing, setRemoving] = useState<string>();
+  const entries = entriesOf(draft);
+  const isBatch = entries.length > 1;
+  return (
+    <>
+      {entries.map((entry, index) => (
+        <EntryCard key={entry.id} entry={entry} testID="review-game">
+          {kind !== 'stored' && <Outlook entry={entry} />}
+          <Inline>
+            <Button
+              label={isBatch ? `Edit game ${index + 1}` : 'Edit score'}
+              kind="plain"
+              small
+              grow
+              onPress={() => onChange(turnTo(draft, index, 'score'))}
+            />
+            {isBatch && (
+              <Button
+                label="Remove"
+                aria-label={`Remove game ${index + 1}`}
+                kind="plain"
+                small
+                onPress={() => setRemoving(entry.id)}
+              />
+            )}
+          </Inline>
+        </EntryCard>
+      ))}
+      {kind !== 'stored' && !isBatch && (
+        <Links entry={draft.entry} onChange={(entry) => onChange({ ...draft, entry })} />
+      )}
+      {kind === 'new' &&
+        (canAddGame(draft) ? (
+          <Button
+            label="Add another game"
+            icon="add"
+            kind="secondary"
+            onPress={() => onChange(addGame(draft))}
+          />
+        ) : (
+          <Notice>{`${MAX_BATCH} games is the most at once. Submit these, then log the rest.`}</Notice>
+        ))}
+      {removing && (
+        <ConfirmSheet
+          title="Remove this game?"
+          message="Its score and stats will be lost. The other games stay."
+          action="Remove game"
+          onConfirm={() => {
+            setRemoving(undefined);
+            onChange(removeGame(draft, removing));
+          }}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
+    </>
+  );
+}

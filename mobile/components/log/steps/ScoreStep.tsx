@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { hasNumbers } from '@/lib/log/entry';
+import { namesOf } from '@/lib/log/people';
+import { ScorePad } from '../ScorePad';
+import { StatsGrid } from '../StatsGrid';
+import type { StepProps } from './props';
+
+export function ScoreStep({ entry, problems, onChange }: StepProps): ReactElement {
+  return (
+    <>
+      <ScorePad
+        scores={entry.scores}
+        titles={{ A: namesOf(entry.sides.A), B: namesOf(entry.sides.B) }}
+        problems={problems}
+        autoFocus={!hasNumbers(entry)}
+        onChange={(scores) =>
+          onChange({ scores, scoredAt: entry.scoredAt ?? new Date().toISOString() })
+        }
+      />
+      <StatsGrid entry={entry} problems={problems} onChange={(stats) => onChange({ stats })} />
+    </>
+  );
+}

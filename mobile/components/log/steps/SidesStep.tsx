@@ -1,0 +1,118 @@
+import { type Team, TEAMS } from '@pickup/core/api/games';
+import { otherTeam } from '@pickup/core/rules/sides';
+import { SIDE_SIZE } from '@pickup/core/rules/valid-game';
+import { type ReactElement, useState } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { messageFor, peopleOf } from '@/lib/log/entry';
+import { describePerson, type Person, without } from '@/lib/log/people';
+import { useLinkedRun } from '@/lib/log/use-prefill';
+import { useMyId } from '@/lib/session';
+import { Notice } from '../Notice';
+import { PeopleSheet } from '../PeopleSheet';
+import type { StepProps } from './props';
+
+interface Props extends StepProps {
+  extras: readonly Person[];
+  /** In the correction of a confirmed game, only guests can change. */
+  accountsFixed?: boolean;
+}
+
+export function SidesStep({
+  entry,
+  problems,
+  extras,
+  accountsFixed,
+  onChange,
+}: Props): ReactElement {
+  const [adding, setAdding] = useState<Team>();
+  const myId = useMyId();
+  const run = useLinkedRun(entry.runId);
+  const { sides } = entry;
+  const { min, max } = SIDE_SIZE[entry.format];
+  const playing = peopleOf(entry);
+  const canMove = ({ isGuest }: Person): boolean => isGuest || !accountsFixed;
+
+  function seat(person: Person, team?: Team): void {
+    const rest = { A: without(sides.A, [person]), B: without(sides.B, [person]) };
+    onChange({ sides: team ? { ...rest, [team]: [...rest[team], person] } : rest });
+  }
+
+  function toggle(person: Person, team: Team): void {
+    const isOn = sides[team].some(({ id }) => id === person.id);
+    seat(person, isOn ? undefined : team);
+    if (!isOn && sides[team].length + 1 >= max) setAdding(undefined);
+  }
+
+  const actionsFor = (person: Person, team: Team): ReactElement => (
+    <>
+      <IconButton
+        icon="swap-vertical"
+        tone="muted"
+        label={`Move ${person.displayName} to side ${otherTeam(team)}`}
+        onPress={() => seat(person, otherTeam(team))}
+      />
+      <IconButton
+        icon="close"
+        tone="muted"
+        label={`Remove ${person.displayName}`}
+        onPress={() => seat(person)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ErrorText>{messageFor(problems, 'players')}</ErrorText>
+      {TEAMS.map((team) => (
+        <Section
+          key={team}
+          title={`Side ${team} · ${sides[team].length}${min === max ? ` of ${max}` : ''}`}
+        >
+          {sides[team].map((person) => (
+            <Column key={person.id} gap="xs">
+              <Row
+                title={person.displayName}
+                subtitle={person.id === myId ? 'You' : describePerson(person)}
+                leading={<Avatar player={person} size={36} />}
+                actions={canMove(person) ? actionsFor(person, team) : undefined}
+              />
+              <ErrorText>{messageFor(problems, `players.${playing.indexOf(person)}`)}</ErrorText>
+            </Column>
+          ))}
+          {sides[team].length < max && (
+            <Button
+              label={`Add to side ${team}`}
+              icon="add"
+              kind={sides[team].length < min ? 'secondary' : 'plain'}
+              onPress={() => setAdding(team)}
+            />
+          )}
+        </Section>
+      ))}
+      <Notice>
+        {accountsFixed
+          ? 'This game was confirmed, so its accounts stay on their sides. Guests can change.'
+          : playing.some(({ id }) => id === myId)
+            ? 'Only kept score? Remove yourself.'
+            : 'You kept score and sat this one out.'}
+      </Notice>
+      {adding && (
+        <PeopleSheet
+          title={`Side ${adding}`}
+          extras={[...(run?.people ?? []), ...extras, ...playing]}
+          chosen={sides[adding].map(({ id }) => id)}
+          isOffered={(person) =>
+            canMove(person) && !sides[otherTeam(adding)].some(({ id }) => id === person.id)
+          }
+          onToggle={(person) => toggle(person, adding)}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { MINUTE_MS } from '@pickup/core/rules/days';
+import type { Entry } from '../log/entry';
+import { enqueue, release, withdraw } from '../queue/actions';
+import { savedValue } from '../saved-value';
+import { showError } from '../toast';
+import { afterGame, beforeLastGame, type Day } from './day';
+
+/** With signal a game would be gone at once, so it is held for this long or until the next one. */
+const UNDO_MS = 2 * MINUTE_MS;
+
+export const savedDay = savedValue<Day | null>('courtside', null);
+
+function update(change: (day: Day) => Day): Promise<void> {
+  return savedDay.update((day) => day && change(day));
+}
+
+export function changeDay(change: (day: Day) => Day): void {
+  update(change).catch(showError);
+}
+
+async function releaseLast({ games }: Day): Promise<void> {
+  const last = games.at(-1);
+  if (last) await release(last.id);
+}
+
+export async function saveGame(day: Day, scored: Entry): Promise<void> {
+  const entry = { ...scored, playedAt: new Date().toISOString() };
+  await enqueue([entry], UNDO_MS);
+  await update((current) => afterGame(current, entry));
+  await releaseLast(day);
+}
+
+/** Resolves to false if the game has already been sent. */
+export async function undoGame(id: string): Promise<boolean> {
+  const isUndone = await withdraw(id);
+  if (isUndone) await update(beforeLastGame);
+  return isUndone;
+}
+
+export async function finishDay(day: Day): Promise<void> {
+  await update((current) => ({ ...current, phase: 'over' }));
+  await releaseLast(day);
+}
+
+/** Keeps the day's table true when one of its games is changed, or discarded, somewhere else. */
+export function amendDay(id: string, entry: Entry | null): Promise<void> {
+  return update((day) => ({
+    ...day,
+    games: day.games.flatMap((game) => (game.id === id ? (entry ?? []) : game)),
+    last: day.games.at(-1)?.id === id ? undefined : day.last,
+  }));
+}

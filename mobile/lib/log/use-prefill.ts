@@ -1,0 +1,86 @@
+import { getCourt } from '@pickup/core/api/courts';
+import { FORMATS } from '@pickup/core/api/games';
+import { getPlayer } from '@pickup/core/api/players';
+import { getRun } from '@pickup/core/api/runs';
+import { useRead } from '../api/hooks';
+import { type CourtRef, courtRef, recentCourts } from './courts';
+import { lastMatchup, type Matchup, rematchOf } from './draft';
+import { type Entry, newEntry, peopleOf } from './entry';
+import { accountPerson, guestPerson, type Person, savedFriends, without } from './people';
+import { type Draft, draftOf, stepAfter } from './steps';
+import { useMyself } from './use-people';
+
+export type LogLink = Partial<
+  Record<'courtId' | 'opponentId' | 'format' | 'challengeId' | 'runId' | 'rematch', string>
+>;
+
+/** A linked court, from disk if it is there. Undefined while it loads, null if it cannot be had. */
+export function useLinkedCourt(id = ''): CourtRef | null | undefined {
+  const recent = recentCourts.useValue();
+  const saved = recent?.find((court) => court.id === id);
+  const enabled = id !== '' && recent !== undefined && !saved;
+  const { data, isPending, isPaused } = useRead(getCourt, { params: { id } }, { enabled });
+  if (saved ?? data) return saved ?? (data && courtRef(data));
+  return recent === undefined || (enabled && isPending && !isPaused) ? undefined : null;
+}
+
+function useLinkedPerson(id = ''): Person | null | undefined {
+  const friends = savedFriends.useValue();
+  const saved = friends?.find((friend) => friend.id === id);
+  const enabled = id !== '' && friends !== undefined && !saved;
+  const { data, isPending, isPaused } = useRead(getPlayer, { params: { id } }, { enabled });
+  if (saved ?? data) return saved ?? (data && accountPerson(data));
+  // With no signal the name is unknown, but the id is all that the game needs.
+  if (enabled && isPaused)
+    return accountPerson({ id, handle: null, displayName: 'Your opponent', photoUrl: null });
+  return friends === undefined || (enabled && isPending) ? undefined : null;
+}
+
+interface LinkedRun extends Pick<Entry, 'id' | 'court' | 'format'> {
+  people: Person[];
+}
+
+/** A run's members may be tagged in its games, friends or not. */
+export function useLinkedRun(id = ''): LinkedRun | null | undefined {
+  const enabled = id !== '';
+  const { data, isPending, isPaused } = useRead(getRun, { params: { id } }, { enabled });
+  if (!data) return enabled && isPending && !isPaused ? undefined : null;
+  const guests = data.guests.map((guest) => guestPerson(guest.name, guest.id));
+  return {
+    id: data.id,
+    court: { id: data.courtId, name: data.courtName },
+    format: data.format,
+    people: [...data.members.map(accountPerson), ...guests],
+  };
+}
+
+/** The last game's court and sides, as long as everyone in it can still be tagged. */
+export function useRematch(): Matchup | null | undefined {
+  const last = lastMatchup.useValue();
+  const friends = savedFriends.useValue();
+  const me = useMyself();
+  if (last === undefined || friends === undefined || !me) return undefined;
+  const strangers = last ? without(peopleOf(last), [me, ...(friends ?? [])]) : [];
+  return strangers.every(({ isGuest }) => isGuest) ? last : null;
+}
+
+/** The draft that a link to Log Game asks for. Undefined while its names load. */
+export function usePrefill(link: LogLink): Draft | undefined {
+  const me = useMyself();
+  const court = useLinkedCourt(link.courtId);
+  const linked = useLinkedPerson(link.opponentId);
+  const rematch = useRematch();
+  const run = useLinkedRun(link.runId);
+  if (!me || [court, linked, rematch, run].includes(undefined)) return undefined;
+  if (link.rematch && rematch) return rematchOf(rematch);
+  const opponents = linked ? without([linked], [me]) : [];
+  const format = FORMATS.find((one) => one === link.format) ?? run?.format;
+  const entry = newEntry({
+    format: format ?? '1v1',
+    court: run?.court ?? court ?? null,
+    sides: { A: [me], B: opponents },
+    runId: link.runId,
+    challengeId: link.challengeId,
+  });
+  return draftOf(entry, format ? stepAfter('format', entry) : 'format', { extras: opponents });
+}

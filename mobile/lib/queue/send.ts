@@ -1,0 +1,100 @@
+import {
+  findLookAlikes,
+  type Game,
+  GAME_TOPICS,
+  type GameOutcome,
+  getGame,
+  logGames,
+  MAX_BATCH,
+} from '@pickup/core/api/games';
+import { keyOf, queryClient, refresh } from '../api/cache';
+import { call } from '../api/client';
+import { ApiError } from '../api/error';
+import { currentSession, type Session } from '../session';
+import { changeQueue, needsAnswer, type QueuedGame, readQueue, useDelivered } from './store';
+
+const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.isRefusal;
+
+export function noteDelivered({ token }: Session, queuedId: string, game: Game): void {
+  if (currentSession()?.token !== token) return;
+  queryClient.setQueryData(keyOf(getGame, { params: { id: game.id } }), game);
+  useDelivered.setState({ [queuedId]: game });
+}
+
+/** It also tests the line: while it fails no game is marked as sent, so all stay editable. */
+async function findTwins({ token }: Session, batch: QueuedGame[]): Promise<Map<string, Game>> {
+  const games = batch
+    .filter(({ mayHaveLanded, isDistinct }) => !mayHaveLanded && !isDistinct)
+    .map(({ input }) => input);
+  if (games.length === 0) return new Map();
+  try {
+    const { matches } = await call(findLookAlikes, { body: { games } }, { token });
+    return new Map(matches.map(({ id, game }) => [id, game]));
+  } catch (error) {
+    // The send itself will say which game is at fault.
+    if (isRefusal(error)) return new Map();
+    throw error;
+  }
+}
+
+async function storeOutcomes(
+  session: Session,
+  sent: QueuedGame[],
+  results: GameOutcome[],
+): Promise<number> {
+  const put: QueuedGame[] = [];
+  const remove: string[] = [];
+  for (const queued of sent) {
+    const { id } = queued.input;
+    const { game, error } = results.find((result) => result.id === id) ?? {};
+    if (game) {
+      noteDelivered(session, id, game);
+      remove.push(id);
+    } else if (error) {
+      // The server answers a resend before it checks anything, so a refusal means it has no copy.
+      put.push({ ...queued, mayHaveLanded: false, rejection: error });
+    } else throw new Error(`The reply left out game ${id}.`);
+  }
+  await changeQueue(session.userId, () => ({ put, remove }));
+  void refresh([...GAME_TOPICS, 'runs']);
+  return remove.length;
+}
+
+async function sendBatch(session: Session, batch: QueuedGame[]): Promise<number> {
+  const { userId, token } = session;
+  const twins = await findTwins(session, batch);
+  const { sent } = await changeQueue(userId, (games) => {
+    // A game that was edited or undone during the check is no longer the one that was checked.
+    const checked = batch.filter((game) => games.includes(game));
+    const put = checked.map((game): QueuedGame => {
+      const twin = twins.get(game.input.id);
+      return twin ? { ...game, twin } : { ...game, mayHaveLanded: true };
+    });
+    return { put, sent: checked.filter(({ input }) => !twins.has(input.id)) };
+  });
+  if (sent.length === 0) return 0;
+  try {
+    const body = { games: sent.map(({ input }) => input) };
+    return await storeOutcomes(session, sent, (await call(logGames, { body }, { token })).results);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    // This says nothing of earlier sends, so each game keeps the doubt that it had before.
+    const put = sent.map((game) => ({ ...game, rejection: error.problem }));
+    await changeQueue(userId, () => ({ put }));
+    return 0;
+  }
+}
+
+/** Sends what is due, in tens, and resolves to how many arrived. It rejects if a try is needed later. */
+export async function sendQueue(session: Session): Promise<number> {
+  let arrived = 0;
+  while (currentSession()?.token === session.token) {
+    const due = (await readQueue(session.userId)).filter(
+      (game) => !needsAnswer(game) && (game.heldUntil ?? 0) <= Date.now(),
+    );
+    if (due.length === 0) break;
+    arrived += await sendBatch(session, due.slice(0, MAX_BATCH));
+  }
+  return arrived;
+}
