@@ -1,13 +1,44 @@
-import { login, logout, register } from '@pickup/core/api/auth';
+import {
+  changePassword,
+  getProviders,
+  login,
+  loginWithProvider,
+  logout,
+  logoutEverywhere,
+  register,
+  requestReset,
+  resetPassword,
+} from '@pickup/core/api/auth';
 import { DONE } from '@pickup/core/api/fields';
 import { getSocketTicket } from '@pickup/core/api/realtime';
-import { registerAccount, signInWithPassword } from '../features/auth/email-accounts';
+import type { Router } from 'express';
+import type { App } from '../context';
+import {
+  registerAccount,
+  replacePassword,
+  signInWithPassword,
+} from '../features/auth/email-accounts';
+import { mailSettings } from '../features/auth/mail';
+import { queueResetMail, resetWithCode } from '../features/auth/password-reset';
+import { providersOf } from '../features/auth/providers/configured';
+import { redeemGrant } from '../features/auth/providers/flow';
 import { endSignIns, issueSocketTicket } from '../features/auth/sign-ins';
 import { type Route, route } from '../middleware/route';
+
+/** Mail settings are first used long after the start, which is too late to learn of a mistake. */
+export function raw(_router: Router, app: App): void {
+  mailSettings(app);
+}
 
 export const routes: Route[] = [
   route(register, ({ app, body }) => registerAccount(app, body)),
   route(login, ({ app, body }) => signInWithPassword(app, body)),
+  route(getProviders, async ({ app }) => ({ providers: providersOf(app).map(({ name }) => name) })),
+  route(loginWithProvider, ({ app, body }) => redeemGrant(app, body)),
+  route(requestReset, ({ db, body }) => queueResetMail(db, body.email).then(() => DONE)),
+  route(resetPassword, ({ app, body }) => resetWithCode(app, body)),
+  route(changePassword, ({ db, me, body }) => replacePassword(db, me, body).then(() => DONE)),
   route(logout, ({ db, me }) => endSignIns(db, me.id, me.signInId).then(() => DONE)),
+  route(logoutEverywhere, ({ db, me }) => endSignIns(db, me.id).then(() => DONE)),
   route(getSocketTicket, ({ db, me }) => issueSocketTicket(db, me.signInId)),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done } from './fields';
+import { done, text } from './fields';
 
 const MAX_PASSWORD_BYTES = 72;
 
@@ -53,4 +53,82 @@ export const logout = endpoint({
   access: 'account',
   topics: [],
   reply: done,
+});
+
+export const logoutEverywhere = endpoint({
+  method: 'POST',
+  path: '/me/sign-out-everywhere',
+  summary: 'End all my sign-ins, this one included',
+  access: 'account',
+  topics: [],
+  reply: done,
+});
+
+export const changePassword = endpoint({
+  method: 'PUT',
+  path: '/me/password',
+  summary: 'Change my password, which ends my other sign-ins',
+  access: 'account',
+  topics: [],
+  body: z.object({ currentPassword: typedPassword, newPassword }),
+  reply: done,
+});
+
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 15;
+
+const resetCode = z
+  .string()
+  .overwrite((value) => value.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), `The code has ${RESET_CODE_DIGITS} digits.`);
+
+export const requestReset = endpoint({
+  method: 'POST',
+  path: '/auth/forgot',
+  summary: 'Mail a reset code. The reply is the same whether or not the email has an account',
+  access: 'public',
+  topics: [],
+  body: z.object({ email }),
+  reply: done,
+});
+
+export const resetPassword = endpoint({
+  method: 'POST',
+  path: '/auth/reset',
+  summary: 'Set a new password with a mailed code, which ends every other sign-in',
+  access: 'public',
+  topics: [],
+  body: z.object({ email, code: resetCode, password: newPassword }),
+  reply: tokenReply,
+});
+
+export const providerName = z.enum(['apple', 'google']);
+export type ProviderName = z.infer<typeof providerName>;
+export const PROVIDER_LABELS: Record<ProviderName, string> = { apple: 'Apple', google: 'Google' };
+
+/** The app's route that a provider sign-in comes back to, on phones and in a browser. */
+export const PROVIDER_RETURN = {
+  phone: 'pickup://provider-return',
+  webPath: '/app/provider-return',
+};
+/** OAuth's word for a player who backed out, which is no failure. */
+export const PROVIDER_CANCELLED = 'access_denied';
+
+export const getProviders = endpoint({
+  method: 'GET',
+  path: '/auth/providers',
+  summary: 'The sign-in providers that this server is set up for',
+  access: 'public',
+  topics: [],
+  reply: z.object({ providers: z.array(providerName) }),
+});
+
+export const loginWithProvider = endpoint({
+  method: 'POST',
+  path: '/auth/provider',
+  summary: 'Finish an Apple or Google sign-in. A first one creates an account, accepting the terms',
+  access: 'public',
+  topics: [],
+  body: z.object({ code: text(200), codeVerifier: text(128, 43) }),
+  reply: tokenReply,
 });

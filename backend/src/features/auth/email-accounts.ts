@@ -1,15 +1,33 @@
 import { randomUUID } from 'node:crypto';
+import type { changePassword } from '@pickup/core/api/auth';
+import type { Parsed } from '@pickup/core/api/endpoint';
 import type { App } from '../../context';
-import { conflict, forbidden, Refusal } from '../../refusal';
+import type { Db, Tx } from '../../db/types';
+import { conflict, invalid, Refusal } from '../../refusal';
 import { countGuess, refundGuess } from './guesses';
 import { hashPassword, passwordMatches } from './passwords';
-import { startSignIn } from './sign-ins';
+import { type Caller, endOtherSignIns, startSignIn } from './sign-ins';
 
 const PASSWORD_TRIES = 10;
 
 interface Credentials {
   email: string;
   password: string;
+}
+
+interface PasswordHolder {
+  id: string;
+  hash: string | null;
+}
+
+/** What wrong passwords are counted under: an email at sign-in, and an account id after it. */
+export function passwordSubject(who: string): string {
+  return `password:${who}`;
+}
+
+function wrongCredentials(): Refusal {
+  const message = 'That email and password do not match.';
+  return new Refusal(401, { code: 'wrong_password', message, field: 'password' });
 }
 
 export async function registerAccount(
@@ -30,25 +48,83 @@ export async function registerAccount(
   });
 }
 
+/** The account that these credentials open. Wrong ones are counted, so call it outside a transaction. */
+export async function checkCredentials(
+  db: Db,
+  { email, password }: Credentials,
+): Promise<PasswordHolder> {
+  await countGuess(db, passwordSubject(email), PASSWORD_TRIES);
+  const user = await db.maybeOne<PasswordHolder>(
+    'SELECT id, password_hash AS hash FROM users WHERE email = $1',
+    [email],
+  );
+  if (!(await passwordMatches(password, user?.hash ?? null)) || !user) throw wrongCredentials();
+  await refundGuess(db, passwordSubject(email));
+  return user;
+}
+
 export async function signInWithPassword(
   app: App,
-  { email, password }: Credentials,
+  credentials: Credentials,
 ): Promise<{ token: string }> {
-  const subject = `password:${email}`;
-  await countGuess(app.db, subject, PASSWORD_TRIES);
-  const user = await app.db.maybeOne<{
-    id: string;
-    password_hash: string | null;
-    banned_at: string | null;
-  }>('SELECT id, password_hash, banned_at FROM users WHERE email = $1', [email]);
-  if (!(await passwordMatches(password, user?.password_hash ?? null)) || !user) {
-    throw new Refusal(401, {
+  const { id, hash } = await checkCredentials(app.db, credentials);
+  return app.db.transaction(async (tx) => {
+    // A reset during the slow check has ended every sign-in, and the old password must not start one.
+    const unchanged = await tx.maybeOne(
+      'SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+      [id, hash],
+    );
+    if (!unchanged) throw wrongCredentials();
+    return startSignIn(app, tx, id);
+  });
+}
+
+/** Asks a signed-in player for their password again. Resolves to false if the account has none. */
+export async function confirmPassword(
+  db: Db,
+  userId: string,
+  password: string | undefined,
+  field: string,
+): Promise<boolean> {
+  const { hash } = await db.one<PasswordHolder>(
+    'SELECT id, password_hash AS hash FROM users WHERE id = $1',
+    [userId],
+  );
+  if (hash === null) return false;
+  if (password === undefined) throw invalid(field, 'Enter your password.');
+  await countGuess(db, passwordSubject(userId), PASSWORD_TRIES);
+  if (!(await passwordMatches(password, hash)))
+    throw new Refusal(403, {
       code: 'wrong_password',
-      message: 'That email and password do not match.',
-      field: 'password',
+      message: 'That is not your password.',
+      field,
     });
-  }
-  await refundGuess(app.db, subject);
-  if (user.banned_at) throw forbidden('This account was closed for breaking the terms.');
-  return startSignIn(app, app.db, user.id);
+  await refundGuess(db, passwordSubject(userId));
+  return true;
+}
+
+/** A reset code that was mailed earlier stops working too. */
+export async function storePassword(tx: Tx, userId: string, hash: string): Promise<void> {
+  await tx.run('UPDATE users SET password_hash = $2 WHERE id = $1 AND deleted_at IS NULL', [
+    userId,
+    hash,
+  ]);
+  await tx.run('DELETE FROM password_resets WHERE user_id = $1', [userId]);
+}
+
+export async function replacePassword(
+  db: Db,
+  me: Caller,
+  { currentPassword, newPassword }: Parsed<typeof changePassword>['body'],
+): Promise<void> {
+  if (!(await confirmPassword(db, me.id, currentPassword, 'currentPassword')))
+    throw conflict(
+      'no_password',
+      'This account signs in with Apple or Google, and has no password.',
+    );
+  const hash = await hashPassword(newPassword);
+  await db.transaction(async (tx) => {
+    await storePassword(tx, me.id, hash);
+    await endOtherSignIns(tx, me);
+  });
 }

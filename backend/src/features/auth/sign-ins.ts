@@ -4,6 +4,7 @@ import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import type { App } from '../../context';
 import type { Sql } from '../../db/types';
+import { forbidden } from '../../refusal';
 
 export const IDLE_LIMIT_MS = 90 * DAY_MS;
 const CHANNEL = 'callers';
@@ -58,11 +59,12 @@ export function watchCallers(
 
 export async function startSignIn(app: App, sql: Sql, userId: string): Promise<{ token: string }> {
   const id = randomUUID();
-  await sql.run('INSERT INTO sign_ins (id, user_id, last_used_at) VALUES ($1, $2, $3)', [
-    id,
-    userId,
-    new Date(),
-  ]);
+  const started = await sql.run(
+    `INSERT INTO sign_ins (id, user_id, last_used_at)
+     SELECT $1, id, $3 FROM users WHERE id = $2 AND banned_at IS NULL`,
+    [id, userId, new Date()],
+  );
+  if (!started) throw forbidden('This account was closed for breaking the terms.');
   return { token: jwt.sign({ sid: id }, createSecretKey(app.secret, 'utf8')) };
 }
 
@@ -73,6 +75,11 @@ export async function endSignIns(sql: Sql, userId: string, signInId?: string): P
     signInId ?? null,
   ]);
   await forgetCaller(sql, userId);
+}
+
+export async function endOtherSignIns(sql: Sql, { id, signInId }: Caller): Promise<void> {
+  await sql.run('DELETE FROM sign_ins WHERE user_id = $1 AND id <> $2', [id, signInId]);
+  await forgetCaller(sql, id);
 }
 
 export async function callerBySignIn(sql: Sql, signInId: string): Promise<Caller | undefined> {

@@ -1,0 +1,52 @@
+import type { App } from '../../context';
+import type { Tx } from '../../db/types';
+import { loadFolder } from '../../load-folder';
+import { countGuess } from '../auth/guesses';
+import { removeMail } from '../auth/mail';
+import { lockPlayers } from '../ledger/lock';
+import { sweepMedia } from '../media/files';
+import { GAME_IDS_OF_PLAYER } from './game-traces';
+import type { Holding } from './holding';
+
+// A download reads a whole history, which is too much work to allow at the usual rate.
+const MAX_DOWNLOADS = 10;
+
+function loadHoldings(): Promise<[name: string, module: { holding: Holding }][]> {
+  return loadFolder(new URL('./holdings/', import.meta.url));
+}
+
+export async function gatherData(app: App, userId: string): Promise<Record<string, unknown>> {
+  await countGuess(app.db, `download:${userId}`, MAX_DOWNLOADS);
+  const data: Record<string, unknown> = { exportedAt: new Date().toISOString() };
+  for (const [name, { holding }] of await loadHoldings())
+    data[name] = await holding.download(app.db, userId, app);
+  return data;
+}
+
+/** The row stays, with its totals, so that its games and the ledger stay whole. */
+async function emptyUser(tx: Tx, userId: string): Promise<void> {
+  await tx.run(
+    `UPDATE users SET deleted_at = $2, email = NULL, password_hash = NULL, handle = NULL,
+       display_name = DEFAULT, city_id = NULL, city = NULL, position = NULL, photo_url = NULL,
+       time_zone = DEFAULT, role = DEFAULT, history_public = false, on_court_boards = false,
+       muted_groups = DEFAULT, count_usage = false
+     WHERE id = $1`,
+    [userId, new Date()],
+  );
+}
+
+export async function eraseAccount(app: App, userId: string): Promise<void> {
+  const holdings = await loadHoldings();
+  await app.db.transaction(async (tx) => {
+    // Games are locked before players everywhere, or this would deadlock with a confirmation.
+    await tx.run(
+      `SELECT FROM games WHERE id IN (${GAME_IDS_OF_PLAYER}) ORDER BY played_at, id FOR NO KEY UPDATE`,
+      [userId],
+    );
+    await lockPlayers(tx, [userId]);
+    for (const [, { holding }] of holdings) await holding.erase(tx, userId, app);
+    await emptyUser(tx, userId);
+  });
+  await removeMail(app, userId);
+  await sweepMedia(app);
+}
