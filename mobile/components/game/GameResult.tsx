@@ -1,5 +1,6 @@
 import type { Game } from '@pickup/core/api/games';
 import type { ReactElement } from 'react';
+import { InsightCard } from '@/components/insights/InsightCard';
 import { GameFitness } from '@/components/live/GameFitness';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -26,6 +27,7 @@ export function GameResult({ game }: { game: Game }): ReactElement {
       </Scoreboard>
       <GameStatus game={game} />
       <BoxScore game={game} />
+      {game.insightId && <InsightCard id={game.insightId} />}
       <GameFitness game={game} />
       <Receipt game={game} />
     </>

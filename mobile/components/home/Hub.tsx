@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ResumeChip } from '@/components/courtside/ResumeChip';
+import { HomeTip } from '@/components/insights/HomeTip';
 import { LiveChip } from '@/components/live/LiveChip';
 import { DraftChip } from '@/components/log/DraftChip';
 import { PendingSync } from '@/components/log/PendingSync';
@@ -20,6 +21,7 @@ export function Hub(): ReactElement {
       <PendingSync />
       <ToConfirm />
       <Shortcuts />
+      <HomeTip />
     </>
   );
 }

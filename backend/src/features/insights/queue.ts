@@ -1,5 +1,12 @@
 import type { Tx } from '../../db/types';
 
+// Lets games confirmed together land first. Each retry waits longer, for a model that is loading.
+const WAIT_PER_TRY_MS = 1500;
+
+export function dueTime(attempt: number): Date {
+  return new Date(Date.now() + attempt * WAIT_PER_TRY_MS);
+}
+
 /** Only queues: the writing happens later, so that its failure never delays REP. */
 export async function queueInsights(
   tx: Tx,
@@ -7,8 +14,8 @@ export async function queueInsights(
   userIds: readonly string[],
 ): Promise<void> {
   await tx.run(
-    `INSERT INTO insights (game_id, revision, user_id, created_at)
-     SELECT $1, $2, id, $4 FROM users WHERE id = ANY($3) AND active`,
-    [game.id, game.revision, userIds, new Date()],
+    `INSERT INTO insights (game_id, revision, user_id, created_at, due_at)
+     SELECT $1, $2, id, $4, $5 FROM users WHERE id = ANY($3) AND active`,
+    [game.id, game.revision, userIds, new Date(), dueTime(1)],
   );
 }

@@ -1,0 +1,10 @@
+import { listInsights } from '../../insights/read';
+import type { Holding } from '../holding';
+
+// Insights name nobody, so other players' have nothing to take out.
+export const holding: Holding = {
+  download: listInsights,
+  async erase(tx, userId) {
+    await tx.run('DELETE FROM insights WHERE user_id = $1', [userId]);
+  },
+};
