@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/test/**', 'e2e/**'];
+const TESTS = ['**/test/**', 'e2e/**', '.ci/**'];
 
 export default defineConfig(
   globalIgnores([
@@ -53,6 +53,13 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,cjs}'],
-    languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: {
+        Buffer: 'readonly',
+        __dirname: 'readonly',
+        jest: 'readonly',
+        beforeEach: 'readonly',
+      },
+    },
   },
 );

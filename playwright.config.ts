@@ -3,7 +3,12 @@ import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './e2e/support/browser';
 
 export default defineConfig({
-  testDir: 'e2e',
+  // The checks in .ci need real court data, which the project does not ship.
+  projects: [
+    { name: 'app', testDir: 'e2e' },
+    ...(process.env.COURTS_DIR ? [{ name: 'real-data', testDir: '.ci' }] : []),
+  ],
+  testMatch: '*.spec.ts',
   globalSetup: './backend/test/support/template.ts',
   fullyParallel: true,
   forbidOnly: true,

@@ -2,7 +2,12 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
+    // The checks in .ci need real court data, which the project does not ship.
+    include: [
+      '{core,backend}/test/**/*.test.ts',
+      ...(process.env.COURTS_DIR ? ['.ci/**/*.test.ts'] : []),
+    ],
+    expect: { poll: { timeout: 20_000 } },
     globalSetup: 'backend/test/support/template.ts',
     testTimeout: 120_000,
     hookTimeout: 180_000,

@@ -49,8 +49,9 @@ function unitOf(origin: string): string {
 
 function wordIssue(issue: z.core.$ZodRawIssue): string {
   const key = issue.path?.filter((part) => typeof part === 'string').at(-1) ?? 'the request';
-  const label = key.replace(/([a-z])([A-Z])|([A-Z])([A-Z][a-z])/g, '$1$3 $2$4');
-  const sentence = label.replace(/ [A-Z][a-z]/g, (word) => word.toLowerCase());
+  // "teamAScore" reads "team A score". Settings such as PORT are left as they are.
+  const spaced = /[a-z]/.test(key) ? key.replace(/\B(?=[A-Z])/g, ' ') : key;
+  const sentence = spaced.replace(/ [A-Z][a-z]/g, (word) => word.toLowerCase());
   return `${sentence.charAt(0).toUpperCase()}${sentence.slice(1)} ${fault(issue)}.`;
 }
 

@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/cache';
 import { call } from '@/lib/api/client';
-import { setSession } from '@/lib/session';
+import { setSession, useSession } from '@/lib/session';
 
 configure({ asyncUtilTimeout: 40_000 });
 // Nothing may wait on the cache's long timers once a test is over.
@@ -42,9 +42,9 @@ export async function befriend(one: TestPlayer, other: TestPlayer) {
 /** Renders the whole app at a route, signed in as `player`, on real timers. */
 export async function openApp(player: TestPlayer | null, initialUrl = '/') {
   await setSession(player);
-  const fake = jest.spyOn(jest, 'useFakeTimers').mockReturnValue(jest);
+  // The router's helper turns fake timers on. Nothing of ours has started yet when they go off again.
+  useSession.setState({ session: undefined });
   const app = renderRouter('./app', { initialUrl });
-  fake.mockRestore();
   jest.useRealTimers();
   return app;
 }

@@ -6,10 +6,8 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+require('react-native-reanimated/mock').useReducedMotion = () => true;
 jest.mock('@/lib/device/server-url', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
 
 jest.mock('expo-secure-store', () => {
@@ -44,3 +42,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 require('axios').defaults.adapter = 'http';
 globalThis.WebSocket = require('ws');
+
+// Replies from a real server arrive whenever they do, outside any `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

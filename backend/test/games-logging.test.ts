@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import {
+  editGame,
+  findLookAlikes,
+  getGame,
+  getGuests,
+  getHistory,
+  logGames,
+} from '@pickup/core/api/games';
+import { getPlayedCourts, getRepTrail } from '@pickup/core/api/ledger';
+import { getPlayer, reportTimeZone } from '@pickup/core/api/players';
+import { DAY_MS, HOUR_MS } from '@pickup/core/rules/days';
+import { expect, test } from 'vitest';
+import { clock } from './support/clock';
+import { useWorld } from './support/use-world';
+
+const world = useWorld();
+const send = async (player, ...games) => (await player.call(logGames, { body: { games } })).results;
+const ago = (ms) => ({ playedAt: new Date(Date.now() - ms).toISOString() });
+
+test('each game of a batch is judged on its own', async () => {
+  const [a, b] = await world.friends();
+  const games = [
+    await world.game([a], [b]),
+    await world.game([a], [a]),
+    await world.game([a], [b], { courtId: randomUUID() }),
+    'junk',
+    await world.game([a], [b]),
+  ];
+  const results = await send(a, ...games);
+  expect(results.map(({ game, error }) => game?.status ?? error.code)).toEqual([
+    'pending',
+    'duplicate_player',
+    'not_found',
+    'invalid',
+    'pending',
+  ]);
+  expect((await a.call(getHistory, { params: a })).items).toHaveLength(2);
+  expect((await a.attempt(logGames, { body: { games: Array(11).fill(games[0]) } })).status).toBe(
+    400,
+  );
+});
+
+test('a resend gives the stored game whatever became of it, and only to its sender', async () => {
+  const [a, b] = await world.friends();
+  const input = await world.game([a], [b]);
+  await Promise.all(Array.from({ length: 10 }, () => world.log(a, input)));
+  await world.confirm(
+    b,
+    await a.call(editGame, { params: input, body: { ...input, teamBScore: 19 } }),
+  );
+
+  expect(await world.log(a, input)).toMatchObject({
+    status: 'confirmed',
+    teamBScore: 19,
+    revision: 2,
+  });
+  expect((await a.me()).wins).toBe(1);
+  expect((await send(a, { ...input, teamAScore: 30 }))[0].error.code).toBe('id_taken');
+  expect((await send(b, input))[0].error.code).toBe('id_taken');
+});
+
+test('a stranger and a missing account are refused as tags in the same words', async () => {
+  const [a, stranger] = [await world.player(), await world.player()];
+  const results = await send(
+    a,
+    await world.game([a], [stranger]),
+    await world.game([a], [{ id: randomUUID() } as any]),
+  );
+  expect(results[0].error).toMatchObject({ code: 'forbidden', field: 'players.1' });
+  expect(results[1].error).toEqual(results[0].error);
+});
+
+test("a second logger's copy is matched, from either side, but a rematch is not", async () => {
+  clock.set('2027-02-01T15:00:00Z');
+  const [a, b] = await world.friends();
+  const first = await world.log(a, await world.game([a], [b]));
+  const mirrored = { teamAScore: 15, teamBScore: 21 };
+  const copies = [
+    await world.game([b], [a], mirrored),
+    await world.game([b], [a], mirrored),
+    await world.game([b], [a]),
+  ];
+  const { matches } = await b.call(findLookAlikes, { body: { games: copies } });
+  expect(matches).toMatchObject([
+    { id: copies[0].id, game: { id: first.id, can: { settle: true } } },
+  ]);
+  const yesterday = await world.game([a], [b], ago(DAY_MS));
+  expect((await b.call(findLookAlikes, { body: { games: [yesterday] } })).matches).toEqual([]);
+});
+
+test('history pages newest first, with each game once', async () => {
+  const a = await world.player();
+  const times = [3, 1, 2, 2, 2].map((days) => `2026-05-0${days}T10:00:00.000Z`);
+  await send(
+    a,
+    ...(await Promise.all(times.map((playedAt) => world.game([a], ['Guest'], { playedAt })))),
+  );
+  const games = [];
+  for (let cursor; cursor !== null;) {
+    const page = await a.call(getHistory, { params: a, query: { limit: 2, cursor } });
+    games.push(...page.items);
+    cursor = page.next;
+  }
+  expect(games.map((game) => game.playedAt)).toEqual([...times].sort().reverse());
+  expect(new Set(games.map((game) => game.id)).size).toBe(5);
+  expect((await a.call(getPlayedCourts, { params: a })).items).toMatchObject([
+    { name: 'Test Court', games: 5, wins: 5 },
+  ]);
+  expect((await a.call(getGuests)).items).toHaveLength(5);
+});
+
+test("a history is for friends, and a friend's game does not reveal a stranger", async () => {
+  const [a, b] = await world.friends();
+  const [friendOfA, stranger] = [await world.player(), await world.player()];
+  await world.befriend(a, friendOfA);
+  const game = await world.beat(b, a);
+  const pending = await world.log(a, await world.game([a], [b]));
+
+  for (const endpoint of [getHistory, getRepTrail, getPlayedCourts]) {
+    expect((await stranger.attempt(endpoint, { params: a })).status).toBe(403);
+  }
+  expect((await stranger.attempt(getGame, { params: game })).status).toBe(404);
+  expect(await stranger.call(getPlayer, { params: a })).toMatchObject({
+    rep: 984,
+    losses: 1,
+    lastGameDate: null,
+    historyVisible: false,
+  });
+
+  const { items } = await friendOfA.call(getHistory, { params: a });
+  expect(items).toMatchObject([
+    { id: game.id, players: [{ displayName: 'Private player' }, { userId: a.id }] },
+  ]);
+  expect(JSON.stringify(items)).not.toMatch(new RegExp(`${b.id}|"${b.handle}"`));
+  expect((await friendOfA.attempt(getGame, { params: pending })).status).toBe(404);
+  expect(
+    (await friendOfA.call(getRepTrail, { params: a })).points.map((point) => point.rep),
+  ).toEqual([1000, 984]);
+});
+
+test("a streak goes by the player's own dates, and a late confirmation repairs it", async () => {
+  clock.set('2027-02-05T23:30:00-05:00');
+  const [a, b] = await world.friends();
+  await a.call(reportTimeZone, { body: { timeZone: 'America/New_York' } });
+  await world.beat(a, b, ago(2 * DAY_MS));
+  const middle = await world.log(a, await world.game([a], [b], ago(DAY_MS)));
+  await world.beat(a, b);
+
+  clock.set('2027-02-06T22:26:00-05:00');
+  expect(await a.me()).toMatchObject({ streakDays: 1, lastGameDate: '2027-02-05' });
+  expect((await b.me()).lastGameDate).toBe('2027-02-06');
+  await world.confirm(b, middle);
+  expect((await a.me()).streakDays).toBe(3);
+  clock.advance(2 * HOUR_MS);
+  expect((await a.me()).streakDays).toBe(0);
+});

@@ -1,0 +1,77 @@
+import { logout } from '@pickup/core/api/auth';
+import { getNotifications, readNotifications } from '@pickup/core/api/notifications';
+import { getSocketTicket } from '@pickup/core/api/realtime';
+import { expect, test } from 'vitest';
+import { loadConfig } from '../src/config';
+import { startServer } from '../src/server';
+import { Client } from './support/client';
+import { openSocket } from './support/socket';
+import { POSTGRES_URL } from './support/template';
+import { useWorld } from './support/use-world';
+
+const world = useWorld();
+
+test('a tagged player hears of a game at once, and nobody else does', async () => {
+  const [a, b, c] = await world.friends(3);
+  const [tagged, bystander] = [await openSocket(world.url, b), await openSocket(world.url, c)];
+  const game = await world.log(a, await world.game([a], [b]));
+  await expect.poll(() => tagged.events).toContainEqual({ type: 'game:pending', gameId: game.id });
+  expect(tagged.events).toContainEqual(
+    expect.objectContaining({ type: 'notification:new', kind: 'game_pending' }),
+  );
+  expect(bystander.events.filter(({ type }) => type === 'game:pending')).toEqual([]);
+});
+
+test('notifications count as unread until they are read', async () => {
+  const [a, b] = await world.friends();
+  const game = await world.log(a, await world.game([a], [b]));
+  const { items, unread } = await b.call(getNotifications);
+  expect(unread).toBe(items.length);
+  expect(items[0]).toMatchObject({
+    link: `/game/${game.id}`,
+    text: expect.stringContaining(`${a.displayName} logged a 21–15`),
+  });
+
+  await a.call(readNotifications, { body: { upTo: items[0].id } });
+  await b.call(readNotifications, { body: { upTo: items[1].id } });
+  expect((await b.call(getNotifications)).unread).toBe(1);
+});
+
+test('a ticket opens one socket, and no ticket opens none', async () => {
+  const { ticket } = await (await world.player()).call(getSocketTicket);
+  await openSocket(world.url, { ticket });
+  for (const credentials of [{ ticket }, { ticket: '%00' }, { token: 'junk' }, {}]) {
+    await expect(openSocket(world.url, credentials)).rejects.toThrow('401');
+  }
+});
+
+test('a message over 16 KB closes the socket, and so does signing out', async () => {
+  const player = await world.player();
+  const [noisy, quiet] = [await openSocket(world.url, player), await openSocket(world.url, player)];
+  noisy.socket.send('x'.repeat(17_000));
+  expect((await noisy.closed)[0]).toBe(1009);
+  await player.call(logout);
+  expect((await quiet.closed)[0]).toBe(1008);
+  expect((await player.send('GET', '/me')).status).toBe(401);
+});
+
+test.runIf(POSTGRES_URL)(
+  'events cross servers, also after the database drops every connection',
+  async () => {
+    const other = await startServer(loadConfig({ ...world.env, LOG_LEVEL: 'silent' }));
+    const [a, b] = await world.friends();
+    const before = await openSocket(other.url, b);
+    await world.db.run(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+    );
+    await before.closed;
+    await expect
+      .poll(async () => (await new Client(() => other.url, b.token).send('GET', '/health')).status)
+      .toBe(200);
+
+    const after = await openSocket(other.url, b);
+    const game = await world.log(a, await world.game([a], [b]));
+    await expect.poll(() => after.events).toContainEqual({ type: 'game:pending', gameId: game.id });
+    await other.stop();
+  },
+);
