@@ -76,6 +76,7 @@ function formsOf(text: string): string[] {
 
 export interface Searchable {
   name: string;
+  nameOrigin: string;
   otherNames: string[];
   address: string;
   city: string | null;
@@ -83,11 +84,15 @@ export interface Searchable {
 
 /** A court's search columns. In `words`, a tsvector, weight A marks those from its names. */
 export function searchColumns(court: Searchable): { name_key: string; words: string } {
-  const inNames = new Set([court.name, ...court.otherNames].flatMap(formsOf));
-  const elsewhere = new Set(formsOf(`${court.address} ${court.city ?? ''}`));
+  // "Court near Leeds" is not called Leeds, and must not lead a search for the city.
+  const name = court.nameOrigin === 'town' ? '' : court.name;
+  const inNames = new Set([name, ...court.otherNames].flatMap(formsOf));
+  const elsewhere = new Set(
+    formsOf(`${name ? '' : court.name} ${court.address} ${court.city ?? ''}`),
+  );
   const words = [
     ...[...inNames].map((word) => `${word}:1A`),
     ...[...elsewhere].filter((word) => !inNames.has(word)).map((word) => `${word}:1`),
   ];
-  return { name_key: nameKey(court.name), words: words.join(' ') };
+  return { name_key: nameKey(name), words: words.join(' ') };
 }

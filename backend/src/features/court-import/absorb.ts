@@ -1,0 +1,53 @@
+import { type CourtRecord, NAME_ORIGINS, type NameOrigin } from '../courts/store';
+import type { Pitch } from './pitch';
+
+const MOST_OTHER_NAMES = 30;
+const trustIn = (origin: NameOrigin): number => NAME_ORIGINS.indexOf(origin);
+
+function takeNames(court: CourtRecord, pitch: Pitch, isItsOwn: boolean): void {
+  const lead = trustIn(pitch.nameOrigin) - trustIn(court.nameOrigin);
+  const isRenamed = lead === 0 && isItsOwn && !court.otherNames.includes(pitch.name);
+  const names = new Set([...court.otherNames, ...pitch.otherNames]);
+  for (const named of [court, pitch]) if (named.nameOrigin !== 'town') names.add(named.name);
+  if (pitch.name && (lead > 0 || isRenamed)) {
+    court.name = pitch.name;
+    court.nameOrigin = pitch.nameOrigin;
+  }
+  names.delete(court.name);
+  court.otherNames = [...names].slice(0, MOST_OTHER_NAMES);
+}
+
+function takePin(court: CourtRecord, { lat, lng }: Pitch): void {
+  if (!court.pinnedByStaff) Object.assign(court, { lat, lng });
+}
+
+/** Makes a starter court the imported pitch that it stood for. Its id, games and king stay. */
+export function replaceStarter(court: CourtRecord, pitch: Pitch): void {
+  const { source, osmId, credit } = pitch;
+  Object.assign(court, { source, osmId, credit, approximate: false });
+  if (court.nameOrigin !== 'staff') court.address = pitch.address || court.address;
+  takePin(court, pitch);
+}
+
+/**
+ * Adds what a pitch says to its court. A court follows later changes to the OpenStreetMap object
+ * that it began as; other pitches only fill gaps. What staff corrected is never overwritten.
+ */
+export function absorb(court: CourtRecord, pitch: Pitch, isNew: boolean): void {
+  const isItsOwn = pitch.osmId !== null && pitch.osmId === court.osmId;
+  takeNames(court, pitch, isItsOwn);
+  if (isItsOwn) takePin(court, pitch);
+  const [first, second] = isItsOwn ? [pitch, court] : [court, pitch];
+  court.lit = first.lit ?? second.lit;
+  court.access = first.access ?? second.access;
+  court.address ||= pitch.address;
+  // Two mapped pitches each have their own hoops, where two lists may describe the same ones.
+  const isAnother = isNew && !isItsOwn && pitch.osmId !== null && court.osmId !== null;
+  if (pitch.hoops !== null) {
+    const known = court.hoops ?? 0;
+    court.hoops = isAnother ? known + pitch.hoops : Math.max(known, pitch.hoops);
+  }
+  if (pitch.credit && !court.credit?.includes(pitch.credit)) {
+    court.credit = court.credit ? `${court.credit}; ${pitch.credit}` : pitch.credit;
+  }
+}

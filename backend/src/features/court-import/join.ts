@@ -1,0 +1,114 @@
+import { distanceM, isSameSite, type Point, SAME_SITE_M } from '@pickup/core/rules/geo';
+import { lockName } from '../../db/locks';
+import type { Tx } from '../../db/types';
+import { chordOf } from '../courts/rows';
+import { type CourtRecord, insertRecords, RECORD, updateRecords } from '../courts/store';
+import { recordOf, setTown } from '../courts/write';
+import type { TownFinder } from '../places/town-finder';
+import { absorb, replaceStarter } from './absorb';
+import type { Pitch } from './pitch';
+import type { Claimant } from './starters';
+
+const bandOf = ({ lat }: Point): number => Math.floor(lat * 2000);
+
+/** The courts that a batch may join, in bands of latitude a little wider than a site. */
+class Sites {
+  private readonly bands = new Map<number, Set<CourtRecord>>();
+
+  add(court: CourtRecord): void {
+    this.bands.set(bandOf(court), (this.bands.get(bandOf(court)) ?? new Set()).add(court));
+  }
+
+  nearest(pitch: Pitch): CourtRecord | undefined {
+    return [-1, 0, 1]
+      .flatMap((step) => [...(this.bands.get(bandOf(pitch) + step) ?? [])])
+      .filter((court) => court.surface === pitch.surface && isSameSite(court, pitch))
+      .sort((a, b) => distanceM(a, pitch) - distanceM(b, pitch))[0];
+  }
+}
+
+/** The court of each pitch that was imported before, by its key. */
+async function knownPitches(tx: Tx, pitches: Pitch[]): Promise<Map<string, string>> {
+  const rows = await tx.rows<{ key: string; id: string }>(
+    `SELECT key, (SELECT coalesce(merged_into, id) FROM courts WHERE serial = p.court_serial) AS id
+     FROM unnest($1::text[]) key,
+       LATERAL (SELECT court_serial FROM court_pitches p WHERE p.key = key.key OFFSET 0) p`,
+    [pitches.map((pitch) => pitch.key)],
+  );
+  return new Map(rows.map(({ key, id }) => [key, id]));
+}
+
+async function courtsBeside(tx: Tx, pitches: Pitch[]): Promise<Set<string>> {
+  const rows = await tx.rows<{ id: string }>(
+    `SELECT DISTINCT c.id FROM unnest($1::float8[], $2::float8[]) pitch (lat, lng), LATERAL (
+       SELECT id FROM courts WHERE point <@ cube_enlarge(on_globe(pitch.lat, pitch.lng), $3, 3)
+         AND status = 'active' OFFSET 0
+     ) c`,
+    [pitches.map(({ lat }) => lat), pitches.map(({ lng }) => lng), chordOf(SAME_SITE_M)],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function lockCourts(tx: Tx, ids: string[]): Promise<Map<string, CourtRecord>> {
+  const courts = await tx.rows<CourtRecord>(
+    `SELECT c.* FROM unnest($1::uuid[]) wanted,
+       LATERAL (SELECT ${RECORD} FROM courts c WHERE c.id = wanted FOR NO KEY UPDATE) c`,
+    [[...new Set(ids)].sort()],
+  );
+  return new Map(courts.map((court) => [court.id, court]));
+}
+
+async function addNew(tx: Tx, courts: CourtRecord[], finder: TownFinder): Promise<void> {
+  const towns = await finder.townsOf(tx, courts);
+  courts.forEach((court, index) => {
+    const town = towns[index];
+    setTown(court, town);
+    court.name ||= `Court near ${town?.name ?? `${court.lat.toFixed(2)}, ${court.lng.toFixed(2)}`}`;
+  });
+  await insertRecords(tx, courts);
+}
+
+/** Stores a batch of pitches, each in the court that it belongs to, and counts the new courts. */
+export async function joinPitches(tx: Tx, pitches: Claimant[], towns: TownFinder): Promise<number> {
+  await lockName(tx, 'court-import');
+  const known = await knownPitches(tx, pitches);
+  const beside = await courtsBeside(
+    tx,
+    pitches.filter(({ key }) => !known.has(key)),
+  );
+  const starterIds = pitches.flatMap(({ starterId }) => starterId ?? []);
+  const courts = await lockCourts(tx, [...known.values(), ...beside, ...starterIds]);
+  const stored = [...courts.values()].map((court) => ({ court, before: JSON.stringify(court) }));
+  const sites = new Sites();
+  for (const { court } of stored) if (beside.has(court.id)) sites.add(court);
+
+  const added: CourtRecord[] = [];
+  const newKeys: string[] = [];
+  for (const pitch of pitches) {
+    const isNew = !known.has(pitch.key);
+    let court = courts.get(known.get(pitch.key) ?? pitch.starterId ?? '');
+    if (court && isNew) replaceStarter(court, pitch);
+    court ??= sites.nearest(pitch);
+    if (court) absorb(court, pitch, isNew);
+    else added.push((court = recordOf(pitch)));
+    if (!isNew) continue;
+    courts.set(court.id, court);
+    sites.add(court);
+    known.set(pitch.key, court.id);
+    newKeys.push(pitch.key);
+  }
+
+  const changed = stored.filter(({ court, before }) => JSON.stringify(court) !== before);
+  if (changed.length > 0)
+    await updateRecords(
+      tx,
+      changed.map(({ court }) => court),
+    );
+  await addNew(tx, added, towns);
+  await tx.run(
+    `INSERT INTO court_pitches SELECT key, (SELECT serial FROM courts WHERE id = court_id)
+     FROM unnest($1::text[], $2::uuid[]) pitch (key, court_id)`,
+    [newKeys, newKeys.map((key) => known.get(key))],
+  );
+  return added.length;
+}

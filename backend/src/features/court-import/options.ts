@@ -1,0 +1,27 @@
+/** What a file's columns can say about a court. Each has a `--…-column` flag. */
+export const ROLES = [
+  'lat',
+  'lng',
+  'position',
+  'name',
+  'park',
+  'address',
+  'sport',
+  'indoor',
+  'access',
+] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface ImportOptions extends Partial<Record<`${Role}Column`, string>> {
+  encoding?: string;
+  /** Settles the order of latitude and longitude, which is otherwise checked against the map. */
+  coordinates?: 'as-written' | 'swapped';
+  /** What the sport column says for basketball, in a language that is not recognised. */
+  sportValue?: string;
+  /** Takes every row, whatever sport it names. */
+  allSports?: boolean;
+  credit?: string;
+}
+
+/** A fault that stops a whole file, with a message that says how to mend it. */
+export class FileFault extends Error {}

@@ -1,0 +1,79 @@
+import { distanceM, isSameSite } from '@pickup/core/rules/geo';
+import type { Sql } from '../../db/types';
+import { type CourtRecord, RECORD } from '../courts/store';
+import { nameKey } from '../courts/words';
+import type { Pitch } from './pitch';
+
+/** How far off a starter court's pin may be from a pitch with its name, or from one with none. */
+const [NAMESAKE_REACH_M, UNNAMED_REACH_M] = [800, 300];
+const REACH_DEGREES = NAMESAKE_REACH_M / 111_000;
+
+/** As `nameKey` writes them. */
+const KINDS_OF_PLACE = new Set('pk parc parque parco plgd st ave rd ctr rec de la du'.split(' '));
+
+const tellingWords = (name: string): string[] =>
+  nameKey(name)
+    .split(' ')
+    .filter((word) => word && !KINDS_OF_PLACE.has(word));
+
+function isSameName(a: string[], b: string[]): boolean {
+  const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
+  const isEnough = shorter.length >= 2 || (shorter.length === 1 && longer.length === 1);
+  return isEnough && shorter.every((word) => longer.includes(word));
+}
+
+/** How strong a pitch's claim to be a starter court is: lower is stronger, and Infinity is none. */
+function claimOf(pitch: Pitch, starter: CourtRecord): number {
+  const metres = distanceM(pitch, starter);
+  if (metres > NAMESAKE_REACH_M || pitch.surface !== starter.surface) return Infinity;
+  const isNamed = pitch.nameOrigin === 'own' || pitch.nameOrigin === 'park';
+  const names = isNamed ? [pitch.name, ...pitch.otherNames].map(tellingWords) : [];
+  const known = [starter.name, ...starter.otherNames].map(tellingWords);
+  if (names.some((name) => known.some((other) => isSameName(name, other)))) return metres;
+  const isClose = isSameSite(pitch, starter) || (!isNamed && metres <= UNNAMED_REACH_M);
+  return starter.approximate && isClose ? NAMESAKE_REACH_M + metres : Infinity;
+}
+
+export type Claimant = Pitch & { starterId?: string };
+
+/**
+ * Matches starter courts, whose pins are approximate, to the pitches that they stand for. Pitches
+ * around one are held until every file is read, so that the best claim wins and not the first.
+ */
+export class Starters {
+  private readonly held: Claimant[] = [];
+
+  private constructor(private readonly starters: CourtRecord[]) {}
+
+  static async load(sql: Sql): Promise<Starters> {
+    return new Starters(
+      await sql.rows<CourtRecord>(
+        `SELECT ${RECORD} FROM courts c WHERE c.status = 'active' AND (c.name_origin = 'starter' OR c.approximate)`,
+      ),
+    );
+  }
+
+  /** Keeps a pitch that is near a starter court, and says whether it did. */
+  holds(pitch: Pitch): boolean {
+    const isNear = this.starters.some(
+      (starter) =>
+        Math.abs(starter.lat - pitch.lat) < REACH_DEGREES &&
+        distanceM(pitch, starter) <= NAMESAKE_REACH_M,
+    );
+    if (isNear) this.held.push(pitch);
+    return isNear;
+  }
+
+  /** The pitches held, led by those that take a starter court's place. */
+  release(): Claimant[] {
+    for (const starter of this.starters) {
+      let [best, strongest]: [Claimant | undefined, number] = [undefined, Infinity];
+      for (const pitch of this.held) {
+        const claim = pitch.starterId ? Infinity : claimOf(pitch, starter);
+        if (claim < strongest) [best, strongest] = [pitch, claim];
+      }
+      if (best) best.starterId = starter.id;
+    }
+    return this.held.toSorted((a, b) => Number(!a.starterId) - Number(!b.starterId));
+  }
+}
