@@ -2,7 +2,7 @@ import type { GameInput } from '@pickup/core/api/games';
 import { mismatchOf, takesGame } from '@pickup/core/rules/challenge';
 import type { Tx } from '../../db/types';
 import { conflict, notFound, Refusal } from '../../refusal';
-import { LIVE_COURT } from '../games/write';
+import { holdCourtSql } from '../games/write';
 import { lockThrone } from '../kings/throne';
 import { lockPlayers } from '../ledger/lock';
 import { refreshChallenges } from './end';
@@ -32,7 +32,7 @@ export async function linkGame(
   challengeId: string,
 ): Promise<string[]> {
   const challenge = await tx.maybeOne<StoredChallenge & { playedAtCourt: string | null }>(
-    `SELECT ${CHALLENGE_COLUMNS}, ${LIVE_COURT('$3')} AS "playedAtCourt"
+    `SELECT ${CHALLENGE_COLUMNS}, ${holdCourtSql('$3')} AS "playedAtCourt"
      FROM challenges c WHERE c.id = $1 AND $2 IN (c.from_id, c.to_id)`,
     [challengeId, loggerId, game.courtId],
   );

@@ -4,13 +4,15 @@ import { taggedIds } from '@pickup/core/rules/sides';
 import { checkGame } from '@pickup/core/rules/valid-game';
 import type { Tx } from '../../db/types';
 import { accepted, conflict, forbidden, invalid, notFound } from '../../refusal';
+import { reviewTournament } from '../achievements/checks';
 import type { Caller } from '../auth/sign-ins';
+import { freeChallenge } from '../challenges/game-link';
 import { lockPlayers } from '../ledger/lock';
 import { refuseSlurs } from '../moderation/word-filter';
 import { announce } from './announce';
 import { submitRevision } from './log';
 import { admitContent } from './roster';
-import { takeBackGame } from './settle';
+import { takeBackGame, takeBackResults } from './settle';
 import { accountsOf, digestOf, lockGame, type StoredGame } from './stored';
 import { moveGame, reviseGame } from './write';
 
@@ -56,10 +58,13 @@ export async function edit(
     );
   }
   const content = await admitContent(tx, userId, input, taggedIds(game));
-  await lockPlayers(tx, [...accountsOf(game), ...accountsOf({ ...game, ...content })]);
+  const locked = await lockPlayers(tx, [
+    ...accountsOf(game),
+    ...accountsOf({ ...game, ...content }),
+  ]);
   const fallback =
     game.status === 'confirmed'
-      ? await takeBackGame(tx, game, 'The game was edited.')
+      ? await takeBackResults(tx, game, locked, 'The game was edited.')
       : game.fallback;
   const { confirmedAt, confirmedHow, confirmedBy } = game;
   const kept = isProtected ? { fallback, confirmedAt, confirmedHow, confirmedBy } : {};
@@ -80,8 +85,10 @@ export async function voidLocked(
   actorId?: string,
 ): Promise<void> {
   if (game.status === 'void') return;
-  if (game.status === 'confirmed') await takeBackGame(tx, game, 'The game was voided.');
+  if (game.confirmedAt) await takeBackGame(tx, game, 'The game was voided.');
   await moveGame(tx, game, { status: 'void', reason });
+  if (game.challengeId) await freeChallenge(tx, game, game.challengeId, accountsOf(game));
+  if (game.runId) await reviewTournament(tx, game.runId);
   await announce(tx, game, 'voided', { to: accountsOf(game).filter((id) => id !== actorId) });
 }
 

@@ -3,15 +3,16 @@ import type { GameInput } from '@pickup/core/api/games';
 import { pointsOf, taggedIds } from '@pickup/core/rules/sides';
 import type { Tx } from '../../db/types';
 import { forbidden, notFound } from '../../refusal';
+import { challengedSql, linkGame } from '../challenges/game-link';
 import { refuseSlurs } from '../moderation/word-filter';
 import { blockedSql, friendsSql } from '../players/privacy';
 import { taggableInRun } from '../runs/game-link';
 import type { GameContent, StoredSeat } from './stored';
-import { LIVE_COURT } from './write';
+import { holdCourtSql } from './write';
 
-const CHECK = `SELECT ${LIVE_COURT('$2')} AS "courtId",
+const CHECK = `SELECT ${holdCourtSql('$2')} AS "courtId",
   ARRAY(SELECT u.id::text FROM users u WHERE u.id = ANY($3) AND u.active AND NOT ${blockedSql('$1', 'u.id')}
-        AND (u.id = ANY($4) OR ${friendsSql('$1', 'u.id')})) AS taggable`;
+        AND (u.id = ANY($4) OR ${friendsSql('$1', 'u.id')} OR ${challengedSql('$1', 'u.id')})) AS taggable`;
 
 /** Resolves the court, and refuses a tag that the logger has no right to make. */
 async function checkReferences(
@@ -21,13 +22,15 @@ async function checkReferences(
   settled: readonly string[],
 ): Promise<string> {
   const inRun = input.runId ? await taggableInRun(tx, loggerId, input, input.runId) : [];
-  if (input.challengeId) throw notFound('challenge', 'challengeId');
+  const challengers = input.challengeId
+    ? await linkGame(tx, loggerId, input, input.challengeId)
+    : [];
   const tags = taggedIds(input).filter(
     (userId) => userId !== loggerId && !settled.includes(userId),
   );
   const { courtId, taggable } = await tx.one<{ courtId: string | null; taggable: string[] }>(
     CHECK,
-    [loggerId, input.courtId, tags, inRun],
+    [loggerId, input.courtId, tags, [...inRun, ...challengers]],
   );
   if (!courtId) throw notFound('court', 'courtId');
   const refused = tags.find((userId) => !taggable.includes(userId));

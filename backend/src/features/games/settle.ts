@@ -2,7 +2,11 @@ import type { Confirmation } from '@pickup/core/api/games';
 import type { RepDetail } from '@pickup/core/api/ledger';
 import { awardsFor } from '@pickup/core/rules/awards';
 import type { Tx } from '../../db/types';
+import { reviewTournament } from '../achievements/checks';
+import { unlockForGame } from '../achievements/unlock';
 import { queueInsights } from '../insights/queue';
+import { contestCrown } from '../kings/crown';
+import { reviewCrown, takeBackCrown } from '../kings/take-back';
 import { type Locked, lockPlayers } from '../ledger/lock';
 import { postRep, postXp } from '../ledger/post';
 import { addResults, removeResults, resultOf } from '../ledger/results';
@@ -30,6 +34,8 @@ export async function credit(
     results.map(({ userId, xpDelta }) => ({ userId, reason: 'game', delta: xpDelta })),
   );
   await addResults(tx, game, results);
+  await unlockForGame(tx, game.id, playersAmong(results));
+  if (game.runId) await reviewTournament(tx, game.runId);
 }
 
 function playersAmong(results: Credit[]): string[] {
@@ -44,6 +50,8 @@ export async function settleGame(
   confirmedBy?: string,
 ): Promise<void> {
   const locked = await lockPlayers(tx, accountsOf(pending));
+  // Before the awards, so that they are not worked out on a cascade that this edit undoes.
+  const keepsCrown = pending.fallback !== null && (await reviewCrown(tx, locked, pending));
   const confirmation = {
     confirmedAt: new Date().toISOString(),
     confirmedHow: how,
@@ -57,14 +65,19 @@ export async function settleGame(
     }),
   );
   await credit(tx, game, locked, results);
+  if (!keepsCrown) await contestCrown(tx, locked, game);
   await queueInsights(tx, game, playersAmong(results));
   if (how !== 'instant')
     await announce(tx, game, confirmedBy ? 'confirmed' : 'autoConfirmed', { actorId: confirmedBy });
 }
 
-/** The one way a confirmed game stops counting: by reversing events, never by deleting any. */
-export async function takeBackGame(tx: Tx, game: StoredGame, note: string): Promise<Fallback> {
-  const locked = await lockPlayers(tx, accountsOf(game));
+/** The one way results stop counting: by reversing events, never by deleting any. A crown stays. */
+export async function takeBackResults(
+  tx: Tx,
+  game: StoredGame,
+  locked: Locked,
+  note: string,
+): Promise<Fallback> {
   const details = await tx.rows<{ user_id: string; detail: RepDetail }>(
     `SELECT DISTINCT ON (user_id) user_id, detail FROM rep_events
      WHERE game_id = $1 AND reason = 'game' ORDER BY user_id, seq DESC`,
@@ -92,6 +105,13 @@ export async function takeBackGame(tx: Tx, game: StoredGame, note: string): Prom
     results.map(({ userId, xpDelta }) => ({ userId, reason: 'reversal', delta: -xpDelta, note })),
   );
   return { content: contentOf(game), digest: game.digest, results };
+}
+
+/** Takes back all that a game gave, also while an edit of it waits and only its crown is left. */
+export async function takeBackGame(tx: Tx, game: StoredGame, note: string): Promise<void> {
+  const locked = await lockPlayers(tx, accountsOf(game));
+  if (game.status === 'confirmed') await takeBackResults(tx, game, locked, note);
+  await takeBackCrown(tx, locked, game.id);
 }
 
 /** Drops an edit that no opponent accepted. The last confirmed result returns with what it gave. */

@@ -12,6 +12,10 @@ function dueAt(game: StoredGame): Date | null {
 export const LIVE_COURT = (courtId: string): string =>
   `(SELECT coalesce(merged_into, id) FROM courts WHERE id = ${courtId})`;
 
+/** The same for a game being written: it waits out a merge, or could land on the court being hidden. */
+export const holdCourtSql = (courtId: string): string =>
+  `(SELECT coalesce(merged_into, id) FROM courts WHERE id = ${courtId} FOR KEY SHARE)`;
+
 async function insertSeats(tx: Tx, game: StoredGame): Promise<void> {
   await tx.run(
     `INSERT INTO game_players (game_id, seat, user_id, guest_id, guest_name, team, points, assists, rebounds,

@@ -14,6 +14,7 @@ export interface Result extends Omit<Award, 'odds'> {
 interface Played {
   id: string;
   courtId: string;
+  runId: string | null;
   format: Format;
   playedAt: string;
 }
@@ -76,15 +77,16 @@ export function resultOf(game: Played, { odds, ...award }: Award, locked: Locked
 }
 
 const ADD = `WITH moved AS (
-    INSERT INTO results (game_id, court_id, format, played_at, user_id, day, team, won, rated,
+    INSERT INTO results (game_id, court_id, format, played_at, run_id, user_id, day, team, won, rated,
                          points, assists, rebounds, rep_delta, xp_delta)
-    SELECT $1, $2, $3, $4, r.* FROM json_to_recordset($5::text::json) AS r("userId" uuid, day date, team text,
+    SELECT $1, $2, $3, $4, $6, r.* FROM json_to_recordset($5::text::json) AS r("userId" uuid, day date, team text,
       won boolean, rated boolean, points int, assists int, rebounds int, "repDelta" int, "xpDelta" int)
     RETURNING *), ${applyMoved(1)} SELECT`;
 
 /** Puts a game on its players' records: totals, opponents and streak. They must be locked. */
 export async function addResults(tx: Tx, game: Played, results: readonly Result[]): Promise<void> {
-  await tx.run(ADD, [game.id, game.courtId, game.format, game.playedAt, JSON.stringify(results)]);
+  const { id, courtId, format, playedAt, runId } = game;
+  await tx.run(ADD, [id, courtId, format, playedAt, JSON.stringify(results), runId]);
   await recountStreaks(
     tx,
     results.map(({ userId }) => userId),
