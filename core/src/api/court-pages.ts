@@ -79,3 +79,11 @@ export const removeCourtPhoto = endpoint({
   params: idParams,
   reply: done,
 });
+
+export const getMapTiles = endpoint({
+  method: 'GET',
+  path: '/map/tiles',
+  summary: 'Where a browser gets map tiles, if the operator has set an address',
+  topics: [],
+  reply: z.object({ tiles: z.object({ url: z.string(), credit: z.string() }).nullable() }),
+});

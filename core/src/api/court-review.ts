@@ -5,7 +5,6 @@ import { id, idParams, pageOf, pageQuery, text } from './fields';
 import { GAME_TOPICS, reason } from './games';
 import { playerRefSchema } from './players';
 
-export const DUPLICATE_RADIUS_M = 50;
 export const MAX_WAITING_REQUESTS = 100;
 
 const details = z.object({
@@ -13,7 +12,9 @@ const details = z.object({
   lat: latitude,
   lng: longitude,
   surface: z.enum(SURFACES),
-  address: text(200, 0).nullish(),
+  address: text(200, 0)
+    .nullish()
+    .transform((value) => value ?? undefined),
 });
 
 export const requestCourt = endpoint({
@@ -104,7 +105,7 @@ export const rejectCourt = endpoint({
   body: z.object({ reason }),
 });
 
-export const correctCourt = endpoint({
+export const editCourt = endpoint({
   ...decision,
   method: 'PUT',
   path: '/staff/courts/:id',

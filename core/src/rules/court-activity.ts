@@ -5,27 +5,25 @@ export const ACTIVITY_GAMES = 200;
 
 export const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
-const DAWN = 5;
-const PART_STARTS = [DAWN, 12, 17, 21];
+const PART_STARTS = [5, 12, 17, 21];
 
-/** Games that began in one local hour of the week. Monday is weekday 0. */
-export interface HourCount {
-  weekday: number;
-  hour: number;
-  games: number;
-}
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /** Games per weekday, Monday first, and part of the day. The small hours belong to the night before. */
-export function weekOf(hours: readonly HourCount[]): number[][] {
-  const slotOf = ({ weekday, hour }: HourCount): [number, number] =>
-    hour < DAWN
-      ? [(weekday + 6) % 7, DAY_PARTS.length - 1]
-      : [weekday, PART_STARTS.filter((start) => start <= hour).length - 1];
-  return Array.from({ length: 7 }, (_, day) =>
-    DAY_PARTS.map((_name, part) =>
-      hours
-        .filter((count) => slotOf(count)[0] === day && slotOf(count)[1] === part)
-        .reduce((sum, { games }) => sum + games, 0),
+export function weekOf(playedAt: readonly number[], timeZone: string): number[][] {
+  const fields = { weekday: 'short', hour: 'numeric', hourCycle: 'h23' } as const;
+  const clock = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
+  const slots = playedAt.map((at) => {
+    const reading = clock.format(at);
+    const weekday = WEEKDAYS.findIndex((name) => reading.includes(name));
+    const hour = Number(reading.replace(/\D/g, ''));
+    const slot =
+      weekday * DAY_PARTS.length + PART_STARTS.filter((start) => start <= hour).length - 1;
+    return slot < 0 ? WEEKDAYS.length * DAY_PARTS.length - 1 : slot;
+  });
+  return WEEKDAYS.map((_day, weekday) =>
+    DAY_PARTS.map(
+      (_name, part) => slots.filter((slot) => slot === weekday * DAY_PARTS.length + part).length,
     ),
   );
 }

@@ -1,32 +1,42 @@
+import type { Point } from '@pickup/core/rules/geo';
 import { useQuery } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import { toast } from '../toast';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
+export type Position = Point;
 
 export interface DevicePosition {
   status: 'finding' | 'found' | 'unasked' | 'denied' | 'unavailable';
   position?: Position;
   /** Prompts for permission if the system still allows that, then looks again. */
   ask(): Promise<void>;
+  /** The same, for a player who asked to be found: they are told when that fails. */
+  findMe(): Promise<Position | undefined>;
 }
 
 const FIX_TIMEOUT_MS = 10_000;
+const LOCATION_OFF = 'Location is off for Pickup. You can allow it in your phone’s settings.';
+const NO_FIX = 'Your phone could not tell where it is.';
 const FRESH_MS = 2 * 60_000;
 
-async function locate(): Promise<Omit<DevicePosition, 'ask'>> {
+/** The module has no timeouts of its own. Null means that time ran out. */
+export function within<T>(limitMs: number, work: Promise<T>): Promise<T | null> {
+  let timer: ReturnType<typeof setTimeout>;
+  const late = new Promise<null>((resolve) => (timer = setTimeout(resolve, limitMs, null)));
+  return Promise.race([work, late]).finally(() => clearTimeout(timer));
+}
+
+async function locate(): Promise<Pick<DevicePosition, 'status' | 'position'>> {
   const { granted, status } = await Location.getForegroundPermissionsAsync();
   if (!granted)
     return { status: status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked' };
-  // The module has no timeout of its own, and indoors a fix may never come.
+  // Indoors a fix may never come.
   const fix =
     (await Location.getLastKnownPositionAsync({ maxAge: FRESH_MS })) ??
-    (await Promise.race([
+    (await within(
+      FIX_TIMEOUT_MS,
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-      new Promise<null>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, null)),
-    ]));
+    ));
   if (!fix) return { status: 'unavailable' };
   return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
 }
@@ -41,11 +51,18 @@ export function usePosition(): DevicePosition {
     refetchOnWindowFocus: 'always',
     retry: false,
   });
+  async function look(): Promise<Awaited<ReturnType<typeof locate>> | undefined> {
+    await Location.requestForegroundPermissionsAsync();
+    return (await refetch()).data;
+  }
   return {
     ...(data ?? { status: isError ? 'unavailable' : 'finding' }),
-    async ask() {
-      await Location.requestForegroundPermissionsAsync();
-      await refetch();
+    ask: async () => void (await look()),
+    async findMe() {
+      const found = await look();
+      if (found?.position) return found.position;
+      toast.error(found?.status === 'denied' ? LOCATION_OFF : NO_FIX);
+      return undefined;
     },
   };
 }

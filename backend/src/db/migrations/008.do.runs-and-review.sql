@@ -1,9 +1,8 @@
 CREATE TABLE runs (
   id uuid PRIMARY KEY,
   court_id uuid NOT NULL REFERENCES courts,
-  -- Copied from the court, so that runs near a place are one index range.
-  lat double precision NOT NULL,
-  lng double precision NOT NULL,
+  -- Copied from the court, so that finding runs near a place reads no court without one.
+  point cube NOT NULL,
   host_id uuid NOT NULL REFERENCES users,
   starts_at timestamptz NOT NULL,
   format text NOT NULL CHECK (format IN ('1v1', '3v3', '5v5', 'pickup')),
@@ -19,7 +18,7 @@ CREATE TABLE runs (
   due_at timestamptz
 );
 CREATE INDEX runs_by_court ON runs (court_id, starts_at);
-CREATE INDEX runs_by_place ON runs (lat) WHERE due_at IS NOT NULL;
+CREATE INDEX runs_by_place ON runs USING gist (point) WHERE due_at IS NOT NULL;
 CREATE INDEX runs_due ON runs (due_at) WHERE due_at IS NOT NULL;
 
 CREATE TABLE run_members (

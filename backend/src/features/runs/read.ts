@@ -1,11 +1,13 @@
 import type { Parsed } from '@pickup/core/api/endpoint';
 import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
 import type { getNearbyRuns, Run, RunSummary } from '@pickup/core/api/runs';
+import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
 import { LATE_START_MS, runActions, type RunStage, statusOf } from '@pickup/core/rules/runs';
 import { z } from 'zod';
 import { FIRST_ID, readCursor, toPage } from '../../db/paging';
 import type { Params, Sql } from '../../db/types';
 import { notFound } from '../../refusal';
+import { chordOf, passing } from '../courts/rows';
 import { LIVE_COURT } from '../games/write';
 import { blockedSql } from '../players/privacy';
 import { displayNameSql } from '../players/rows';
@@ -86,12 +88,16 @@ export function listMyRuns(sql: Sql, userId: string, page: PageQuery): Promise<P
   return listRuns(sql, userId, page, where, []);
 }
 
-export function listNearbyRuns(
+export async function listNearbyRuns(
   sql: Sql,
   viewerId: string,
-  { near, surface, ...page }: Parsed<typeof getNearbyRuns>['query'],
+  { near, ...query }: Parsed<typeof getNearbyRuns>['query'],
 ): Promise<Page<RunSummary>> {
-  const where = `${LISTED} AND r.lat BETWEEN $6::float8 - 0.45 AND $6 + 0.45 AND c.surface = coalesce($8, c.surface)
-    AND sind(r.lat) * sind($6) + cosd(r.lat) * cosd($6) * cosd(r.lng - $7) >= cosd(0.45)`;
-  return listRuns(sql, viewerId, page, where, [listedSince(), near.lat, near.lng, surface ?? null]);
+  const where = `${LISTED} AND ${passing(query)} AND r.id = ANY (ARRAY(
+    SELECT id FROM runs WHERE due_at IS NOT NULL
+      AND point <@ (SELECT cube_enlarge(on_globe($6, $7), $8, 3)) AND point <-> (SELECT on_globe($6, $7)) <= $8))`;
+  const params = [listedSince(), near.lat, near.lng, chordOf(NEAR_CITY_M)];
+  const { items, next } = await listRuns(sql, viewerId, query, where, params);
+  const measured = items.map((run) => ({ ...run, distanceM: Math.round(distanceM(near, run)) }));
+  return { items: measured, next };
 }

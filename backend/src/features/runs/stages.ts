@@ -35,8 +35,8 @@ export async function host(
   const id = randomUUID();
   const dueAt = new Date(Date.parse(startsAt) + RUN_LASTS_MS);
   const made = await tx.run(
-    `INSERT INTO runs (id, host_id, court_id, lat, lng, starts_at, due_at, format, capacity, tournament)
-     SELECT $1, $2, id, lat, lng, $4, $5, $6, $7, $8 FROM courts
+    `INSERT INTO runs (id, host_id, court_id, point, starts_at, due_at, format, capacity, tournament)
+     SELECT $1, $2, id, point, $4, $5, $6, $7, $8 FROM courts
      WHERE id = ${LIVE_COURT('$3')} AND status <> 'rejected' FOR SHARE`,
     [id, hostId, courtId, startsAt, dueAt, format, capacity, tournament],
   );

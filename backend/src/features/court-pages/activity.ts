@@ -1,0 +1,40 @@
+import type { CourtActivity } from '@pickup/core/api/court-pages';
+import {
+  ACTIVITY_GAMES,
+  MIN_PLAYERS_FOR_ACTIVITY,
+  weekOf,
+} from '@pickup/core/rules/court-activity';
+import type { Sql } from '../../db/types';
+import { LIVE_COURT } from '../games/write';
+
+interface Row extends Pick<CourtActivity, 'players' | 'usualFormat'> {
+  playedAt: number[];
+  quartiles: [number, number, number];
+  timeZone: string;
+}
+
+// Far from any town a court has no zone of its own, so it takes that of most of its players.
+const ACTIVITY = `WITH recent AS (
+    SELECT id, played_at, format FROM games WHERE court_id = ${LIVE_COURT('$1')} AND status = 'confirmed'
+    ORDER BY played_at DESC LIMIT ${ACTIVITY_GAMES})
+  SELECT count(*) AS players,
+    coalesce((SELECT time_zone FROM courts WHERE id = ${LIVE_COURT('$1')}),
+      mode() WITHIN GROUP (ORDER BY time_zone)) AS "timeZone",
+    percentile_disc(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (ORDER BY rep) AS quartiles,
+    (SELECT json_agg(date_part('epoch', played_at) * 1000) FROM recent) AS "playedAt",
+    (SELECT mode() WITHIN GROUP (ORDER BY format) FROM recent) AS "usualFormat"
+  FROM users WHERE active AND id = ANY (ARRAY(
+    SELECT user_id FROM results WHERE game_id = ANY (ARRAY(SELECT id FROM recent)) AND won IS NOT NULL))`;
+
+export async function readActivity(sql: Sql, courtId: string): Promise<CourtActivity | null> {
+  const row = await sql.one<Row>(ACTIVITY, [courtId]);
+  if (row.players < MIN_PLAYERS_FOR_ACTIVITY) return null;
+  const [low, median, high] = row.quartiles;
+  return {
+    games: row.playedAt.length,
+    players: row.players,
+    week: weekOf(row.playedAt, row.timeZone),
+    usualFormat: row.usualFormat,
+    rep: { low, median, high },
+  };
+}

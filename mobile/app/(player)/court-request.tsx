@@ -1,0 +1,79 @@
+import { duplicatesSchema, requestCourt } from '@pickup/core/api/court-review';
+import type { Court } from '@pickup/core/api/courts';
+import { SAME_SITE_M } from '@pickup/core/rules/geo';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { CourtRow } from '@/components/courts/CourtRow';
+import { CourtFields } from '@/components/courts/request/CourtFields';
+import { LeaveGuard } from '@/components/courts/request/LeaveGuard';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { ApiError } from '@/lib/api/error';
+import { useWrite } from '@/lib/api/hooks';
+import { readCoordinates } from '@/lib/courts/coordinates';
+import { distanceLabel } from '@/lib/courts/distance';
+import { useCourtForm } from '@/lib/courts/use-court-form';
+import { toast } from '@/lib/toast';
+
+export default function RequestCourtScreen(): ReactElement {
+  const params = useLocalSearchParams<{ name?: string; pin?: string; around?: string }>();
+  const form = useCourtForm({ name: params.name, pin: readCoordinates(params.pin) });
+  const [duplicates, setDuplicates] = useState<Court[]>();
+  const request = useWrite(requestCourt, {
+    onSuccess: () => toast.success('Request sent. You will be told when it is reviewed.'),
+    onError(error) {
+      const near =
+        error instanceof ApiError ? duplicatesSchema.safeParse(error.reply).data : undefined;
+      setDuplicates(near?.duplicates);
+      if (!near) form.errors.show(error);
+    },
+  });
+
+  function submit(force: boolean): void {
+    const body = form.errors.validate(requestCourt.body, { ...form.body, force });
+    if (body) request.mutate({ body });
+  }
+
+  if (request.data) return <Redirect href={`/court/${request.data.id}`} />;
+  return (
+    <Screen
+      title="Request Court"
+      actions={
+        <Button
+          label="My requests"
+          kind="link"
+          small
+          onPress={() => router.push('/court-requests')}
+        />
+      }
+      footer={
+        <Button label="Submit request" busy={request.isPending} onPress={() => submit(false)} />
+      }
+    >
+      <CourtFields form={form} around={readCoordinates(params.around)} />
+      <LeaveGuard when={form.changed} />
+      {duplicates && (
+        <Sheet title="Is it this one?" onClose={() => setDuplicates(undefined)}>
+          <Text tone="muted">Already listed within {distanceLabel(SAME_SITE_M)} of your pin:</Text>
+          {duplicates.map((court) => (
+            <CourtRow
+              key={court.id}
+              testID="duplicate"
+              court={court}
+              selected
+              onOpen={() => setDuplicates(undefined)}
+            />
+          ))}
+          <Button
+            label="No, mine is a different court"
+            kind="plain"
+            busy={request.isPending}
+            onPress={() => submit(true)}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Surface } from '@pickup/core/api/courts';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Choice';
+import type { Origin } from '@/lib/courts/origin';
+import type { Filters } from '@/lib/courts/use-nearby';
+import { GUTTER, space } from '@/lib/theme';
+
+export const SURFACE_OPTIONS: readonly { value: Surface; label: string }[] = [
+  { value: 'outdoor', label: 'Outdoor' },
+  { value: 'indoor', label: 'Indoor' },
+];
+
+interface Props {
+  origin: Origin | undefined;
+  filters: Filters;
+  onChange(filters: Filters): void;
+  onEnterCity(): void;
+}
+
+export function FilterBar({ origin, filters, onChange, onEnterCity }: Props): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        icon="location-outline"
+        label={origin?.kind === 'city' ? origin.name : 'City'}
+        onPress={onEnterCity}
+      />
+      {SURFACE_OPTIONS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          selected={filters.surface === value}
+          onPress={() =>
+            onChange({ ...filters, surface: filters.surface === value ? undefined : value })
+          }
+        />
+      ))}
+      <Chip
+        label="Upcoming runs"
+        selected={filters.runsOnly}
+        onPress={() => onChange({ ...filters, runsOnly: !filters.runsOnly })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: GUTTER, paddingVertical: space.sm },
+});

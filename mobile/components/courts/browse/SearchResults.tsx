@@ -1,0 +1,120 @@
+import { PLACES_CREDIT } from '@pickup/core/api/places';
+import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
+import type { ReactElement } from 'react';
+import { regionLabel } from '@/components/places/CitySheet';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { PagedList } from '@/components/ui/PagedList';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { distanceLabel } from '@/lib/courts/distance';
+import { openRequest } from '@/lib/courts/links';
+import type { Result } from '@/lib/courts/merge-results';
+import { cityOrigin, type Origin, type Whereabouts } from '@/lib/courts/origin';
+import { rememberSearch } from '@/lib/courts/recent-searches';
+import type { Filters } from '@/lib/courts/use-nearby';
+import { useCourtSearch } from '@/lib/courts/use-search';
+import { frameAround } from '@/lib/map/viewport';
+import { CourtRow } from '../CourtRow';
+import { Credits } from '../Credits';
+import { CourtMap } from './CourtMap';
+
+interface Props {
+  q: string;
+  where: Whereabouts;
+  filters: Filters;
+  showsMap: boolean;
+  onJump(origin: Origin): void;
+}
+
+function ResultRow({ result, q, where, onJump }: Props & { result: Result }): ReactElement {
+  const jump = (origin: Origin): void => {
+    rememberSearch(q);
+    onJump(origin);
+  };
+  if (result.kind === 'court') {
+    return <CourtRow court={result.court} onOpen={() => rememberSearch(q)} />;
+  }
+  if (result.kind === 'city') {
+    return (
+      <Row
+        testID="city-row"
+        leading={<Icon name="location-outline" tone="muted" />}
+        title={result.city.name}
+        subtitle={regionLabel(result.city)}
+        onPress={() => jump(cityOrigin(result.city))}
+      />
+    );
+  }
+  const { point } = result;
+  const away = where.origin && distanceLabel(distanceM(where.origin, point));
+  return (
+    <Row
+      testID="map-result"
+      leading={<Icon name="map-outline" tone="muted" />}
+      title={q}
+      subtitle={['From your phone’s map', away].filter(Boolean).join(' · ')}
+      onPress={() => jump({ ...point, kind: 'place', name: q })}
+      actions={
+        <IconButton
+          icon="add-circle-outline"
+          tone="accent"
+          label="Request a court here"
+          onPress={() => openRequest({ name: q, pin: point })}
+        />
+      }
+    />
+  );
+}
+
+export function SearchResults(props: Props): ReactElement {
+  const { q, where, filters, showsMap } = props;
+  const { results, courts, foundNone, meant } = useCourtSearch(q, where.origin, filters);
+  const [best] = courts;
+  const filtered = filters.runsOnly || filters.surface !== undefined;
+  const request = (): void => openRequest({ name: q, ...meant });
+  return (
+    <>
+      {showsMap && best && (
+        <CourtMap
+          where={where}
+          frame={frameAround(
+            best,
+            courts.filter((court) => distanceM(best, court) <= NEAR_CITY_M),
+          )}
+          spots={courts}
+          creditsOsm={courts.some(({ source }) => source === 'osm')}
+        />
+      )}
+      <PagedList
+        pages={results}
+        keyOf={({ key }) => key}
+        renderItem={(result) => <ResultRow result={result} {...props} />}
+        header={
+          foundNone && (
+            <Card>
+              <Column gap="xs">
+                <Text variant="strong">No court found for “{q}”</Text>
+                <Text variant="small" tone="muted">
+                  {filtered
+                    ? 'Turn off a filter, or add the court if it is missing.'
+                    : 'Add it, and you can log games there right away.'}
+                </Text>
+              </Column>
+              <Button label="Request Court" onPress={request} />
+            </Card>
+          )
+        }
+        empty={null}
+        footer={
+          <>
+            {best && <Button label="Not here? Request it" kind="link" small onPress={request} />}
+            {results.items.length > 0 && <Credits courts={courts} also={PLACES_CREDIT} />}
+          </>
+        }
+      />
+    </>
+  );
+}

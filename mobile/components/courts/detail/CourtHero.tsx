@@ -1,0 +1,74 @@
+import type { Court } from '@pickup/core/api/courts';
+import { distanceM } from '@pickup/core/rules/geo';
+import type { ReactElement } from 'react';
+import { Tag } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { openDirections } from '@/lib/courts/directions';
+import { distanceLabel } from '@/lib/courts/distance';
+import { usePosition } from '@/lib/device/location';
+import { plural } from '@/lib/format';
+import { addressLine } from '../CourtRow';
+
+const ACCESS = { public: 'Open to all', restricted: 'Limited access' };
+const NOTICES = {
+  pending: 'This court waits for review. Games here count, and its crown comes with approval.',
+  rejected: 'This court was not approved. Games already played here still count.',
+  active: undefined,
+};
+
+function factsOf({ surface, hoops, lit, access }: Court): string[] {
+  return [
+    surface === 'indoor' ? 'Indoor' : 'Outdoor',
+    ...(hoops === null ? [] : [plural(hoops, 'hoop')]),
+    ...(lit === null ? [] : [lit ? 'Lights' : 'No lights']),
+    ...(access === null ? [] : [ACCESS[access]]),
+  ];
+}
+
+export function CourtHero({ court }: { court: Court }): ReactElement {
+  const { position } = usePosition();
+  const notice = NOTICES[court.status];
+  const address = addressLine(court);
+  return (
+    <Card kind="hero">
+      <Column gap="xs">
+        <Text variant="figure" role="heading" aria-level={2}>
+          {court.name}
+        </Text>
+        {address !== '' && (
+          <Text tone="muted" selectable>
+            {address}
+          </Text>
+        )}
+      </Column>
+      <Inline wrap>
+        {court.status === 'pending' && <Tag label="Pending" tone="progress" />}
+        {factsOf(court).map((fact) => (
+          <Tag key={fact} label={fact} />
+        ))}
+      </Inline>
+      {notice && (
+        <Text variant="small" tone="progress">
+          {notice}
+        </Text>
+      )}
+      <Button
+        label={
+          position ? `Directions · ${distanceLabel(distanceM(position, court))}` : 'Directions'
+        }
+        icon="navigate"
+        kind="secondary"
+        small
+        onPress={() => openDirections(court)}
+      />
+      {court.approximate && (
+        <Text variant="detail" tone="muted">
+          The pin is approximate, so look around when you arrive.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+
+/** Asks before Back, by button or by swipe, drops what was typed. */
+export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return (
+    <ConfirmSheet
+      title="Leave without saving?"
+      message="What you entered here will be lost."
+      action="Discard"
+      onConfirm={() => {
+        setLeaving(undefined);
+        navigation.dispatch(leaving);
+      }}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}

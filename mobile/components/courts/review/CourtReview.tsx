@@ -1,0 +1,57 @@
+import { editCourt, type getCourtReview } from '@pickup/core/api/court-review';
+import type { Reply } from '@pickup/core/api/endpoint';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useWrite } from '@/lib/api/hooks';
+import { useCourtForm } from '@/lib/courts/use-court-form';
+import { plural } from '@/lib/format';
+import { toast } from '@/lib/toast';
+import { CourtRow } from '../CourtRow';
+import { CourtFields } from '../request/CourtFields';
+import { LeaveGuard } from '../request/LeaveGuard';
+import { Decisions } from './Decisions';
+
+const STATUSES = { pending: 'Waiting for review', active: 'Listed', rejected: 'Rejected' };
+
+/** A court's details, open to correction. Changes are saved before anything is decided. */
+export function CourtReview({ court, games, nearby }: Reply<typeof getCourtReview>): ReactElement {
+  const { name, surface, address, lat, lng } = court;
+  const form = useCourtForm({ name, surface, address, pin: { lat, lng } });
+  const save = useWrite(editCourt, {
+    onSuccess: () => toast.success('Saved.'),
+    onError: form.errors.show,
+  });
+
+  function submit(): void {
+    const body = form.errors.validate(editCourt.body, form.body);
+    if (body) save.mutate({ params: { id: court.id }, body });
+  }
+
+  return (
+    <Screen
+      title="Review court"
+      footer={
+        form.changed ? (
+          <Button label="Save changes" busy={save.isPending} onPress={submit} />
+        ) : (
+          court.status !== 'rejected' && <Decisions court={court} nearby={nearby} />
+        )
+      }
+    >
+      <Text tone="muted">
+        {STATUSES[court.status]} · {plural(games, 'game')} logged here
+      </Text>
+      <CourtFields form={form} />
+      <Section title="Nearby courts">
+        {nearby.map((other) => (
+          <CourtRow key={other.id} court={other} />
+        ))}
+        {nearby.length === 0 && <Text tone="muted">No other court is close.</Text>}
+      </Section>
+      <LeaveGuard when={form.changed} />
+    </Screen>
+  );
+}

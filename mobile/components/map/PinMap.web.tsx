@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Loaded } from '@/components/ui/States';
+import type { MapProps } from './types';
+
+/** Leaflet is fetched on first use. As a query, a failed fetch leaves the rest of the screen working. */
+export function PinMap(props: MapProps): ReactElement {
+  const library = useQuery({
+    queryKey: ['leaflet-map'],
+    queryFn: () => import('./browser/LeafletMap').then(({ LeafletMap }) => ({ LeafletMap })),
+    staleTime: Infinity,
+  });
+  return <Loaded query={library}>{({ LeafletMap }) => <LeafletMap {...props} />}</Loaded>;
+}

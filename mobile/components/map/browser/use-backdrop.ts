@@ -1,0 +1,67 @@
+import { getMapTiles } from '@pickup/core/api/court-pages';
+import { getPlacesInView } from '@pickup/core/api/places';
+import { useQuery } from '@tanstack/react-query';
+import { layerGroup, type Map, type Point, polygon, tileLayer } from 'leaflet';
+import { useEffect } from 'react';
+import { useRead } from '@/lib/api/hooks';
+import { useMapRead } from '@/lib/map/use-map-read';
+import { color } from '@/lib/theme';
+import type { Viewport } from '../types';
+import { inView, townMarker } from './markers';
+
+const LAND = {
+  color: color.accentLine,
+  weight: 1,
+  fillColor: color.raised,
+  fillOpacity: 1,
+  interactive: false,
+};
+const LABEL_ROOM = { x: 96, y: 26 };
+/** Closer in, the coast is kilometres out, and would put courts in the sea. */
+const LEAST_COAST_SPAN_M = 25_000;
+
+/** Draws the operator's tiles, or else the bundled outlines with town names. Gives the tiles' credit. */
+export function useBackdrop(
+  map: Map | undefined,
+  viewport: Viewport | undefined,
+): string | undefined {
+  const backdrop = useRead(getMapTiles, {}).data;
+  const tileUrl = backdrop?.tiles?.url;
+  const plain = backdrop?.tiles === null ? viewport : undefined;
+  const towns = useMapRead(getPlacesInView, plain?.bounds).data?.items;
+  const showsCoast = plain !== undefined && plain.spanM >= LEAST_COAST_SPAN_M;
+  const atlas = useQuery({
+    queryKey: ['map-outlines'],
+    queryFn: () => import('./outlines').then(({ outlines }) => ({ outlines })),
+    staleTime: Infinity,
+    enabled: showsCoast,
+  }).data;
+
+  useEffect(() => {
+    // The pages send no referrer, and tile servers ask for one.
+    const tiles = tileUrl ? tileLayer(tileUrl, { referrerPolicy: 'origin' }) : undefined;
+    const layer = tiles ?? (showsCoast && atlas ? polygon(atlas.outlines(), LAND) : undefined);
+    if (!map || !layer) return undefined;
+    layer.addTo(map);
+    return () => void layer.remove();
+  }, [map, tileUrl, showsCoast, atlas]);
+
+  useEffect(() => {
+    if (!map || !towns) return undefined;
+    const taken: Point[] = [];
+    const labels = towns.flatMap((town) => {
+      const at = inView(map, town);
+      const { x, y } = map.project(at);
+      const collides = taken.some(
+        (other) => Math.abs(other.x - x) < LABEL_ROOM.x && Math.abs(other.y - y) < LABEL_ROOM.y,
+      );
+      if (collides) return [];
+      taken.push(map.project(at));
+      return [townMarker(at, town.name)];
+    });
+    const layer = layerGroup(labels).addTo(map);
+    return () => void layer.remove();
+  }, [map, towns, viewport]);
+
+  return backdrop?.tiles?.credit;
+}

@@ -1,0 +1,55 @@
+import type { Point } from '@pickup/core/rules/geo';
+import { useState } from 'react';
+import { type DevicePosition, usePosition } from '../device/location';
+import { savedValue } from '../saved-value';
+import { showError } from '../toast';
+
+/** Where the list is measured from. An `area` is the middle of a map that the player moved. */
+export interface Origin extends Point {
+  kind: 'me' | 'city' | 'place' | 'area';
+  name: string;
+}
+
+const rememberedCity = savedValue<Origin | null>('courts-city', null);
+
+export interface Whereabouts {
+  origin: Origin | undefined;
+  /** True while it is too early to say that there is no origin. */
+  looking: boolean;
+  /** Counts trips back to the phone's position, each of which should recentre a panned map. */
+  returns: number;
+  device: DevicePosition;
+  goTo(origin: Origin): void;
+  goToMe(): void;
+}
+
+/** A place that the player chose, else the phone's position, else the last city that they entered. */
+export function useWhereabouts(): Whereabouts {
+  const [chosen, setChosen] = useState<Origin>();
+  const [returns, setReturns] = useState(0);
+  const device = usePosition();
+  const city = rememberedCity.useValue();
+  const looking = device.status === 'finding' || city === undefined;
+  const me: Origin | undefined = device.position && { ...device.position, kind: 'me', name: 'you' };
+  return {
+    origin: chosen ?? me ?? (looking ? undefined : (city ?? undefined)),
+    looking,
+    returns,
+    device,
+    goTo(origin) {
+      setChosen(origin);
+      if (origin.kind === 'city') rememberedCity.update(() => origin).catch(showError);
+    },
+    goToMe() {
+      device.findMe().then((position) => {
+        if (!position) return;
+        setChosen(undefined);
+        setReturns((count) => count + 1);
+      }, showError);
+    },
+  };
+}
+
+export function cityOrigin({ name, lat, lng }: Point & { name: string }): Origin {
+  return { kind: 'city', name, lat, lng };
+}
