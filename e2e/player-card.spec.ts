@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { button, expect, inspect, seen, test } from './support/test';
+
+/** Lists each promotion that the page shows, so that no check has to catch one while it is up. */
+async function watchPromotions(page: Page) {
+  const shown: string[] = [];
+  await page.exposeFunction('notePromotion', (text: string) => {
+    if (shown.at(-1) !== text) shown.push(text);
+  });
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      const moment = document.querySelector('[data-testid="promotion"]');
+      if (moment)
+        (window as any).notePromotion(
+          `${moment.textContent} taps: ${getComputedStyle(moment).pointerEvents}`,
+        );
+    }).observe(document, { childList: true, subtree: true, characterData: true });
+  });
+  await page.reload();
+  return shown;
+}
+
+test('a new tier or level is celebrated once, and a fall is not', async ({ world, open }) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  for (let game = 0; game < 3; game++) await world.beat(a, b);
+  const page = await open(a, '/profile');
+  const shown = await watchPromotions(page);
+  const rep = page.getByTestId('card-rep');
+  await expect(rep).toHaveText('1044');
+  await expect(page.getByTestId('player-card')).toContainText(
+    /Provisional · 1 of 3.*Regular6 REP to Starter.*Level 2/,
+  );
+  await inspect(page, 'profile');
+  expect(shown).toEqual([]);
+
+  await world.beat(a, b);
+  await expect.poll(() => shown).toEqual([expect.stringMatching(/^New tierStarter.*taps: none$/)]);
+  await inspect(page, 'promotion');
+  await expect(page.getByTestId('promotion')).toHaveCount(0);
+
+  await world.beat(b, a);
+  await expect.poll(() => shown[1]).toMatch(/^Level up3/);
+  await expect(rep).toHaveText('1035');
+  await page.reload();
+  await world.beat(a, b);
+  await world.beat(a, b);
+  await expect(rep).toHaveText('1060');
+  await page.getByRole('img', { name: /^REP chart.*from 1000 to 1060/ }).scrollIntoViewIfNeeded();
+  await inspect(page, 'profile-chart');
+  expect(shown).toHaveLength(2);
+});
+
+test('a new card asks for a first game, and a stranger’s history is private', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace With A Very Long Display Name', 'Sample Blaze']);
+  await world.beat(a, b);
+  const newcomer = await world.player({ displayName: 'Sample Comet' });
+  const page = await open(newcomer, '/profile');
+  await expect(button(page, 'Log your first game')).toBeVisible();
+  await inspect(page, 'profile-new');
+
+  await page.goto(`/app/player/${a.id}`);
+  await expect(page.getByTestId('card-rep')).toHaveText('1016');
+  await expect(seen(page, 'This history is private')).toBeVisible();
+  await expect(page.getByTestId('game-row')).toHaveCount(0);
+  await inspect(page, 'player-private');
+
+  await world.befriend(newcomer, a);
+  await page.reload();
+  await page.getByRole('heading', { name: 'Courts played' }).scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('game-row')).toHaveText([/vs Private player.*21–15\+16 REP/]);
+});
+
+test('a history of 5,000 games pages on, with under 60 rows mounted', async ({ world, open }) => {
+  const player = await world.player({ displayName: 'Sample Ace' });
+  const { id } = await world.log(player, await world.game([player], ['Sample Guest']));
+  const copies = (table: string, key: string) =>
+    world.db.run(
+      `INSERT INTO ${table} SELECT copy.* FROM ${table} original, generate_series(1, 4999) n,
+         jsonb_populate_record(original, jsonb_build_object('${key}', md5(n::text)::uuid,
+           'played_at', original.played_at - n * interval '1 hour', 'team_a_score', 22 + (n / 20) % 170)) copy
+       WHERE original.${key} = $1`,
+      [id],
+    );
+  await copies('games', 'id');
+  await copies('game_players', 'game_id');
+  await world.db.script('ANALYZE games; ANALYZE game_players');
+
+  const page = await open(player, '/profile');
+  const rows = page.getByTestId('game-row');
+  await page.getByTestId('player-card').hover();
+  let most = 0;
+  // Scores rise by one every 20 games, so 28 is past the 120th.
+  const scrollOn = async () => {
+    await page.mouse.wheel(0, 700);
+    const texts = await rows.allTextContents();
+    most = Math.max(most, texts.length);
+    return Math.max(...texts.map((text) => Number(/(\d+)–15$/.exec(text)?.[1])));
+  };
+  await expect.poll(scrollOn, { intervals: [100], timeout: 90_000 }).toBeGreaterThanOrEqual(28);
+  expect(most).toBeLessThan(60);
+  await inspect(page, 'profile-history');
+});
