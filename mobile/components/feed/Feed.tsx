@@ -1,15 +1,54 @@
+import { getFeed } from '@pickup/core/api/feed';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Column } from '@/components/ui/Layout';
-import { GUTTER } from '@/lib/theme';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Section } from '@/components/ui/Section';
+import { Empty } from '@/components/ui/States';
+import { refresh } from '@/lib/api/cache';
+import { usePages } from '@/lib/api/hooks';
+import { FeedCard } from './FeedCard';
+import { Stories } from './Stories';
 
 /** Home's one list, with the hub as its header. */
 export function Feed({ header }: { header: ReactNode }): ReactElement {
+  const feed = usePages(getFeed, {});
+  const newPost = (
+    <Button
+      label="New post"
+      icon="camera-outline"
+      kind="link"
+      small
+      onPress={() => router.push('/post/new')}
+    />
+  );
   return (
-    <ScrollView>
-      <Column gap="lg" style={{ paddingHorizontal: GUTTER }}>
-        {header}
-      </Column>
-    </ScrollView>
+    <PagedList
+      pages={feed}
+      keyOf={({ id }) => id}
+      renderItem={(item) => <FeedCard item={item} />}
+      onRefresh={() => refresh(['posts', 'players', 'games', 'notifications'])}
+      header={
+        <>
+          {header}
+          <Section title="Activity" action={newPost}>
+            <Stories />
+          </Section>
+        </>
+      }
+      empty={
+        <Empty
+          title="Add friends or log your first game"
+          hint="Games, posts, achievements and court takeovers show up here."
+        >
+          <Button
+            label="Add friends"
+            kind="secondary"
+            small
+            onPress={() => router.navigate('/friends')}
+          />
+        </Empty>
+      }
+    />
   );
 }

@@ -1,0 +1,177 @@
+import { DAY_MS } from '@pickup/core/rules/days';
+import type { Page } from '@playwright/test';
+import { blankPhoto, fixturePath } from '../backend/test/support/media';
+import { mark, publish } from '../backend/test/support/posts';
+import { button, expect, inspect, seen, test } from './support/test';
+
+async function choose(page: Page, video?: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose (from library|another)$/).click();
+  const photo = {
+    name: 'court.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await blankPhoto(1600, 1200).toBuffer(),
+  };
+  await (await chooser).setFiles(video ? fixturePath(video) : photo);
+}
+
+const toggle = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
+const dialog = (page: Page) => page.getByRole('dialog');
+
+test('acceptance check 10: a story is gone for others after 24 h, also by id and by address', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  const author = await open(a);
+  await button(author, 'Add story').click();
+  await choose(author);
+  await expect(author.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await button(author, 'Share story').click();
+  await expect(author.getByRole('heading', { name: 'Story' })).toBeVisible();
+
+  const page = await open(b);
+  await expect(button(page, 'New story by Sample Ace')).toBeVisible();
+  await button(page, 'New story by Sample Ace').click();
+  const photo = page.getByRole('img', { name: 'Photo by Sample Ace' });
+  await expect(photo).toHaveJSProperty('naturalWidth', 1440);
+  const [storyAddress, mediaAddress] = [page.url(), (await photo.getAttribute('src'))!];
+  await button(page, 'Back').click();
+  await expect(button(page, 'Story by Sample Ace')).toBeVisible();
+
+  await world.pass(DAY_MS);
+  const stories = page.waitForResponse('**/stories');
+  await page.reload();
+  expect((await (await stories).json()).items).toEqual([]);
+  await expect(button(page, 'Add story')).toBeVisible();
+  await expect(button(page, /story by Sample Ace/i)).toHaveCount(0);
+  await page.goto(storyAddress);
+  await expect(seen(page, 'That post was not found.')).toBeVisible();
+  expect((await page.request.get(mediaAddress)).status()).toBe(404);
+});
+
+test('a photo survives a failed upload, then is liked, commented, reposted, saved, reported and removed', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  const author = await open(a, `/post/new?courtId=${await world.homeCourt()}`);
+  await choose(author);
+  await expect(author.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await author.getByLabel('Caption').fill('Game point from the logo');
+  await author.getByLabel('Team').fill('Sample Squad');
+  await button(author, 'People').click();
+  await dialog(author).getByText('Sample Blaze').click();
+  await button(author, 'Done').click();
+  await author.route('**/media', (route) => route.abort(), { times: 1 });
+  await button(author, 'Share post').click();
+  await expect(seen(author, /^Not posted\. No connection/)).toBeVisible();
+  await inspect(author, 'post-new');
+  await button(author, 'Share post').click();
+  await expect(author.getByTestId('post')).toContainText(
+    /Game point from the logo.*Test Court.*Sample Squad.*Sample Blaze/,
+  );
+  await author.close();
+
+  const page = await open(b, '/explore');
+  for (const name of ['Like', 'Repost', 'Save']) {
+    const saved = page.waitForResponse('**/marks/*');
+    await toggle(page, `${name}, 0`).click();
+    await expect(toggle(page, `${name}, 1`)).toBeChecked();
+    await saved;
+  }
+  await button(page, 'Saved posts').click();
+  await expect(page.getByRole('heading', { name: 'Saved' })).toBeVisible();
+  await button(page, 'Comments, 0').click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('You travelled');
+  await button(page, 'Send comment').click();
+  await expect(page.getByTestId('comment')).toContainText('You travelled');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
+  await inspect(page, 'post');
+  await button(page, 'More about this post').click();
+  await inspect(page, 'post-menu');
+  await button(page, 'Report post').click();
+  await toggle(page, 'Spam').click();
+  await inspect(page, 'report');
+  await button(page, 'Send report').click();
+  await expect(dialog(page)).toHaveCount(0);
+
+  const staff = await open(await world.staff(), '/staff/reports');
+  await expect(staff.getByTestId('report')).toContainText(/Sample Ace.*Game point.*Spam/);
+  await inspect(staff, 'reports');
+  await button(staff, 'Remove').click();
+  await button(staff, 'Remove').and(dialog(staff).getByRole('button')).click();
+  await expect(seen(staff, 'No open reports')).toBeVisible();
+  await page.reload();
+  await expect(seen(page, 'That post was not found.')).toBeVisible();
+});
+
+test('a video enters a highlight challenge, plays in Explore, and wins', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  const author = await open(a, '/explore');
+  await button(author, 'Start a challenge').click();
+  await author.getByLabel('Title').fill('Best block');
+  await inspect(author, 'contest-new');
+  await button(author, 'Open challenge').click();
+  await button(author, 'Enter').click();
+  await choose(author, 'clip.mp4');
+  await expect(author.locator('video')).toBeVisible();
+  await button(author, 'Share highlight').click();
+  await expect(button(author, 'Best block')).toBeVisible();
+  await author.close();
+
+  const page = await open(b, '/explore');
+  await expect(button(page, /Best block 1 entry/)).toBeVisible();
+  await expect(button(page, 'Play video')).toBeVisible();
+  await inspect(page, 'explore');
+  await button(page, 'Play video').click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video: any) => video.currentTime))
+    .toBeGreaterThan(0);
+  await expect(page.getByTestId('post')).toContainText('2 views');
+  const liked = page.waitForResponse('**/marks/like');
+  await toggle(page, 'Like, 0').click();
+  await liked;
+
+  await world.pass(4 * DAY_MS);
+  await page.goto('/app/highlights');
+  await page.getByRole('radio', { name: 'Ended' }).click();
+  await expect(button(page, /Won by Sample Ace/)).toBeVisible();
+  await inspect(page, 'contests');
+  await button(page, /Won by Sample Ace/).click();
+  await expect(page.getByTestId('post')).toContainText('Challenge winner');
+  await inspect(page, 'contest');
+});
+
+test('Home starts empty, then folds a day’s games, and keeps its feed offline', async ({
+  world,
+  open,
+}) => {
+  const [me, a] = await world.friends(['Sample Ace', 'Sample Blaze With A Very Long Name']);
+  const page = await open(await world.player());
+  await expect(seen(page, 'Add friends or log your first game')).toBeVisible();
+  await page.close();
+
+  const rival = await world.player();
+  await world.befriend(a, rival);
+  for (const hour of [10, 11, 12, 13])
+    await world.beat(a, rival, { playedAt: `2025-03-01T${hour}:00:00Z` });
+  await mark(a, await publish(rival, { caption: 'Runs all night' }), 'repost');
+  const home = await open(me, '/', { viewport: { width: 390, height: 2400 } });
+  const card = home.getByTestId('games-card');
+  await expect(card).toContainText(/4W 0L.*REP.*21–15.*1 more that day/);
+  await expect(seen(home, /is king of Test Court/)).toBeVisible();
+  await expect(home.getByTestId('post')).toContainText(/Reposted by Sample Blaze.*Runs all night/);
+  await home.screenshot({ path: '/tmp/shots/feed/long.png' });
+
+  await home.context().setOffline(true);
+  await expect(seen(home, 'Offline', { exact: true })).toBeVisible();
+  await expect(card).toBeVisible();
+  await toggle(home, 'Like, 0').click();
+  await expect(seen(home, /^No connection/)).toBeVisible();
+  await expect(toggle(home, 'Like, 0')).not.toBeChecked();
+  await inspect(home, 'feed');
+});

@@ -1,0 +1,60 @@
+import { type Report, resolveReport, type Verdict } from '@pickup/core/api/moderation';
+import type { ReactElement } from 'react';
+import { ReasonSheet } from '@/components/game/ReasonSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useWrite } from '@/lib/api/hooks';
+import { showError, toast } from '@/lib/toast';
+import { KIND_NAMES, VERDICT_NAMES } from './wording';
+
+export interface Ruling {
+  report: Report;
+  verdict: Verdict;
+}
+
+function question({ report: { kind, owner }, verdict }: Ruling): {
+  title: string;
+  message: string;
+} {
+  return {
+    dismiss: { title: 'Dismiss this report?', message: 'Nothing changes, and nobody is told.' },
+    remove: {
+      title: `Remove this ${KIND_NAMES[kind]}?`,
+      message: `It goes for good, and ${owner.displayName} is told.`,
+    },
+    void: {
+      title: 'Void this game?',
+      message: 'Its REP and XP are taken back, and its players see your reason.',
+    },
+    ban: {
+      title: `Ban ${owner.displayName}?`,
+      message:
+        'They are signed out for good, lose their crowns, and all that they posted is hidden.',
+    },
+  }[verdict];
+}
+
+export function VerdictSheet({
+  ruling,
+  onClose,
+}: {
+  ruling: Ruling;
+  onClose(): void;
+}): ReactElement {
+  const { report, verdict } = ruling;
+  const { mutateAsync, isPending } = useWrite(resolveReport, {
+    onSuccess: () => toast.success('Report closed'),
+    onError: () => undefined, // Each sheet shows the failure itself.
+  });
+  const send = (reason?: string): Promise<unknown> =>
+    mutateAsync({ params: { id: report.id }, body: { verdict, reason } });
+  const sheet = { ...question(ruling), action: VERDICT_NAMES[verdict], onClose };
+  if (verdict === 'void')
+    return <ReasonSheet {...sheet} presets={['Made-up result']} send={send} />;
+  return (
+    <ConfirmSheet
+      {...sheet}
+      busy={isPending}
+      onConfirm={() => void send().then(onClose, showError)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { addComment, type Comment, MAX_COMMENT } from '@pickup/core/api/posts';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/Button';
+import { ErrorText, Input } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useWrite } from '@/lib/api/hooks';
+import { timeAgo } from '@/lib/format';
+import { useTyped } from '@/lib/posts/use-typed';
+import { TAP } from '@/lib/theme';
+import { messageOf } from '@/lib/toast';
+import { Byline } from './Byline';
+import { ItemMenu } from './ItemMenu';
+
+export function CommentRow({ id, author, text, createdAt }: Comment): ReactElement {
+  return (
+    <Column gap="none" testID="comment">
+      <Byline
+        player={author}
+        detail={timeAgo(createdAt)}
+        trailing={<ItemMenu key={id} kind="comment" id={id} author={author} />}
+      />
+      <Text style={{ paddingLeft: TAP }}>{text}</Text>
+    </Column>
+  );
+}
+
+export function CommentBox({ postId }: { postId: string }): ReactElement {
+  const [text, setText] = useTyped(`comment ${postId}`);
+  const { mutate, isPending, error, variables } = useWrite(addComment, {
+    // Whatever was typed while the comment was on its way stays.
+    onSuccess: (_, { body }) => setText(text.replace(body.text, '')),
+    onError: () => undefined, // Shown above the field.
+  });
+  const failure = error && variables?.body.text === text ? messageOf(error) : undefined;
+  const send =
+    text.trim() && !isPending
+      ? () => mutate({ params: { id: postId }, body: { text } })
+      : undefined;
+  return (
+    <>
+      <ErrorText>{failure}</ErrorText>
+      <Input
+        label="Comment"
+        placeholder="Add a comment"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={send}
+        maxLength={MAX_COMMENT}
+        invalid={Boolean(failure)}
+        trailing={
+          <IconButton
+            icon="send"
+            label="Send comment"
+            tone="accent"
+            disabled={!send}
+            onPress={send}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,163 @@
+import type { PlayerRef } from '@pickup/core/api/players';
+import {
+  MAX_CAPTION,
+  MAX_TEAM_TAG,
+  postDetailsSchema,
+  type PostType,
+} from '@pickup/core/api/posts';
+import { router, useNavigation } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choice';
+import { ErrorText, Field, Labelled } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { ApiError } from '@/lib/api/error';
+import type { Picked } from '@/lib/media/pick';
+import { usePublish } from '@/lib/posts/use-publish';
+import { useTyped } from '@/lib/posts/use-typed';
+import { color, radius } from '@/lib/theme';
+import { messageOf, reportUnexpected, toast } from '@/lib/toast';
+import { useFormErrors } from '@/lib/use-form-errors';
+import { MediaPicker } from './MediaPicker';
+import { ContestField, CourtField, PeopleField } from './TagFields';
+
+const TYPES = [
+  { value: 'post', label: 'Post' },
+  { value: 'highlight', label: 'Highlight' },
+  { value: 'story', label: 'Story' },
+] as const;
+const AUDIENCES: Record<PostType, string> = {
+  post: 'Any player can see it, on your card and in Explore.',
+  highlight: 'Your best play. Any player can see it, on your card and in Explore.',
+  story: 'On your card and at the top of your friends’ feeds for 24 hours.',
+};
+const FIELDS = ['caption', 'teamTag', 'courtId', 'taggedUserIds', 'challengeId'];
+
+export interface PostStart {
+  type: PostType;
+  courtId?: string;
+  gameId?: string;
+  challengeId?: string;
+}
+
+function Progress({ share }: { share: number }): ReactElement {
+  const percent = Math.round(share * 100);
+  return (
+    <View role="progressbar" aria-label="Upload" aria-valuenow={percent} style={styles.track}>
+      <View style={[styles.bar, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+export function PostForm({ start }: { start: PostStart }): ReactElement {
+  const [type, setType] = useState(start.type);
+  const [picked, setPicked] = useState<Picked>();
+  const [caption, setCaption] = useTyped('caption');
+  const [teamTag, setTeamTag] = useTyped('team');
+  const [courtId, setCourtId] = useState(start.courtId);
+  const [people, setPeople] = useState<PlayerRef[]>([]);
+  const [challengeId, setChallengeId] = useState(start.challengeId);
+  const [failure, setFailure] = useState<string>();
+  const errors = useFormErrors(FIELDS);
+  const { publish, progress } = usePublish();
+  const navigation = useNavigation();
+  const busy = progress !== undefined;
+
+  async function submit(media: Picked): Promise<void> {
+    setFailure(undefined);
+    const details = errors.validate(postDetailsSchema, {
+      type,
+      caption,
+      teamTag,
+      courtId,
+      gameId: start.gameId,
+      taggedUserIds: people.map(({ id }) => id),
+      challengeId: type === 'story' ? undefined : challengeId,
+    });
+    if (!details) return;
+    const post = await publish({ picked: media, details });
+    setCaption('');
+    setTeamTag('');
+    toast.success('Posted');
+    // A player who left during a long upload stays where they are.
+    if (navigation.isFocused()) router.replace(`/post/${post.id}`);
+  }
+
+  // The field at fault may be scrolled away, so the failure also stands by the button.
+  function fail(error: unknown): void {
+    const message = `Not posted. ${messageOf(error)}`;
+    reportUnexpected(error);
+    if (!navigation.isFocused()) return toast.error(message);
+    setFailure(message);
+    if (error instanceof ApiError && FIELDS.includes(error.problem.field ?? '')) errors.show(error);
+  }
+
+  return (
+    <Screen
+      title="Create Post"
+      footer={
+        <>
+          {busy ? <Progress share={progress} /> : <ErrorText>{failure}</ErrorText>}
+          <Button
+            label={busy ? `Uploading ${Math.round(progress * 100)}%` : `Share ${type}`}
+            busy={busy}
+            onPress={() =>
+              picked
+                ? void submit(picked).catch(fail)
+                : setFailure('Choose a photo or video first.')
+            }
+          />
+        </>
+      }
+    >
+      <Labelled label="Type" hint={AUDIENCES[type]}>
+        <Segmented label="Type" options={TYPES} value={type} onChange={setType} />
+      </Labelled>
+      <MediaPicker
+        picked={picked}
+        onPick={(media) => {
+          setPicked(media);
+          setFailure(undefined);
+        }}
+      />
+      <Field
+        label="Caption"
+        value={caption}
+        onChangeText={setCaption}
+        maxLength={MAX_CAPTION}
+        error={errors.of('caption')}
+        multiline
+      />
+      <Field
+        label="Team"
+        value={teamTag}
+        onChangeText={setTeamTag}
+        maxLength={MAX_TEAM_TAG}
+        error={errors.of('teamTag')}
+      />
+      <Column gap="sm">
+        <CourtField value={courtId} onChange={setCourtId} error={errors.of('courtId')} />
+        <PeopleField value={people} onChange={setPeople} error={errors.of('taggedUserIds')} />
+        {type !== 'story' && (
+          <ContestField
+            value={challengeId}
+            onChange={setChallengeId}
+            error={errors.of('challengeId')}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: color.outline,
+  },
+  bar: { height: '100%', backgroundColor: color.accent },
+});

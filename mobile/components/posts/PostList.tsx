@@ -1,0 +1,29 @@
+import type { Post } from '@pickup/core/api/posts';
+import type { ReactElement, ReactNode } from 'react';
+import { PagedList } from '@/components/ui/PagedList';
+import type { Pages } from '@/lib/api/hooks';
+import { PostCard } from './PostCard';
+
+interface Props {
+  pages: Pages<Post, unknown>;
+  header?: ReactNode;
+  empty: ReactNode;
+  /** Numbers the posts by their place. */
+  ranked?: boolean;
+  onRefresh?(): Promise<unknown>;
+}
+
+export function PostList({ pages, ranked, ...list }: Props): ReactElement {
+  // A post that loses points between two pages of a ranking comes twice.
+  const items = [...new Map(pages.items.map((post) => [post.id, post])).values()];
+  return (
+    <PagedList
+      {...list}
+      pages={{ query: pages.query, items }}
+      keyOf={({ id }) => id}
+      renderItem={(post, index) => (
+        <PostCard post={post} note={ranked ? `No. ${index + 1}` : undefined} />
+      )}
+    />
+  );
+}
