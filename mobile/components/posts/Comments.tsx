@@ -8,7 +8,7 @@ import { useWrite } from '@/lib/api/hooks';
 import { timeAgo } from '@/lib/format';
 import { useTyped } from '@/lib/posts/use-typed';
 import { TAP } from '@/lib/theme';
-import { messageOf } from '@/lib/toast';
+import { messageOf, toast } from '@/lib/toast';
 import { Byline } from './Byline';
 import { ItemMenu } from './ItemMenu';
 
@@ -29,7 +29,10 @@ export function CommentBox({ postId }: { postId: string }): ReactElement {
   const [text, setText] = useTyped(`comment ${postId}`);
   const { mutate, isPending, error, variables } = useWrite(addComment, {
     // Whatever was typed while the comment was on its way stays.
-    onSuccess: (_, { body }) => setText(text.replace(body.text, '')),
+    onSuccess(_, { body }) {
+      setText(text.replace(body.text, ''));
+      toast.success('Comment added');
+    },
     onError: () => undefined, // Shown above the field.
   });
   const failure = error && variables?.body.text === text ? messageOf(error) : undefined;

@@ -25,14 +25,12 @@ interface Props {
 export function PostCard({ post, note, whole = false }: Props): ReactElement {
   const { id, author, type, caption, won } = post;
   const open = whole ? undefined : () => router.push(`/post/${id}`);
-  const overline = [won && 'Challenge winner', note, type === 'highlight' && 'Highlight'].filter(
-    Boolean,
-  );
+  const overline = note ?? (won ? 'Challenge winner' : type === 'highlight' && 'Highlight');
   return (
     <Card testID="post" style={styles.card}>
-      {overline.length > 0 && (
-        <Text variant="label" tone={won ? 'honour' : 'highlight'} numberOfLines={1}>
-          {overline.join(' · ')}
+      {overline && (
+        <Text variant="label" tone={won && !note ? 'honour' : 'highlight'} numberOfLines={1}>
+          {overline}
         </Text>
       )}
       <Byline

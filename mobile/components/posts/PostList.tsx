@@ -22,7 +22,7 @@ export function PostList({ pages, ranked, ...list }: Props): ReactElement {
       pages={{ query: pages.query, items }}
       keyOf={({ id }) => id}
       renderItem={(post, index) => (
-        <PostCard post={post} note={ranked ? `No. ${index + 1}` : undefined} />
+        <PostCard post={post} note={ranked && !post.won ? `No. ${index + 1}` : undefined} />
       )}
     />
   );
