@@ -44,7 +44,6 @@ test('a day’s games fold into one card by the player’s own zone, and follow 
   expect(await cards(viewer, 'takeover')).toMatchObject([
     { player: { id: a.id }, dethroned: false },
   ]);
-  expect((await cards(viewer, 'achievement')).length).toBeGreaterThan(0);
   expect(JSON.stringify(await allPages(viewer, getFeed, 100))).not.toContain(opponent.id);
   expect((await staff.call(getFeed)).items).toEqual([]);
 
@@ -54,6 +53,14 @@ test('a day’s games fold into one card by the player’s own zone, and follow 
     { at: '2025-03-02T20:00:00.000Z', wins: 1, losses: 0 },
   ]);
   expect(await cards(viewer, 'takeover')).toEqual([]);
+});
+
+test('a friend’s achievement is in the feed', async () => {
+  const [a, b] = await world.friends();
+  await world.beat(a, b, { teamAScore: 100 });
+  expect(await cards(b, 'achievement')).toContainEqual(
+    expect.objectContaining({ code: 'points_100', player: expect.objectContaining({ id: a.id }) }),
+  );
 });
 
 test('pages of any size hold each card once, newest first, and a repost comes and goes', async () => {

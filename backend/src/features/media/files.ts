@@ -3,7 +3,7 @@ import path from 'node:path';
 import { DAY_MS } from '@pickup/core/rules/days';
 import type { App } from '../../context';
 
-export function mediaFolder({ config }: App): string {
+export function mediaFolder({ config }: Pick<App, 'config'>): string {
   return path.join(config.DATA_DIR, 'media');
 }
 
