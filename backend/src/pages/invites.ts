@@ -13,9 +13,9 @@ import { html, type Markup, type PublicPage, sendPage } from '../public-page';
 import { accepted, Refusal } from '../refusal';
 
 function waysIn({ APP_STORE_URL, PLAY_STORE_URL }: AppLinks, screen: string): Markup {
-  // Google Play hands the referrer to the installed app, which is how a link survives an install.
+  // Google Play hands the referrer to the installed app, which is how an invite survives an install.
   const play = PLAY_STORE_URL ? new URL(PLAY_STORE_URL) : undefined;
-  play?.searchParams.set('referrer', `/${screen}`);
+  if (screen.startsWith('i/')) play?.searchParams.set('referrer', `/${screen}`);
   return html`<a class="button" href="pickup://${screen}">Open in the app</a>
     ${APP_STORE_URL && html`<a class="button plain" href="${APP_STORE_URL}">Get it for iPhone</a>`}
     ${play && html`<a class="button plain" href="${play.href}">Get it for Android</a>`}

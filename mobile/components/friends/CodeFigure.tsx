@@ -1,0 +1,18 @@
+import { spacedCode } from '@pickup/core/rules/friend-code';
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/Text';
+
+export function CodeFigure({ code }: { code: string }): ReactElement {
+  return (
+    <Text
+      testID="my-code"
+      variant="score"
+      tone="highlight"
+      center
+      selectable
+      accessibilityLabel={`Code ${[...code].join(' ')}`}
+    >
+      {spacedCode(code)}
+    </Text>
+  );
+}

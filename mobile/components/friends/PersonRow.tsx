@@ -1,0 +1,73 @@
+import type { Person } from '@pickup/core/api/friends';
+import type { PlayerRef } from '@pickup/core/api/players';
+import { router } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useRelation } from '@/lib/friends/use-relation';
+import { byline } from '@/lib/friends/wording';
+
+type PlayerRowProps = { player: PlayerRef } & Omit<ComponentProps<typeof Row>, 'title'>;
+
+/** A row that opens a player's card. */
+export function PlayerRow({ player, ...row }: PlayerRowProps): ReactElement {
+  return (
+    <Row
+      leading={<Avatar player={player} size={36} />}
+      title={player.displayName}
+      subtitle={byline(player)}
+      onPress={() => router.push(`/player/${player.id}`)}
+      {...row}
+    />
+  );
+}
+
+export function RepFigure({ rep }: { rep: number }): ReactElement {
+  return (
+    <Text variant="value" tone="accent" accessibilityLabel={`${rep} REP`}>
+      {rep}
+    </Text>
+  );
+}
+
+/** A player with the next step of our relationship in the row. */
+export function PersonRow({ person, note }: { person: Person; note?: string }): ReactElement {
+  const { add, accept, drop } = useRelation(person);
+  const name = person.displayName;
+  const steps: Partial<Record<Person['relation'], ReactElement>> = {
+    none: <Button label="Add" aria-label={`Add ${name}`} kind="secondary" small {...add} />,
+    sent: (
+      <Button
+        label="Cancel"
+        aria-label={`Cancel request to ${name}`}
+        kind="plain"
+        small
+        {...drop}
+      />
+    ),
+    received: (
+      <>
+        <Button label="Accept" aria-label={`Accept ${name}`} kind="secondary" small {...accept} />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={`Decline ${name}`}
+          disabled={drop.busy}
+          onPress={drop.onPress}
+        />
+      </>
+    ),
+  };
+  const actions = steps[person.relation];
+  return (
+    <PlayerRow
+      testID="person-row"
+      player={person}
+      subtitle={note ?? byline(person, person.relation === 'accepted' ? 'Friend' : person.city)}
+      actions={actions}
+      trailing={actions ? undefined : <RepFigure rep={person.rep} />}
+    />
+  );
+}

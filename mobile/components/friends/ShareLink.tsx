@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
+import { copyText } from '@/lib/copy';
+import { shareText } from '@/lib/device/share';
+import { showError } from '@/lib/toast';
+
+/** Sends a link with its message through the share sheet, or copies the link alone. */
+export function ShareLink({ url, message }: { url: string; message: string }): ReactElement {
+  return (
+    <Inline>
+      <Button
+        label="Share link"
+        icon="share-outline"
+        grow
+        onPress={() => void shareText(`${message} ${url}`).catch(showError)}
+      />
+      <Button
+        label="Copy"
+        aria-label="Copy link"
+        icon="copy-outline"
+        kind="plain"
+        onPress={() => void copyText(url, 'Link copied').catch(showError)}
+      />
+    </Inline>
+  );
+}

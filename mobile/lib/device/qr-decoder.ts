@@ -1,0 +1,4 @@
+/** Phones decode QR codes natively, so there is nothing to load. */
+export function prepareQrDecoder(): Promise<void> {
+  return Promise.resolve();
+}

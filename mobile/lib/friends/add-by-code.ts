@@ -1,0 +1,75 @@
+import { type FriendRoute, requestFriend, type RequestOutcome } from '@pickup/core/api/friends';
+import { spacedCode } from '@pickup/core/rules/friend-code';
+import { refresh } from '../api/cache';
+import { call } from '../api/client';
+import { ApiError } from '../api/error';
+import { savedValue } from '../saved-value';
+import { currentSession } from '../session';
+import { toast } from '../toast';
+import { savedInvite } from './my-invite';
+import { outcomeInWords } from './wording';
+
+export interface Scan {
+  code: string;
+  via: FriendRoute;
+}
+
+/** A request that reached the server, or one that is kept until it can. */
+export type Added = RequestOutcome | { status: 'kept' };
+
+/** Codes that have not reached the server yet. */
+export const keptScans = savedValue<Scan[]>('kept-scans', []);
+
+// Someone is standing there waiting, so one bar of signal counts as none.
+const PATIENCE_MS = 6000;
+const sending = new Set<string>();
+
+export function forgetScan(code: string): Promise<void> {
+  return keptScans.update((scans) => scans.filter((scan) => scan.code !== code));
+}
+
+/** Sends a kept scan. It rejects with a refusal, and resolves to `kept` if another try may work. */
+async function send(scan: Scan, timeout?: number): Promise<Added> {
+  const sender = currentSession()?.userId;
+  const settle = async (): Promise<void> => {
+    if (currentSession()?.userId === sender) await forgetScan(scan.code);
+    void refresh(requestFriend.topics);
+  };
+  sending.add(scan.code);
+  try {
+    const outcome = await call(requestFriend, { body: scan }, timeout ? { timeout } : {});
+    await settle();
+    toast.success(outcomeInWords(outcome));
+    return outcome;
+  } catch (error) {
+    if (error instanceof ApiError && !error.isRefusal) return { status: 'kept' };
+    await settle();
+    throw error;
+  } finally {
+    sending.delete(scan.code);
+  }
+}
+
+/** The code is on disk before it is sent, so closing the app cannot lose it. */
+export async function addByCode(scan: Scan): Promise<Added> {
+  if (scan.code === (await savedInvite.read())?.code) {
+    const message = 'That is your own code. Show it to a friend.';
+    throw new ApiError({ code: 'own_code', message, field: 'code' }, 400);
+  }
+  await keptScans.update((scans) => [...scans.filter(({ code }) => code !== scan.code), scan]);
+  return send(scan, PATIENCE_MS);
+}
+
+export async function sendKeptScans(): Promise<void> {
+  const owner = currentSession()?.userId;
+  for (const scan of await keptScans.read()) {
+    if (currentSession()?.userId !== owner) return;
+    if (sending.has(scan.code)) continue;
+    try {
+      if ((await send(scan)).status === 'kept') return;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      toast.error(`${spacedCode(scan.code)}: ${error.message}`);
+    }
+  }
+}
