@@ -1,4 +1,5 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { chromium } from '@playwright/test';
 import QRCode from 'qrcode';
 import { LAUNCH_OPTIONS } from './browser';
@@ -18,6 +19,7 @@ export function filmQr(file: string, text: string) {
     }
   }
   const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+  mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, NO_COLOUR)]));
 }
 

@@ -29,7 +29,7 @@ export function forgetScan(code: string): Promise<void> {
 }
 
 /** Sends a kept scan. It rejects with a refusal, and resolves to `kept` if another try may work. */
-async function send(scan: Scan, timeout?: number): Promise<Added> {
+async function send(scan: Scan, { watched }: { watched: boolean }): Promise<Added> {
   const sender = currentSession()?.userId;
   const settle = async (): Promise<void> => {
     if (currentSession()?.userId === sender) await forgetScan(scan.code);
@@ -37,12 +37,18 @@ async function send(scan: Scan, timeout?: number): Promise<Added> {
   };
   sending.add(scan.code);
   try {
-    const outcome = await call(requestFriend, { body: scan }, timeout ? { timeout } : {});
+    const outcome = await call(
+      requestFriend,
+      { body: scan },
+      watched ? { timeout: PATIENCE_MS } : {},
+    );
     await settle();
     toast.success(outcomeInWords(outcome));
     return outcome;
   } catch (error) {
-    if (error instanceof ApiError && !error.isRefusal) return { status: 'kept' };
+    const passing = error instanceof ApiError && !error.isRefusal;
+    // A player who has typed too many wrong codes needs to hear so, not that there is no signal.
+    if (passing && !(watched && error.status === 429)) return { status: 'kept' };
     await settle();
     throw error;
   } finally {
@@ -57,7 +63,7 @@ export async function addByCode(scan: Scan): Promise<Added> {
     throw new ApiError({ code: 'own_code', message, field: 'code' }, 400);
   }
   await keptScans.update((scans) => [...scans.filter(({ code }) => code !== scan.code), scan]);
-  return send(scan, PATIENCE_MS);
+  return send(scan, { watched: true });
 }
 
 export async function sendKeptScans(): Promise<void> {
@@ -66,7 +72,7 @@ export async function sendKeptScans(): Promise<void> {
     if (currentSession()?.userId !== owner) return;
     if (sending.has(scan.code)) continue;
     try {
-      if ((await send(scan)).status === 'kept') return;
+      if ((await send(scan, { watched: false })).status === 'kept') return;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       toast.error(`${spacedCode(scan.code)}: ${error.message}`);
