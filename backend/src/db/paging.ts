@@ -23,6 +23,10 @@ export function readCursor<S extends z.ZodType>(
   }
 }
 
+export function cursorOf(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** Cuts a page from rows fetched with `LIMIT limit + 1`. */
 export function toPage<R, T>(
   rows: R[],
@@ -33,6 +37,6 @@ export function toPage<R, T>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => present(row)),
-    next: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null,
+    next: last ? cursorOf(sortKey(last)) : null,
   };
 }

@@ -1,0 +1,82 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { once } from 'node:events';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
+const DEBIAN = '/usr/lib/postgresql';
+
+function binFolder() {
+  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => b - a) : [];
+  const folders = [
+    ...versions.map((version) => path.join(DEBIAN, version, 'bin')),
+    ...(process.env.PATH ?? '').split(path.delimiter),
+  ];
+  const folder = folders.find((candidate) => existsSync(path.join(candidate, 'initdb')));
+  if (!folder)
+    throw new Error('PostgreSQL is not installed. Install it, so that initdb is on the PATH.');
+  return folder;
+}
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  probe.close();
+  return port;
+}
+
+/** Starts a throwaway PostgreSQL on loopback that is removed when this process exits. Gives its URL. */
+export async function startPostgres(settings = {}) {
+  const [bin, port, password] = [binFolder(), await freePort(), randomBytes(16).toString('hex')];
+  const folder = mkdtempSync(path.join(tmpdir(), 'pickup-postgres-'));
+  const [data, passwordFile] = [path.join(folder, 'data'), path.join(folder, 'password')];
+  await writeFile(passwordFile, password);
+  // PostgreSQL refuses to run as root.
+  const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
+  if (user) for (const file of [folder, passwordFile]) chownSync(file, user.uid, user.gid);
+  const run = (tool, ...args) =>
+    execFileSync(path.join(bin, tool), ['-D', data, ...args], {
+      ...user,
+      cwd: folder,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+
+  run(
+    'initdb',
+    '-U',
+    'postgres',
+    '-A',
+    'scram-sha-256',
+    '--pwfile',
+    passwordFile,
+    '-E',
+    'UTF8',
+    '--no-sync',
+  );
+  const options = Object.entries({
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: folder,
+    ...settings,
+  });
+  run(
+    'pg_ctl',
+    'start',
+    '-w',
+    '-l',
+    path.join(folder, 'log'),
+    '-o',
+    options.map(([name, value]) => `-c ${name}=${value}`).join(' '),
+  );
+  process.on('exit', () => {
+    run('pg_ctl', 'stop', '-m', 'immediate');
+    rmSync(folder, { recursive: true, force: true });
+  });
+  process.on('SIGINT', () => process.exit(130));
+  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+}
