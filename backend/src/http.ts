@@ -21,9 +21,10 @@ export async function buildHttp(app: App): Promise<Express> {
   const http = express().set('trust proxy', app.config.TRUSTED_PROXIES);
   // Any origin may call: sign-in is by header, so a foreign page has no cookie to ride on.
   http.use(securityHeaders(app), cors());
-  mountRoutes(http, app, await allRoutes());
+  const routes = await allRoutes();
+  mountRoutes(http, app, routes);
   for (const folder of ['./routes/', './pages/']) {
-    for (const module of await loadModules(folder)) module.raw?.(http, app);
+    for (const module of await loadModules(folder)) module.raw?.(http, app, routes);
   }
   http.use(() => {
     throw notFound('address');

@@ -1,9 +1,10 @@
-import { pino } from 'pino';
 import type { Config } from './config';
 import type { App } from './context';
+import { migrate } from './db/migrate';
 import { openDatabase } from './db/open';
 import { storedSecret } from './features/auth/secret';
 import { loadBundledData } from './features/places/bundled-data';
+import { createLog } from './log';
 
 export function localAddress(host: string, port: number): string {
   const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
@@ -12,13 +13,10 @@ export function localAddress(host: string, port: number): string {
 
 /** Opens the database, migrated and with the bundled places and courts. The caller closes `db`. */
 export async function openApp(config: Config): Promise<App> {
-  // Logs go to stderr, which leaves stdout to a command's own output. A driver's `detail` quotes rows.
-  const log = pino(
-    { level: config.LOG_LEVEL, base: null, redact: ['err.detail', 'err.params', 'err.client'] },
-    process.stderr,
-  );
+  const log = createLog(config);
   const db = await openDatabase(config, log);
   try {
+    await db.transaction((tx) => migrate(tx));
     const secret = config.TOKEN_SECRET ?? (await storedSecret(db));
     const publicUrl =
       config.PUBLIC_URL?.replace(/\/+$/, '') ?? localAddress(config.HOST, config.PORT);

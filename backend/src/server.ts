@@ -9,6 +9,7 @@ import {
   callerByTicket,
   watchCallers,
 } from './features/auth/sign-ins';
+import { modelFrom } from './features/insights/model';
 import { buildHttp } from './http';
 import { localAddress, openApp } from './open-app';
 import { type Hub, startHub } from './realtime/hub';
@@ -53,6 +54,8 @@ const stillStarting: RequestListener = (_request, response) => {
 };
 
 export async function startServer(config: Config): Promise<RunningServer> {
+  // Half-set model settings should stop the start, not fail each insight later.
+  modelFrom(config.env);
   const app = await openApp(config);
   const server = createServer(stillStarting);
   try {

@@ -20,7 +20,7 @@ export interface Route {
 /** What a file in `routes/` or `pages/` exports. `raw` is for replies that are not JSON. */
 export interface RouteModule {
   routes?: Route[];
-  raw?(router: Router, app: App): void;
+  raw?(router: Router, app: App, routes: readonly Route[]): void;
 }
 
 export function route<E extends Endpoint>(

@@ -37,7 +37,6 @@ export const NOTIFICATION_KINDS = {
   game_void: 'games',
   friend_request: 'friends',
   friend_accepted: 'friends',
-  invite_joined: 'friends',
   guest_claimed: 'friends',
   challenge_received: 'challenges',
   challenge_accepted: 'challenges',
