@@ -1,0 +1,50 @@
+// The checks that follow `npm test`.
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { startPostgres } from '../scripts/postgres.js';
+import { EXPO_ENV, MOBILE, ROOT, step } from '../scripts/steps.js';
+
+const MAX_ENTRY_BYTES = 1_200_000;
+
+step('ESLint and Prettier', 'npm', ['run', '-s', 'lint']);
+step('Strict types', 'npm', ['run', '-s', 'typecheck']);
+step('Import direction and cycles', 'npm', ['run', '-s', 'check:imports']);
+
+const bundles = path.join(MOBILE, 'dist/_expo/static/js/web');
+const entry = readdirSync(bundles).find((name) => name.startsWith('entry-'));
+const entryBytes = gzipSync(readFileSync(path.join(bundles, entry))).length;
+console.log(
+  `\n▸ The web entry bundle is ${entryBytes} bytes gzipped, of ${MAX_ENTRY_BYTES} allowed`,
+);
+if (entryBytes > MAX_ENTRY_BYTES) process.exit(1);
+
+// Hermes' compiler ships for x64 only.
+const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
+const platforms = ['--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phones'];
+step('Bundles for iOS and Android', 'npx', ['expo', 'export', ...platforms, ...bytecode], {
+  cwd: MOBILE,
+  env: EXPO_ENV,
+});
+
+const COURTS_DIR = path.resolve(ROOT, '../shared/courts');
+const realData = existsSync(COURTS_DIR);
+if (!realData)
+  console.log(`\n▸ ${COURTS_DIR} is missing, so the checks on real courts are left out`);
+const env = {
+  TEST_DATABASE_URL: await startPostgres({ fsync: 'off', max_connections: 200 }),
+  ...(realData && { COURTS_DIR }),
+};
+step(
+  'The API on PostgreSQL, the native configuration and real courts',
+  'npx',
+  ['vitest', 'run', 'backend/', '.ci/'],
+  { env },
+);
+if (realData)
+  step(
+    'The core job on real courts, in Chromium',
+    'npx',
+    ['playwright', 'test', '--project', 'real-data'],
+    { env },
+  );
