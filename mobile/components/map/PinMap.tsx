@@ -25,7 +25,7 @@ function PinMarker({ pin, onPress }: { pin: Pin; onPress?(pin: Pin): void }): Re
       stopPropagation
       onPress={() => onPress?.(pin)}
     >
-      <View collapsable={false} style={[styles.middle, styles.target]}>
+      <View collapsable={false} style={[styles.middle, onPress && styles.target]}>
         <View style={[styles.middle, pinLook(pin)]}>
           <Text allowFontScaling={false} style={PIN_FONT}>
             {pinText(pin)}

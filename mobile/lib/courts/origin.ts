@@ -1,6 +1,6 @@
 import type { Point } from '@pickup/core/rules/geo';
 import { useState } from 'react';
-import { type DevicePosition, usePosition } from '../device/location';
+import { coarse, type DevicePosition, usePosition } from '../device/location';
 import { savedValue } from '../saved-value';
 import { showError } from '../toast';
 
@@ -30,7 +30,11 @@ export function useWhereabouts(): Whereabouts {
   const device = usePosition();
   const city = rememberedCity.useValue();
   const looking = device.status === 'finding' || city === undefined;
-  const me: Origin | undefined = device.position && { ...device.position, kind: 'me', name: 'you' };
+  const me: Origin | undefined = device.position && {
+    ...coarse(device.position),
+    kind: 'me',
+    name: 'you',
+  };
   return {
     origin: chosen ?? me ?? (looking ? undefined : (city ?? undefined)),
     looking,

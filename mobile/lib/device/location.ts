@@ -67,6 +67,11 @@ export function usePosition(): DevicePosition {
   };
 }
 
+/** The point that `nearOf` names, so that a distance reads the same here as in a list. */
+export function coarse({ lat, lng }: Position): Position {
+  return { lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) };
+}
+
 /** The `near` parameter, to about 10 m, so that a drifting fix does not refetch every list. */
 export function nearOf({ lat, lng }: Position): string {
   return `${lat.toFixed(4)},${lng.toFixed(4)}`;

@@ -7,7 +7,7 @@ import { showError } from '@/lib/toast';
 
 const HINTS = {
   unasked: 'Your position is only used to sort courts, and is never stored.',
-  denied: 'Location is off for Pickup. Enter a city to see the courts around it.',
+  denied: 'Location is off for Pickup. Enter a city instead.',
   unavailable: 'Your phone could not tell where it is. Enter a city to see its courts.',
 };
 

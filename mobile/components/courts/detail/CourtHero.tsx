@@ -8,7 +8,7 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { openDirections } from '@/lib/courts/directions';
 import { distanceLabel } from '@/lib/courts/distance';
-import { usePosition } from '@/lib/device/location';
+import { coarse, usePosition } from '@/lib/device/location';
 import { plural } from '@/lib/format';
 import { addressLine } from '../CourtRow';
 
@@ -57,7 +57,9 @@ export function CourtHero({ court }: { court: Court }): ReactElement {
       )}
       <Button
         label={
-          position ? `Directions · ${distanceLabel(distanceM(position, court))}` : 'Directions'
+          position
+            ? `Directions · ${distanceLabel(distanceM(coarse(position), court))}`
+            : 'Directions'
         }
         icon="navigate"
         kind="secondary"

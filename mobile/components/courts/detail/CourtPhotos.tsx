@@ -33,7 +33,7 @@ function PhotoSheet({ photo, onClose }: { photo: CourtPhoto; onClose(): void }):
     <Sheet title="Court photo" onClose={onClose}>
       <Image
         source={serverAddress(photo.url)}
-        alt="The court"
+        accessibilityLabel="The court"
         contentFit="contain"
         style={styles.large}
       />
@@ -105,7 +105,11 @@ export function CourtPhotos({ court: { id } }: { court: Court }): ReactElement {
                 aria-label={`Photo by ${photo.author.displayName}`}
                 onPress={() => setOpened(photo)}
               >
-                <Image source={serverAddress(photo.url)} alt="" style={styles.small} />
+                <Image
+                  source={serverAddress(photo.url)}
+                  accessibilityLabel="The court"
+                  style={styles.small}
+                />
               </Press>
             ))}
           </ScrollView>

@@ -11,7 +11,7 @@ import { coordinatesText, readCoordinates } from '@/lib/courts/coordinates';
 import type { CourtForm } from '@/lib/courts/use-court-form';
 import { usePosition } from '@/lib/device/location';
 import { canDrawMap } from '@/lib/map/can-draw';
-import { pinAt } from '@/lib/map/pins';
+import { pinAt, type Spot } from '@/lib/map/pins';
 import { useMapRead } from '@/lib/map/use-map-read';
 import { CITY_SPAN_M, frameAround } from '@/lib/map/viewport';
 import { showError } from '@/lib/toast';
@@ -20,7 +20,15 @@ import { SURFACE_OPTIONS } from '../browse/FilterBar';
 const WORLD: Frame = { lat: 25, lng: 0, spanM: 15_000_000 };
 const NO_PIN = 'Set the pin: use your position, or type it like 40.7311, -74.0007.';
 
-function PinField({ form, around }: { form: CourtForm; around?: Point }): ReactElement {
+interface Props {
+  form: CourtForm;
+  /** Where the map opens while there is no pin. */
+  around?: Point;
+  /** Other courts to mark, in place of the listed ones in view. */
+  others?: readonly Spot[];
+}
+
+function PinField({ form, around, others }: Props): ReactElement {
   const { pin, values, errors, set } = form;
   const { position, findMe } = usePosition();
   const [frame, setFrame] = useState(() => {
@@ -29,7 +37,8 @@ function PinField({ form, around }: { form: CourtForm; around?: Point }): ReactE
     return centre ? { ...centre, spanM: CITY_SPAN_M / 4 } : WORLD;
   });
   const [view, setView] = useState<Viewport>();
-  const known = useMapRead(getCourtClusters, view?.bounds).data?.pins ?? [];
+  const listed = useMapRead(getCourtClusters, others ? undefined : view?.bounds).data?.pins;
+  const known = others ?? listed ?? [];
   const drop = (point: Point): void => set({ coordinates: coordinatesText(point) });
 
   function type(coordinates: string): void {
@@ -71,9 +80,8 @@ function PinField({ form, around }: { form: CourtForm; around?: Point }): ReactE
   );
 }
 
-/** `around` is where the map opens while there is no pin. */
-export function CourtFields({ form, around }: { form: CourtForm; around?: Point }): ReactElement {
-  const { values, errors, set } = form;
+export function CourtFields(props: Props): ReactElement {
+  const { values, errors, set } = props.form;
   return (
     <>
       <Field
@@ -84,7 +92,7 @@ export function CourtFields({ form, around }: { form: CourtForm; around?: Point 
         onChangeText={(name) => set({ name })}
         error={errors.of('name')}
       />
-      <PinField form={form} around={around} />
+      <PinField {...props} />
       <Labelled label="Surface">
         <Segmented
           label="Surface"

@@ -44,7 +44,7 @@ export function CourtReview({ court, games, nearby }: Reply<typeof getCourtRevie
       <Text tone="muted">
         {STATUSES[court.status]} · {plural(games, 'game')} logged here
       </Text>
-      <CourtFields form={form} />
+      <CourtFields form={form} others={nearby} />
       <Section title="Nearby courts">
         {nearby.map((other) => (
           <CourtRow key={other.id} court={other} />

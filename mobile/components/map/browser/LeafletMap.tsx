@@ -62,6 +62,7 @@ export function LeafletMap({
       attributionControl: false,
       zoomAnimation: false,
       trackResize: false,
+      zoomSnap: 0.5,
       minZoom: 1,
       maxZoom: 18,
     });
@@ -95,7 +96,9 @@ export function LeafletMap({
   const draw = useEffectEvent((on: Map) =>
     layerGroup([
       ...pins.map((pin) =>
-        pinMarker(inView(on, pin), pin).on('click keypress', () => pinPressed(pin)),
+        pinMarker(inView(on, pin), pin, onPinPress !== undefined).on('click keypress', () =>
+          pinPressed(pin),
+        ),
       ),
       ...(me ? [meMarker(inView(on, me))] : []),
     ]).addTo(on),

@@ -31,13 +31,17 @@ function element(text: string, look: object): HTMLElement {
   return box;
 }
 
-export function pinMarker(at: LatLngTuple, pin: Pin): Marker {
+export function pinMarker(at: LatLngTuple, pin: Pin, pressable: boolean): Marker {
   const html = element(pinText(pin), { ...pinLook(pin), ...PIN_FONT, borderStyle: 'solid' });
   const drawn = marker(at, {
     icon: divIcon({ html, className: '', iconSize: [TAP, TAP] }),
     zIndexOffset: pin.selected ? 1000 : 0,
     autoPanOnFocus: false,
+    // Otherwise a tap goes through to the map, as setting a pin beside another needs.
+    interactive: pressable,
+    keyboard: pressable,
   });
+  if (!pressable) return drawn;
   return drawn.on('add', () => drawn.getElement()?.setAttribute('aria-label', `Pin: ${pin.label}`));
 }
 

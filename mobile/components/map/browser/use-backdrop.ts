@@ -1,7 +1,7 @@
 import { getMapTiles } from '@pickup/core/api/court-pages';
 import { getPlacesInView } from '@pickup/core/api/places';
 import { useQuery } from '@tanstack/react-query';
-import { layerGroup, type Map, type Point, polygon, tileLayer } from 'leaflet';
+import { GridLayer, layerGroup, type Map, type Point, polygon, tileLayer } from 'leaflet';
 import { useEffect } from 'react';
 import { useRead } from '@/lib/api/hooks';
 import { useMapRead } from '@/lib/map/use-map-read';
@@ -19,6 +19,15 @@ const LAND = {
 const LABEL_ROOM = { x: 96, y: 26 };
 /** Closer in, the coast is kilometres out, and would put courts in the sea. */
 const LEAST_COAST_SPAN_M = 25_000;
+
+/** Faint squares, which show the map moving where there is nothing else to draw. */
+class Squares extends GridLayer {
+  protected override createTile(): HTMLElement {
+    const square = document.createElement('div');
+    square.style.boxShadow = `inset 1px 1px ${color.raised}`;
+    return square;
+  }
+}
 
 /** Draws the operator's tiles, or else the bundled outlines with town names. Gives the tiles' credit. */
 export function useBackdrop(
@@ -38,10 +47,12 @@ export function useBackdrop(
   }).data;
 
   useEffect(() => {
+    if (!map) return undefined;
+    const land = showsCoast && atlas ? polygon(atlas.outlines(), LAND) : undefined;
     // The pages send no referrer, and tile servers ask for one.
-    const tiles = tileUrl ? tileLayer(tileUrl, { referrerPolicy: 'origin' }) : undefined;
-    const layer = tiles ?? (showsCoast && atlas ? polygon(atlas.outlines(), LAND) : undefined);
-    if (!map || !layer) return undefined;
+    const layer = tileUrl
+      ? tileLayer(tileUrl, { referrerPolicy: 'origin' })
+      : (land ?? new Squares({ tileSize: 48 }));
     layer.addTo(map);
     return () => void layer.remove();
   }, [map, tileUrl, showsCoast, atlas]);
