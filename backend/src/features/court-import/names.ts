@@ -54,7 +54,7 @@ export interface Naming {
 export function nameCourt(row: Row, own: string[], parks: string[], address: string): Naming {
   const real = (names: string[]): string[] =>
     names.map((name) => tidy(name, MAX_NAME)).filter(isRealName);
-  const [ownNames, parkNames] = [real([...own, ...otherNamesOf(row)]), real(parks)];
+  const [ownNames, parkNames] = [real(own), real([...parks, ...otherNamesOf(row)])];
   const [name, ...otherNames] = new Set([...ownNames, ...parkNames]);
   if (name) return { name, nameOrigin: ownNames.length > 0 ? 'own' : 'park', otherNames };
   const [street] = real([streetOf(address) ?? '']);

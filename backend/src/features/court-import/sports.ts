@@ -51,13 +51,15 @@ export class Sports {
         (value) => this.namesBasketball(value) || yesOrNo(value),
       );
     }
+    // OpenStreetMap has one word for the sport, and a thing without it is not a court.
+    const isMapped = row.fields.has('leisure') || row.fields.has('osmid');
+    if (isMapped && this.columns.has('sport') && this.options.sportValue === undefined) {
+      return /basketball/i.test(row.fields.get('sport') ?? '');
+    }
     if (valuesOf(row, [...this.columns]).some(this.namesBasketball)) return true;
     if (this.flags.size > 0) {
       return valuesOf(row, [...this.flags]).some((value) => yesOrNo(value) ?? Number(value) > 0);
     }
-    // In OpenStreetMap's own tags, a thing with no sport is not a court.
-    const isUntagged =
-      this.columns.has('sport') && (row.fields.has('leisure') || row.fields.has('osmid'));
-    return !this.isMixed && !isUntagged;
+    return !this.isMixed;
   }
 }

@@ -15,6 +15,8 @@ export function parseOrUndefined(text: string): unknown {
 /** What parts the records of a JSON sequence, or undefined for a file that is one document. */
 export function separatorOf(head: string): string | undefined {
   if (head.startsWith(RECORD_SEPARATOR)) return RECORD_SEPARATOR;
+  const whole = parseOrUndefined(head);
+  if (isObject(whole) && whole.type === 'Feature') return RECORD_SEPARATOR;
   const first = parseOrUndefined(head.split('\n', 1)[0] ?? '');
   const isList = (value: unknown): boolean => Array.isArray(value) && value.some(isObject);
   if (!isObject(first) || 'features' in first || 'elements' in first) return undefined;

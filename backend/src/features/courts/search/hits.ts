@@ -38,7 +38,7 @@ const NEAREST_TRIED = 1000;
 const MOST_READ = 2000;
 const ENOUGH = 30;
 
-const FROM = '(SELECT on_globe($1, $2))';
+const FROM = '(SELECT on_globe($1, $2) WHERE $1::float8 IS NOT NULL)';
 const CITY_CHORD = chordOf(NEAR_CITY_M);
 const EVERY_TERM = '(SELECT $3::tsquery)';
 const CANDIDATE = 'c.serial, c.point, c.name_key, c.words';
