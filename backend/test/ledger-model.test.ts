@@ -1,7 +1,9 @@
+import { acceptChallenge, sendChallenge } from '@pickup/core/api/challenges';
 import { confirmGame, disputeGame, editGame, getGame, voidGame } from '@pickup/core/api/games';
 import { DAY_MS, HOUR_MS } from '@pickup/core/rules/days';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { forCrown, fromNow, kingOf, newCourt, terms } from './support/challenges';
 import { clock } from './support/clock';
 import { LedgerModel } from './support/ledger-model';
 import { useWorld } from './support/use-world';
@@ -9,7 +11,7 @@ import { useWorld } from './support/use-world';
 const world = useWorld();
 const STEPS = 140;
 const ACTIONS =
-  'log log log resend confirm confirm confirm confirm dispute dispute edit edit edit void staffVoid wait wait'.split(
+  'log log log duel duel duel resend confirm confirm confirm confirm dispute dispute edit edit edit void staffVoid wait wait'.split(
     ' ',
   );
 
@@ -27,6 +29,7 @@ test.each([1, 2, 3])(
     const draws = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 20 });
     const pick = <T>(options: T[]): T => options[draws.pop()! % options.length];
     const [players, staff] = [await world.friends(4), await world.staff()];
+    const courts = [await newCourt(world), await newCourt(world)];
     const model = new LedgerModel();
     const firstSent = new Map();
     const byId = (id: string) => players.find((player) => player.id === id)!;
@@ -41,11 +44,42 @@ test.each([1, 2, 3])(
       const playedAt = new Date(
         Date.now() - pick([0, 0, 1, 2]) * DAY_MS - 60_000 - step * 1000,
       ).toISOString();
-      const input = await world.game(side(), side(), { playedAt, teamBScore: pick([5, 15, 23]) });
+      const input = await world.game(side(), side(), {
+        playedAt,
+        courtId: pick(courts),
+        teamBScore: pick([5, 15, 23]),
+      });
       input.players[0].rebounds = pick([undefined, 3, 8]);
       const logger = pick(players);
       await world.log(logger, input);
       firstSent.set(model.log(input, logger.id), input);
+    }
+
+    /** A challenge for a crown and its game, which is confirmed at once or left to later steps. */
+    async function duel(step: number) {
+      const reign = model.crowns.reignAt(courts[0]) ?? model.crowns.reignAt(courts[1]);
+      if (!reign) return log(step);
+      const { courtId } = reign;
+      const king = byId(reign.king);
+      const challenger = pick(players.filter((player) => player !== king));
+      const body = terms(king, { ...forCrown(courtId), deadline: fromNow(89 * DAY_MS) });
+      const sent = await challenger.attempt(sendChallenge, { body });
+      expect(sent.status === 200, `step ${step}`).toBe(
+        model.crowns.challenge(challenger.id, king.id),
+      );
+      if (sent.status !== 200) return;
+      await king.call(acceptChallenge, { params: { id: sent.body.id } });
+      const link = { challengeId: sent.body.id, courtId, playedAt: fromNow(step * 100) };
+      const input = await world.game([challenger], [king], {
+        ...link,
+        teamBScore: pick([5, 15, 19, 23]),
+      });
+      const stored = await world.log(challenger, input);
+      const game = Object.assign(model.log(input, challenger.id), {
+        stake: { challenger: challenger.id, reign },
+      });
+      firstSent.set(game, input);
+      if (pick([true, false]) && model.confirm(game, king.id)) await world.confirm(king, stored);
     }
 
     for (let step = 0; step < STEPS; step++) {
@@ -55,6 +89,7 @@ test.each([1, 2, 3])(
       const accepts = async (reply, expected: () => boolean) =>
         expect((await reply).status === 200, label).toBe(expected());
       if (action === 'log') await log(step);
+      else if (action === 'duel') await duel(step);
       else if (action === 'wait') {
         await world.pass(pick([5, 25, 50, 50, 175, 340]) * HOUR_MS);
         model.sweep();
@@ -87,13 +122,18 @@ test.each([1, 2, 3])(
           revision: game.revision,
         });
       }
-      await staff.me();
+      for (const courtId of courts)
+        expect(await kingOf(staff, courtId), label).toBe(
+          model.crowns.reignAt(courtId)?.king ?? null,
+        );
       for (const player of players) {
         const card = await player.me();
         expect({ ...card, xp: await gameXpOf(card) }, label).toMatchObject(model.card(player.id));
       }
     }
     expect(await world.ledgerFaults()).toEqual([]);
+    expect(model.crowns.seen.cascades).toBeGreaterThan(1);
+    expect(model.crowns.seen.undone).toBeGreaterThan(0);
     expect(new Set(model.games.map((game) => game.status)).size).toBeGreaterThan(1);
   },
 );
