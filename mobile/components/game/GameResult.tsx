@@ -29,7 +29,7 @@ export function GameResult({ game }: { game: Game }): ReactElement {
       <BoxScore game={game} />
       {game.insightId && <InsightCard id={game.insightId} />}
       <GameFitness game={game} />
-      <Receipt game={game} />
+      {(game.status !== 'pending' || game.revision > 1) && <Receipt game={game} />}
     </>
   );
 }

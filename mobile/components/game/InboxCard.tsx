@@ -44,7 +44,7 @@ export function InboxCard({ game, urgent, onDispute }: Props): ReactElement {
         <Column gap="xs">
           <Inline justify="space-between" wrap gap="none">
             <Text variant="figure">
-              {won !== null && outcome}
+              {game.status === 'disputed' ? 'You logged ' : outcome}
               {score}
             </Text>
             <Stake game={game} />

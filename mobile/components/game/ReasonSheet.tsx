@@ -36,6 +36,11 @@ export function ReasonSheet({
   const sending = useMutation({ mutationFn: send, onSuccess: onClose, onError: errors.show });
   const typed = reason.trim() !== '' && !presets.includes(reason);
 
+  function write(next: string): void {
+    setReason(next);
+    if (errors.of('reason')) errors.validate(form, { reason: next });
+  }
+
   function submit(): void {
     const valid = errors.validate(form, { reason });
     if (valid) sending.mutate(valid.reason);
@@ -60,14 +65,14 @@ export function ReasonSheet({
             key={preset}
             label={preset}
             selected={reason === preset}
-            onPress={() => setReason(typed ? `${preset}. ${reason}` : preset)}
+            onPress={() => write(typed ? `${preset}. ${reason}` : preset)}
           />
         ))}
       </Inline>
       <Field
         label="Reason"
         value={reason}
-        onChangeText={setReason}
+        onChangeText={write}
         error={errors.of('reason')}
         multiline
       />

@@ -28,6 +28,11 @@ export function ResultPoster({ game }: { game: Game }): ReactElement {
         </Text>
       </Column>
       <Scoreboard game={game} />
+      {line?.handle && (
+        <Text variant="smallStrong" tone="muted" center>
+          @{line.handle}
+        </Text>
+      )}
       <Inline gap="none">
         {Object.entries(stats).map(
           ([label, value]) => value !== null && <Stat key={label} label={label} value={value} />,

@@ -6,6 +6,7 @@ import { Stat } from '@/components/ui/Figures';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/lib/theme';
 import { CourtPanel } from './CourtPanel';
 import { Foil } from './Foil';
 import { LevelMeter, TierMeter } from './Meters';
@@ -58,6 +59,6 @@ export function PlayerHero({ player }: { player: PlayerCard }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', marginTop: space.xs },
   position: { textTransform: 'capitalize' },
 });

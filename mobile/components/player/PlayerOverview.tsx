@@ -30,22 +30,13 @@ function Averages({ points, assists, rebounds }: PlayerCard['averages']): ReactE
 }
 
 /** Everything on a Player Card above its history. */
-export function PlayerOverview({
-  player,
-  isNew,
-}: {
-  player: PlayerCard;
-  isNew: boolean;
-}): ReactElement {
+export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement {
   const isMe = player.relation === 'self';
   const hasGames = player.games > 0;
   return (
     <>
       <PlayerHero player={player} />
       <Column gap="sm">
-        {isNew && (
-          <Button label="Log your first game" icon="add" onPress={() => router.push('/log')} />
-        )}
         <RelationActions player={player} />
         {!isMe && <ChallengeButton player={player} />}
       </Column>
