@@ -66,4 +66,4 @@ CREATE TABLE achievement_checks (
 
 ALTER TABLE results ADD run_id uuid;
 CREATE INDEX results_by_user_run ON results (user_id, run_id) WHERE run_id IS NOT NULL;
-CREATE INDEX results_by_user_court ON results (user_id, court_id) WHERE won IS NOT NULL;
+CREATE INDEX results_by_user_court ON results (user_id, court_id, format) INCLUDE (won) WHERE won IS NOT NULL;

@@ -39,6 +39,7 @@ export default function NewChallengeScreen(): ReactElement {
   }));
   const change = (changes: Partial<Terms>): void =>
     setTerms({ ...terms, ...changes, id: randomUUID() });
+  const [tried, setTried] = useState(false);
   const errors = useFormErrors(['toId', 'courtId', 'deadline']);
   const send = useWrite(sendChallenge, {
     onSuccess: ({ id }) => router.replace(`/challenge/${id}`),
@@ -46,6 +47,8 @@ export default function NewChallengeScreen(): ReactElement {
   });
 
   function submit(): void {
+    setTried(true);
+    if (!terms.toId) return;
     const kind = forCrown ? 'court_king' : 'player';
     const values = { ...terms, kind, deadline: terms.deadline.toISOString() };
     const body = errors.validate(sendChallenge.body, values);
@@ -59,7 +62,7 @@ export default function NewChallengeScreen(): ReactElement {
     >
       <OpponentField
         value={terms.toId}
-        error={errors.of('toId') && (terms.toId ? errors.of('toId') : 'Choose who to challenge.')}
+        error={tried && !terms.toId ? 'Choose who to challenge.' : errors.of('toId')}
         onChange={link.toId ? undefined : (toId) => change({ toId })}
       />
       {!forCrown && (
