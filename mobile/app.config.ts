@@ -10,6 +10,46 @@ const LINK_PATHS = ['/i/', '/claim/', '/app/'];
 const CAMERA = 'Pickup uses the camera to scan a friend’s QR code and to capture highlights.';
 const MICROPHONE = 'Pickup records sound with the highlight videos you capture.';
 
+// What docs/privacy.md lists, in Apple's names. None of it is used for tracking.
+const COLLECTED = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'PreciseLocation',
+  'CoarseLocation',
+  'Health',
+  'Fitness',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+  'ProductInteraction',
+  'CrashData',
+  'OtherDiagnosticData',
+];
+// Apple may miss the manifests of statically linked libraries, so their reasons are repeated here.
+const API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED.map((kind) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: [
+      `NSPrivacyCollectedDataTypePurpose${kind === 'ProductInteraction' ? 'Analytics' : 'AppFunctionality'}`,
+    ],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
 const config: ExpoConfig = {
   name: 'Pickup',
   slug: 'pickup',
@@ -22,6 +62,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: env.APPLE_TEAM_ID,
+    privacyManifests,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
   },
   android: {
@@ -45,7 +86,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en', themeColor: '#000000' },
   experiments: { baseUrl: env.WEB_BASE_PATH },
-  extra: { serverUrl, hasAndroidMapKey: Boolean(env.GOOGLE_MAPS_ANDROID_KEY) },
+  extra: {
+    serverUrl,
+    hasAndroidMapKey: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),
+    bugsnag: { apiKey: env.BUGSNAG_API_KEY, url: env.BUGSNAG_URL },
+  },
   plugins: [
     'expo-router',
     'expo-web-browser',

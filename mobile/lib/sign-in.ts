@@ -1,7 +1,8 @@
-import { logout } from '@pickup/core/api/auth';
+import { deleteAccount } from '@pickup/core/api/account';
+import { logout, logoutEverywhere } from '@pickup/core/api/auth';
 import { getMe } from '@pickup/core/api/players';
 import { call } from './api/client';
-import { savedValue } from './saved-value';
+import { eraseAccountData, savedValue } from './saved-value';
 import { currentSession, setSession } from './session';
 import { reportUnexpected } from './toast';
 
@@ -20,4 +21,17 @@ export async function signOut(): Promise<void> {
   const token = currentSession()?.token;
   await setSession(null);
   call(logout, {}, { token }).catch(reportUnexpected);
+}
+
+export async function signOutEverywhere(): Promise<void> {
+  await call(logoutEverywhere, {});
+  await setSession(null);
+}
+
+/** Deletes the account on the server, and then all that this phone kept for it. */
+export async function deleteMyAccount(password: string | undefined): Promise<void> {
+  const userId = currentSession()?.userId;
+  await call(deleteAccount, { body: { password } });
+  await setSession(null);
+  if (userId) await eraseAccountData(userId);
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmailCard } from '@/components/auth/EmailCard';
+import { ProviderButtons } from '@/components/auth/ProviderButtons';
 import { TermsNote } from '@/components/auth/TermsNote';
 import { Welcome } from '@/components/auth/Welcome';
 import { hasSignedIn } from '@/lib/sign-in';
@@ -10,6 +11,7 @@ export default function SignInScreen(): ReactElement | null {
   return (
     <Welcome>
       <EmailCard firstMode={returning ? 'returning' : 'new'} />
+      <ProviderButtons />
       <TermsNote />
     </Welcome>
   );

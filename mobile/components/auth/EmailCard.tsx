@@ -8,6 +8,7 @@ import { useWrite } from '@/lib/api/hooks';
 import { adoptToken } from '@/lib/sign-in';
 import { useFormErrors } from '@/lib/use-form-errors';
 import { EmailField, PasswordField } from './CredentialFields';
+import { ResetSheet } from './ResetSheet';
 
 const MODES = [
   { value: 'new', label: 'Sign up' },
@@ -19,6 +20,7 @@ export function EmailCard({ firstMode }: { firstMode: Mode }): ReactElement {
   const [mode, setMode] = useState(firstMode);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
+  const [resetting, setResetting] = useState(false);
   const passwordInput = useRef<TextInput>(null);
   const errors = useFormErrors(['email', 'password']);
   const isNew = mode === 'new';
@@ -56,6 +58,12 @@ export function EmailCard({ firstMode }: { firstMode: Mode }): ReactElement {
         busy={enter.isPending}
         onPress={submit}
       />
+      {!isNew && (
+        <Button label="Forgot password?" kind="link" small onPress={() => setResetting(true)} />
+      )}
+      {resetting && (
+        <ResetSheet email={email} onEmail={setEmail} onClose={() => setResetting(false)} />
+      )}
     </Card>
   );
 }

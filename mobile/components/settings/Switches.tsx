@@ -1,0 +1,58 @@
+import type { Settings } from '@pickup/core/api/account';
+import { NOTIFICATION_GROUPS, type NotificationGroup } from '@pickup/core/api/notifications';
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/Text';
+import { SettingToggle } from './SettingToggle';
+
+export function PrivacySwitches({ settings }: { settings: Settings }): ReactElement {
+  return (
+    <>
+      <SettingToggle
+        label="Public game history"
+        hint="Off, only friends see where and when you play."
+        value={settings.historyPublic}
+        changeTo={(historyPublic) => ({ historyPublic })}
+      />
+      <SettingToggle
+        label="Court leaderboards"
+        hint="Show me where I have wins. No dates are shown."
+        value={settings.onCourtBoards}
+        changeTo={(onCourtBoards) => ({ onCourtBoards })}
+      />
+      <SettingToggle
+        label="Usage counts"
+        hint="Count which screens I open, without my name."
+        value={settings.countUsage}
+        changeTo={(countUsage) => ({ countUsage })}
+      />
+    </>
+  );
+}
+
+const GROUP_WORDS: Record<NotificationGroup, { label: string; hint: string }> = {
+  games: { label: 'Games', hint: 'Off, a game still waits on Home and confirms after 48 hours.' },
+  friends: { label: 'Friends', hint: 'Requests, and invites that were taken up.' },
+  challenges: { label: 'Challenges', hint: 'Challenges, trash talk and crowns.' },
+  runs: { label: 'Runs', hint: 'Players joining, starts and cancellations.' },
+  courts: { label: 'Courts', hint: 'What became of courts that you requested.' },
+  posts: { label: 'Posts', hint: 'Comments, tags and highlight challenges.' },
+  achievements: { label: 'Achievements', hint: 'Each one that you unlock.' },
+};
+
+export function NotificationSwitches({ settings }: { settings: Settings }): ReactElement {
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        Notifications appear inside Pickup. Nothing is sent while the app is closed.
+      </Text>
+      {NOTIFICATION_GROUPS.map((group) => (
+        <SettingToggle
+          key={group}
+          {...GROUP_WORDS[group]}
+          value={settings.notifications[group]}
+          changeTo={(on) => ({ notifications: { [group]: on } })}
+        />
+      ))}
+    </>
+  );
+}
