@@ -1,12 +1,13 @@
 import { register } from '@pickup/core/api/auth';
 import { acceptFriend, requestFriend } from '@pickup/core/api/friends';
 import { saveProfile } from '@pickup/core/api/players';
-import { configure } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
-import { renderRouter } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/cache';
 import { call } from '@/lib/api/client';
-import { setSession, useSession } from '@/lib/session';
+import { setSession } from '@/lib/session';
 
 configure({ asyncUtilTimeout: 40_000 });
 // Nothing may wait on the cache's long timers once a test is over.
@@ -39,12 +40,10 @@ export async function befriend(one: TestPlayer, other: TestPlayer) {
   await call(acceptFriend, { params: { userId: one.userId } }, { token: other.token });
 }
 
-/** Renders the whole app at a route, signed in as `player`, on real timers. */
-export async function openApp(player: TestPlayer | null, initialUrl = '/') {
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+/** Renders the whole app at a route. `renderRouter` would fake the timers that real calls need. */
+export async function openApp(player: TestPlayer | null, route = '/') {
   await setSession(player);
-  // The router's helper turns fake timers on. Nothing of ours has started yet when they go off again.
-  useSession.setState({ session: undefined });
-  const app = renderRouter('./app', { initialUrl });
-  jest.useRealTimers();
-  return app;
+  return render(<ExpoRoot context={getMockContext('./app')} location={route} />);
 }
