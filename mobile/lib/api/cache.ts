@@ -8,7 +8,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { useSession } from '../session';
+import { currentSession, useSession } from '../session';
 import { reportUnexpected } from '../toast';
 import { ApiError } from './error';
 
@@ -52,6 +52,11 @@ export function refresh(topics: readonly Topic[]): Promise<void> {
   });
 }
 
+/** Ties the stored cache to one account and one version of the replies' shapes. */
+function busterOf(userId: string | undefined): string {
+  return `${userId}@${Constants.expoConfig?.version}`;
+}
+
 /** Keeps the first page of each list, and the most recently fetched reads that fit. */
 function serialize(client: PersistedClient): string {
   let room = MAX_STORED_CHARACTERS;
@@ -74,19 +79,20 @@ function serialize(client: PersistedClient): string {
       return { ...query, state: { ...query.state, ...settled } };
     })
     .filter((query) => (room -= JSON.stringify(query).length) >= 0);
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  // The persister holds on to the buster from launch, and the account may have changed since.
+  const buster = busterOf(currentSession()?.userId);
+  return JSON.stringify({ ...client, buster, clientState: { mutations: [], queries } });
 }
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', serialize });
 
-/** The buster ties the stored cache to one account and one version of the replies' shapes. */
 export function persistOptions(
   userId: string | undefined,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister,
     maxAge: KEEP_MS,
-    buster: `${userId}@${Constants.expoConfig?.version}`,
+    buster: busterOf(userId),
     dehydrateOptions: {
       // By data, not status: a failed refetch must not cost the offline copy. Searches are not kept.
       shouldDehydrateQuery({ queryKey, state }) {
