@@ -18,12 +18,14 @@ interface Sources {
   courts: readonly Court[];
   /** The city that the server took the text to name. */
   named: Place | null | undefined;
+  /** Whether the text is that city and nothing more. */
+  isCity: boolean;
   cities: readonly Place[];
   /** From the phone's own map search. */
   point: Point | undefined;
 }
 
-export function mergeResults({ courts, named, cities, point }: Sources): Result[] {
+export function mergeResults({ courts, named, isCity, cities, point }: Sources): Result[] {
   const others = cities
     .filter(({ id }) => id !== named?.id)
     .slice(0, CITIES_SHOWN - (named ? 1 : 0));
@@ -32,15 +34,12 @@ export function mergeResults({ courts, named, cities, point }: Sources): Result[
   const isNew =
     point &&
     courts.every((court) => distanceM(court, point) > SAME_COURT_M) &&
-    // A street in the middle of a city is not that city, unless the text names nothing else.
     cities.slice(0, CITIES_SHOWN).every((city) => distanceM(city, point) > SAME_CITY_M);
-  // The place list knows the whole text only when the text is a city and no more.
-  const leads = named && cities.some(({ id }) => id === named.id);
   return [
-    ...(leads ? [asCity(named)] : []),
+    ...(named && isCity ? [asCity(named)] : []),
     ...rows.slice(0, LEADING_COURTS),
     ...(isNew ? [{ key: 'map', kind: 'map', point } as const] : []),
-    ...(named && !leads ? [asCity(named)] : []),
+    ...(named && !isCity ? [asCity(named)] : []),
     ...others.map(asCity),
     ...rows.slice(LEADING_COURTS),
   ];

@@ -16,7 +16,7 @@ export interface Search {
   /** True once our own search has answered this very text, with no court. */
   foundNone: boolean;
   /** The best guess at where the player means, for a request. */
-  meant: { pin?: Point; around?: Point };
+  meant: { name?: string; pin?: Point; around?: Point };
 }
 
 /** Asks each source on its own, so that a slow or failing one holds up no other. */
@@ -28,6 +28,8 @@ export function useCourtSearch(q: string, origin: Point | undefined, filters: Fi
   const cities = useRead(searchPlaces, { query: { q } }, { keepPrevious: !offline }).data?.items;
   const point = useMapSearch(q);
   const named = ours.first?.place;
+  // The place list knows the whole text only when the text is a city and no more.
+  const isCity = cities?.some(({ id }) => id === named?.id) ?? false;
   const runs = useNearbyRuns(runsOnly ? (named ?? origin) : undefined, surface).items;
 
   const saved = (): Court[] =>
@@ -37,9 +39,9 @@ export function useCourtSearch(q: string, origin: Point | undefined, filters: Fi
   const found = !ours.first && offline ? nearestFirst(saved(), origin) : ours.items;
   const courts = found.filter(({ id }) => !runsOnly || runs.some((run) => run.courtId === id));
   return {
-    results: withItems(ours, mergeResults({ courts, named, cities: cities ?? [], point })),
+    results: withItems(ours, mergeResults({ courts, named, isCity, cities: cities ?? [], point })),
     courts,
     foundNone: ours.first !== undefined && !ours.query.isPlaceholderData && courts.length === 0,
-    meant: { pin: named ? undefined : point, around: named ?? origin },
+    meant: named && isCity ? { around: named } : { name: q, pin: point, around: named ?? origin },
   };
 }

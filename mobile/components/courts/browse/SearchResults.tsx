@@ -74,7 +74,7 @@ export function SearchResults(props: Props): ReactElement {
   const { results, courts, foundNone, meant } = useCourtSearch(q, where.origin, filters);
   const [best] = courts;
   const filtered = filters.runsOnly || filters.surface !== undefined;
-  const request = (): void => openRequest({ name: q, ...meant });
+  const request = (): void => openRequest(meant);
   return (
     <>
       {showsMap && best && (
