@@ -73,14 +73,19 @@ const GUESSED_FROM_POPULATION = 15_000;
 const SHORTEST_START = 3;
 const MOST_GUESSED_SPANS = 5;
 
-/** Cities that the first or last words may be a slip for, or the start of, likeliest first. */
+/**
+ * Cities that the first or last words may be a slip for, or the start of, likeliest first. The
+ * `unknown` words are no court's, so they have to be the city's.
+ */
 export async function citiesGuessed(
   sql: Sql,
   words: string[],
+  unknown: string[],
   near?: Point,
 ): Promise<CityReading[]> {
   const spans = spansOf(words)
     .filter(({ city, isFirst, isLast }) => (isFirst || isLast) && city.length <= 3)
+    .filter(({ city }) => unknown.every((word) => city.includes(word)))
     .slice(-MOST_GUESSED_SPANS);
   const matches = await Promise.all(
     spans.map(async ({ city, rest, isLast }) => {

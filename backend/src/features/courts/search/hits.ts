@@ -33,12 +33,13 @@ export const UNKNOWN_REMOTENESS = 3;
 const COST = { exactName: -1, extraWord: 0.6, notInName: 3, inexactWord: 0.7 };
 
 /** Up to this many courts are read by their rarest word. With more, the nearest are tried first. */
-const RARE = 400;
-const NEAREST_TRIED = 1000;
+const RARE = 1200;
+const NEAREST_TRIED = 600;
 const MOST_READ = 2000;
-const ENOUGH = 30;
+const MOST_NAMESAKES = 100;
+const ENOUGH = 25;
 
-const FROM = '(SELECT on_globe($1, $2) WHERE $1::float8 IS NOT NULL)';
+const FROM = '(SELECT CASE WHEN $1::float8 IS NOT NULL THEN on_globe($1, $2) END)';
 const CITY_CHORD = chordOf(NEAR_CITY_M);
 const EVERY_TERM = '(SELECT $3::tsquery)';
 const CANDIDATE = 'c.serial, c.point, c.name_key, c.words';
@@ -55,7 +56,7 @@ function rank(candidates: string, listed: string): string {
             ELSE ${COST.notInName} END
           + CASE WHEN words @@ (SELECT $5::tsquery) THEN 0 ELSE ${COST.inexactWord} END
         END AS misfit
-      FROM (SELECT * FROM found UNION ALL (SELECT * FROM namesakes LIMIT 200)) c
+      FROM (SELECT * FROM found UNION ALL (SELECT * FROM namesakes LIMIT ${MOST_NAMESAKES})) c
     ),
     hits AS (
       SELECT serial, exact, coalesce(chord <= ${CITY_CHORD}, false) AS local,
@@ -69,7 +70,10 @@ function rank(candidates: string, listed: string): string {
 // The materialised steps fix each plan: with a bare LIMIT the planner would gamble on a table scan.
 const byWords = (listed: string): string => `
   holding AS MATERIALIZED (SELECT ${CANDIDATE} FROM courts c WHERE c.words @@ (SELECT $9::tsquery) AND ${listed}),
-  found AS (SELECT * FROM holding WHERE words @@ ${EVERY_TERM} LIMIT ${MOST_READ})`;
+  found AS (
+    SELECT * FROM (SELECT * FROM holding WHERE words @@ ${EVERY_TERM} LIMIT ${MOST_READ}) matches
+    ORDER BY point <-> ${FROM}, length(name_key), serial LIMIT ${MOST_HITS}
+  )`;
 
 const byNearness = (listed: string): string => `
   found AS (
@@ -94,15 +98,14 @@ export async function courtsMatching(sql: Sql, terms: Term[], scope: Scope): Pro
     new Set(typed).size,
     scope.localOnly ?? false,
   ].map((value) => value ?? null);
-  const throughIndex = (keys: Term[]): Promise<Hit[]> =>
-    sql.rows<Hit>(rank(byWords(listed), listed), [...params, matching(keys)]);
-
-  if (rarest.courts <= RARE) return throughIndex([rarest]);
-  const nearest = scope.from ? await sql.rows<Hit>(rank(byNearness(listed), listed), params) : [];
+  const nearest =
+    scope.from && rarest.courts > RARE
+      ? await sql.rows<Hit>(rank(byNearness(listed), listed), params)
+      : [];
   if (nearest.length >= ENOUGH) return nearest;
-  // The index lists every completion of a start before it filters, so the commonest stay out.
-  const keys = terms.filter((term) => term.courts <= 20 * rarest.courts);
-  return [...nearest, ...(await throughIndex(keys))];
+  // The index lists every court with a word before it filters, so far commoner terms stay out.
+  const keys = matching(terms.filter((term) => term.courts <= 20 * rarest.courts));
+  return [...nearest, ...(await sql.rows<Hit>(rank(byWords(listed), listed), [...params, keys]))];
 }
 
 /** The courts around a city's centre, nearest first, at `cost` and a little more further out. */

@@ -24,6 +24,8 @@ function costOf({ score }: CityReading): number {
   return Math.min(4, Math.max(0.8, (560 - score) / 100));
 }
 
+const isUnknown = (term: Term): boolean => term.courts === 0;
+
 /** Gathers hits from one reading of the text after another, taking more liberties as it goes. */
 class Search {
   readonly hits: Hit[] = [];
@@ -35,39 +37,46 @@ class Search {
   ) {}
 
   async run(words: string[]): Promise<void> {
-    const { sql, query } = this;
+    const { sql, query, hits } = this;
     const [typed, cities] = await Promise.all([
       readTerms(sql, withoutFiller(words)),
       citiesNamed(sql, words, query.near),
     ]);
     const city = cities.find(({ rest }) => rest.length === 0);
     if (city) await this.around(city);
-    const isCity = city !== undefined && city.score >= LIKELY_CITY;
+    if (city && city.score >= LIKELY_CITY) return this.named(typed);
 
-    // A word that no court has is a slip, unless the text is plainly a city.
-    const terms = isCity ? typed : await guessAt(sql, typed, (term) => term.courts === 0);
+    // A word that no court has is taken for a slip.
+    const terms = await guessAt(sql, typed, isUnknown);
     await this.named(terms);
-    if (isCity) return;
-    const found = this.hits.length > 0;
-    if (!this.hits.some((hit) => hit.exact)) {
-      await this.inCities(
-        terms,
-        found ? cities.filter(({ score }) => score >= LIKELY_CITY) : cities,
-      );
-    }
-    if (this.place || this.hits.some((hit) => hit.exact || hit.local || !query.near)) return;
+    if (hits.some((hit) => hit.exact)) return;
+    await this.inCities(
+      terms,
+      cities.filter(({ score }) => hits.length === 0 || score >= LIKELY_CITY),
+    );
+    if (this.place || hits.some((hit) => hit.local || !query.near)) return;
 
-    // Every word is some court's, yet nothing fits: one may be a slip that spells another word.
-    const loose = await guessAt(sql, typed, () => true);
-    if (loose.some((term, index) => term.courts !== terms[index]?.courts)) await this.named(loose);
+    const loose = await this.loosely(typed, terms, cities);
+    if (hits.some((hit) => hit.local || words.length > 1)) return;
+    await this.inCities(loose, cities);
+    if (this.place) return;
+    const unknown = loose.filter(isUnknown).map(({ word }) => word);
+    const guessed = await citiesGuessed(sql, words, unknown, query.near);
+    const guessedCity = guessed.find(({ rest }) => rest.length === 0);
+    await (guessedCity ? this.around(guessedCity) : this.inCities(loose, guessed));
+  }
+
+  /** Nothing fitted, so a slip may have spelled another court's word, or be in one that needs none. */
+  private async loosely(typed: Term[], tried: Term[], cities: CityReading[]): Promise<Term[]> {
+    const isCityWord = ({ word }: Term): boolean => cities.some(({ rest }) => !rest.includes(word));
+    if (tried.some((term) => isUnknown(term) && !isNearlyFiller(term) && !isCityWord(term)))
+      return tried;
+    const known = new Set(typed.filter((term) => !isUnknown(term)).map(({ word }) => word));
+    const loose = await guessAt(this.sql, tried, ({ word }) => known.has(word));
+    if (loose.some((term, index) => term.courts !== tried[index]?.courts)) await this.named(loose);
     const needed = loose.filter((term) => !isNearlyFiller(term));
     if (this.hits.length === 0 && needed.length < loose.length) await this.named(needed);
-    if (this.hits.some((hit) => hit.local) || (this.hits.length > 0 && words.length > 1)) return;
-
-    const guessed = await citiesGuessed(sql, words, query.near);
-    const guessedCity = guessed.find(({ rest }) => rest.length === 0);
-    if (guessedCity) await this.around(guessedCity);
-    else await this.inCities(loose, guessed);
+    return loose;
   }
 
   private async named(terms: Term[]): Promise<void> {

@@ -16,11 +16,13 @@ export interface Term {
 }
 
 /** A start with more completions than this is taken to be too common to search by. */
-const MOST_COMPLETIONS = 60;
+const MOST_COMPLETIONS = 250;
 const TOO_COMMON = 1_000_000;
 const MOST_GUESSES = 12;
 const SHORTEST_START = 3;
-const LONGEST_TYPO = 24;
+const LONGEST_TYPO = 30;
+/** By how many words were typed: the more there are, the more the others confirm a guess. */
+const SHORTEST_SLIP: Record<number, number> = { 1: 4, 2: 2 };
 
 /** Looks the words up as typed. The last may be unfinished at any length, the others from three. */
 export async function readTerms(sql: Sql, words: string[]): Promise<Term[]> {
@@ -62,10 +64,15 @@ function slipsOf(term: Term, terms: Term[]): string[][] {
   const joined = [before && before.typed + typed, after && typed + after.typed];
   const slips = joined.flatMap((word) => (word ? [[word]] : []));
   // A changed digit is another court, and a short word alone is one slip from too many.
-  const tooShort = typed.length < (terms.length > 1 ? 2 : 4);
+  const tooShort = typed.length < (SHORTEST_SLIP[terms.length] ?? 1);
   if (/^\d+$/.test(typed) || tooShort || typed.length > LONGEST_TYPO) return slips;
   for (const edit of oneEditFrom(typed)) slips.push([edit]);
-  for (let at = 1; at < typed.length; at++) slips.push([typed.slice(0, at), typed.slice(at)]);
+  for (let at = 1; at < typed.length; at++) {
+    const [head, tail] = [typed.slice(0, at), typed.slice(at)];
+    slips.push([head, tail]);
+    // A letter that was hit in place of the space bar.
+    if (tail.length > 1) slips.push([head, tail.slice(1)]);
+  }
   return slips;
 }
 

@@ -18,6 +18,7 @@ const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'it'];
 
 const keyOf = (name: string): string => foldText(name).replaceAll(' ', '');
 const countryKeys = new Map<string, string[]>();
+const regionKeys = new Map<string, string[]>();
 
 function keysOfCountry(code: string): string[] {
   const known = countryKeys.get(code);
@@ -32,10 +33,14 @@ function keysOfCountry(code: string): string[] {
 }
 
 function keysOfRegion({ place, regionCode }: Named): string[] {
+  const known = regionKeys.get(place.countryCode + regionCode);
+  if (known) return known;
   const words = foldText(place.region ?? '').split(' ');
   const initials = words.length > 1 ? words.map((word) => word.charAt(0)).join('') : '';
   const code = /^[A-Z]+$/.test(regionCode) ? regionCode.toLowerCase() : '';
-  return [words.join(''), initials, code].filter(Boolean);
+  const keys = [words.join(''), initials, code].filter(Boolean);
+  regionKeys.set(place.countryCode + regionCode, keys);
+  return keys;
 }
 
 /**
