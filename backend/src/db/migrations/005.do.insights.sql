@@ -17,4 +17,4 @@ CREATE INDEX insights_due ON insights (due_at) WHERE due_at IS NOT NULL;
 CREATE INDEX insights_by_user ON insights (user_id);
 
 -- Finds a format that a player has never played without reading their history.
-CREATE INDEX results_by_format ON results (user_id, format) WHERE won IS NOT NULL;
+CREATE INDEX results_by_format ON results (user_id, format) WHERE team IS NOT NULL;

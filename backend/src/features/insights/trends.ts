@@ -20,7 +20,7 @@ type Variety = Reply<typeof getVariety>;
 // Each look-up is a LIMIT 1 subquery, which the planner cannot turn into a scan of a long history.
 const UNTRIED = `SELECT
     ARRAY(SELECT f FROM unnest($2::text[]) f
-      WHERE (SELECT 1 FROM results WHERE user_id = $1 AND format = f AND won IS NOT NULL LIMIT 1) IS NULL) AS formats,
+      WHERE (SELECT 1 FROM results WHERE user_id = $1 AND format = f AND team IS NOT NULL LIMIT 1) IS NULL) AS formats,
     ARRAY(SELECT json_build_object('id', id, 'handle', handle, 'displayName', display_name, 'photoUrl', photo_url, 'rep', rep)
       FROM users WHERE id = ANY (ARRAY(
         SELECT f.other_id FROM friendships f WHERE f.user_id = $1 AND f.status = 'accepted'
