@@ -16,11 +16,13 @@ const SHORTCUTS = [
 
 export function Shortcuts(): ReactElement {
   return (
-    <Inline wrap>
+    <Inline>
       {SHORTCUTS.map(({ label, icon, href }) => (
         <Card key={href} label={label} style={styles.tile} onPress={() => router.push(href)}>
           <Icon name={icon} size={22} tone="accent" />
-          <Text variant="detail">{label}</Text>
+          <Text variant="detail" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
         </Card>
       ))}
     </Inline>
@@ -29,11 +31,10 @@ export function Shortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '19%',
+    flex: 1,
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 0,
     paddingVertical: space.md,
   },
 });
