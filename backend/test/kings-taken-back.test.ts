@@ -1,3 +1,4 @@
+import { declineChallenge } from '@pickup/core/api/challenges';
 import { getCourt } from '@pickup/core/api/courts';
 import { disputeGame, editGame, type GameInput, voidGame } from '@pickup/core/api/games';
 import { DAY_MS } from '@pickup/core/rules/days';
@@ -91,6 +92,17 @@ describe('editing a crowning game', () => {
     expect([await kingOf(b, courtId), (await b.me()).rep]).toEqual([b.id, 1002]);
     await dispute(king, edited);
     expect([await kingOf(b, courtId), (await b.me()).rep]).toEqual([b.id, 1019]);
+  });
+
+  test('neither costs its winner an approved court’s crown, nor makes them look idle', async () => {
+    const [[a, b], staff] = [await world.friends(2), await world.staff()];
+    const request = { name: 'Sample Lot', lat: 10, lng: 10, surface: 'outdoor' };
+    const courtId = (await a.send('POST', '/courts/requests', request)).body.id;
+    await edit(a, await world.beat(a, b, { courtId }), FLIPPED);
+    await staff.send('POST', `/staff/courts/${courtId}/approve`, {});
+    const { id } = await challenge(b, a, forCrown(courtId));
+    await a.call(declineChallenge, { params: { id } });
+    expect(await kingOf(b, courtId)).toBe(a.id);
   });
 
   test('that keeps its winner pays no second cascade', async () => {

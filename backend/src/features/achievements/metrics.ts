@@ -18,12 +18,12 @@ const COURTS = `WITH RECURSIVE visited AS (
   SELECT FROM visited WHERE court_id IS NOT NULL`;
 
 const TOURNAMENTS = `SELECT FROM (
-    SELECT DISTINCT run_id FROM results WHERE user_id = u.id AND run_id IS NOT NULL AND won IS NOT NULL) mine
+    SELECT DISTINCT run_id FROM results WHERE user_id = u.id AND run_id IS NOT NULL AND team IS NOT NULL) mine
   WHERE (SELECT tournament FROM runs WHERE id = mine.run_id)`;
 
 // A title is paid for good, so it waits until no game of the run could still change the count. A tie shares it.
 const TITLES = `${TOURNAMENTS} AND CASE WHEN (SELECT stage = 'done' FROM runs WHERE id = mine.run_id)
-    AND NOT EXISTS (SELECT FROM games WHERE run_id = mine.run_id AND status IN ('pending', 'disputed')) THEN (
+    AND (SELECT bool_and(status IN ('confirmed', 'void')) FROM games WHERE run_id = mine.run_id) THEN (
       SELECT count(*) >= ${TOURNAMENT_MIN_ACCOUNTS} AND max(wins) > 0 AND max(wins) = max(wins) FILTER (WHERE user_id = u.id)
       FROM (SELECT r.user_id, count(*) FILTER (WHERE r.won AND r.rated) AS wins
             FROM games g JOIN results r ON r.game_id = g.id

@@ -11,10 +11,13 @@ interface Standing {
   held: string[];
 }
 
+// A subquery hides the list's length from the planner, which then plans once instead of on every call.
+const PLAYERS = 'ANY((SELECT $1::uuid[])::uuid[])';
+
 function standingsSql(metrics: readonly Metric[]): string {
   return `SELECT u.id, ${countsSql(metrics)} AS counts,
       ARRAY(SELECT code FROM user_achievements WHERE user_id = u.id) AS held
-    FROM users u WHERE u.id = ANY($1) AND u.deleted_at IS NULL`;
+    FROM users u WHERE u.id = ${PLAYERS} AND u.deleted_at IS NULL`;
 }
 
 async function award(tx: Tx, standings: Standing[], gameId: string | null): Promise<void> {
@@ -53,7 +56,7 @@ export async function unlockAchievements(tx: Tx, userIds: readonly string[]): Pr
 const AFTER_GAME = `WITH inviters AS (
     INSERT INTO achievement_checks (user_id)
     SELECT inviter_id FROM referrals
-    WHERE invitee_id = ANY($1) AND (SELECT rated_games = 1 FROM users WHERE id = invitee_id))
+    WHERE invitee_id = ${PLAYERS} AND (SELECT rated_games = 1 FROM users WHERE id = invitee_id))
   ${standingsSql(['points', 'wins', 'streak', 'opponents', 'courts'])}`;
 
 /** The same for a game's own locked players, in one statement unless something unlocks. */

@@ -22,8 +22,8 @@ export const CHALLENGE_COLUMNS = `c.id, c.from_id AS "fromId", c.to_id AS "toId"
   c.accepted_at AS "acceptedAt"`;
 
 /** Whether the two players of `challenges c` may still deal with each other. */
-export const IN_TOUCH = `((SELECT bool_and(active) FROM users WHERE id IN (c.from_id, c.to_id))
-  AND NOT ${blockedSql('c.from_id', 'c.to_id')})`;
+export const IN_TOUCH = `((SELECT active FROM users WHERE id = c.from_id)
+  AND (SELECT active FROM users WHERE id = c.to_id) AND NOT ${blockedSql('c.from_id', 'c.to_id')})`;
 
 type Row = StoredChallenge &
   Pick<Challenge, 'from' | 'to' | 'courtName' | 'createdAt' | 'game'> & { inTouch: boolean };
@@ -63,9 +63,11 @@ export async function readChallenge(
 }
 
 const ORDER = 'ORDER BY open DESC, created_at DESC, id DESC';
+// A subquery hides the page size from the planner, which then plans once instead of on every call.
+const PAGE = `${ORDER} LIMIT (SELECT $5::int)`;
 const side = (column: string): string =>
-  `(SELECT * FROM challenges WHERE ${column} = $1 AND (open, created_at, id) < ($2, $3, $4) ${ORDER} LIMIT $5)`;
-const LIST = `${SELECT} FROM (${side('from_id')} UNION ALL ${side('to_id')} ${ORDER} LIMIT $5) c ${ORDER}`;
+  `(SELECT * FROM challenges WHERE ${column} = $1 AND (open, created_at, id) < ($2, $3, $4) ${PAGE})`;
+const LIST = `${SELECT} FROM (${side('from_id')} UNION ALL ${side('to_id')} ${PAGE}) c ${ORDER}`;
 const listCursor = z.tuple([z.boolean(), instant, id]);
 
 export async function listChallenges(

@@ -1,17 +1,22 @@
 import type { Tx } from '../../db/types';
 import { beginReign, endReign, lockThrone } from './throne';
 
+// While the edit of a confirmed game waits, its result is kept in `fallback`.
+const FIRST_WINNER = `SELECT u.id AS "userId", g.id AS "gameId" FROM (
+    SELECT user_id, game_id FROM results WHERE court_id = $1 AND format = '1v1' AND rated AND won
+    UNION ALL
+    SELECT r."userId", id
+    FROM games, jsonb_to_recordset(fallback -> 'results') AS r("userId" uuid, rated boolean, won boolean)
+    WHERE court_id = $1 AND (fallback #>> '{content,courtId}')::uuid = $1
+      AND fallback #>> '{content,format}' = '1v1' AND rated AND won) wins
+    JOIN games g ON g.id = wins.game_id JOIN users u ON u.id = wins.user_id
+  WHERE u.active AND NOT EXISTS (SELECT FROM reigns WHERE game_id = g.id)
+  ORDER BY g.confirmed_at, g.played_at LIMIT 1`;
+
 /** Gives a newly approved court the king it was waiting for: its first rated 1v1's winner. */
 export async function crownApprovedCourt(tx: Tx, courtId: string): Promise<void> {
   if (await lockThrone(tx, courtId)) return;
-  const first = await tx.maybeOne<{ userId: string; gameId: string }>(
-    `SELECT r.user_id AS "userId", r.game_id AS "gameId"
-     FROM results r JOIN games g ON g.id = r.game_id JOIN users u ON u.id = r.user_id
-     WHERE r.court_id = $1 AND r.format = '1v1' AND r.rated AND r.won AND u.active
-       AND NOT EXISTS (SELECT FROM reigns WHERE game_id = g.id)
-     ORDER BY g.confirmed_at, g.played_at LIMIT 1`,
-    [courtId],
-  );
+  const first = await tx.maybeOne<{ userId: string; gameId: string }>(FIRST_WINNER, [courtId]);
   if (first) await beginReign(tx, { courtId, ...first });
 }
 

@@ -8,8 +8,13 @@ import { endReign } from './throne';
 
 /** For a king who turned a challenge down or let it lapse. The court must be locked. */
 export async function vacateIfIdle(tx: Tx, courtId: string, kingId: string): Promise<void> {
+  // A rated game whose edit waits has no results for now, but it was played all the same.
   const recent = await tx.maybeOne(
-    'SELECT FROM results WHERE court_id = $1 AND user_id = $2 AND rated AND played_at >= $3 LIMIT 1',
+    `SELECT FROM results WHERE court_id = $1 AND user_id = $2 AND rated AND played_at >= $3
+     UNION ALL
+     SELECT FROM game_players p JOIN games g ON g.id = p.game_id
+     WHERE g.court_id = $1 AND p.user_id = $2 AND p.played_at >= $3 AND g.fallback IS NOT NULL
+     LIMIT 1`,
     [courtId, kingId, new Date(Date.now() - IDLE_KING_DAYS * DAY_MS)],
   );
   if (recent) return;
