@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { isShowable, Loaded } from '@/components/ui/States';
 import { useRead } from '@/lib/api/hooks';
+import { byline } from '@/lib/friends/wording';
 
 export function RepRace({ comparison: { me, them } }: { comparison: Comparison }): ReactElement {
   const mine = useRead(getRepTrail, { params: { id: me.id } });
@@ -24,7 +25,7 @@ export function RepRace({ comparison: { me, them } }: { comparison: Comparison }
             <RepChart
               series={[
                 { label: 'You', points },
-                { label: them.displayName, points: theirPoints ?? [] },
+                { label: byline(them), points: theirPoints ?? [] },
               ]}
             />
           )}

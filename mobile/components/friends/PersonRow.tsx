@@ -32,6 +32,13 @@ export function RepFigure({ rep }: { rep: number }): ReactElement {
   );
 }
 
+function detailOf({ relation, city }: Person): string | null {
+  if (relation === 'accepted') return 'Friend';
+  if (relation === 'self') return 'You';
+  // Two buttons leave no room for more than the handle.
+  return relation === 'received' ? null : city;
+}
+
 /** A player with the next step of our relationship in the row. */
 export function PersonRow({ person, note }: { person: Person; note?: string }): ReactElement {
   const { add, accept, drop } = useRelation(person);
@@ -65,7 +72,7 @@ export function PersonRow({ person, note }: { person: Person; note?: string }): 
     <PlayerRow
       testID="person-row"
       player={person}
-      subtitle={note ?? byline(person, person.relation === 'accepted' ? 'Friend' : person.city)}
+      subtitle={note ?? byline(person, detailOf(person))}
       actions={actions}
       trailing={actions ? undefined : <RepFigure rep={person.rep} />}
     />

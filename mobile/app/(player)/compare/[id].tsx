@@ -12,7 +12,7 @@ import { isShowable, Missing } from '@/components/ui/States';
 import { useRead } from '@/lib/api/hooks';
 import { statRows } from '@/lib/friends/compare-rows';
 
-const ROWS_IN_IMAGE = 5;
+const ROWS_IN_IMAGE = 4;
 
 export default function CompareScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
