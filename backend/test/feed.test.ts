@@ -79,6 +79,25 @@ test('pages of any size hold each card once, newest first, and a repost comes an
   expect(await cards(me, 'repost')).toEqual([]);
 });
 
+test('a large circle gets the same feed, also past a crowd of strangers’ cards', async () => {
+  const [me, friend] = await world.friends();
+  for (let count = 0; count < 5; count++) await publish(friend);
+  const expected = await allPages(me, getFeed, 100);
+  await world.db.run(
+    `WITH idle AS (INSERT INTO users (id, created_at, terms_accepted_at)
+       SELECT gen_random_uuid(), $2, $2 FROM generate_series(1, 300) RETURNING id)
+     INSERT INTO friendships (user_id, other_id, status, invited_via, created_at)
+     SELECT $1, id, 'accepted', 'search', $2 FROM idle`,
+    [me.id, new Date()],
+  );
+  expect(await allPages(me, getFeed, 2)).toEqual(expected);
+  await world.db.run(
+    `INSERT INTO activity SELECT gen_random_uuid(), 'achievement', 'wins_5', $1 FROM generate_series(1, 10000)`,
+    [expected[2].at],
+  );
+  expect(await allPages(me, getFeed, 2)).toEqual(expected);
+});
+
 test('trending scores are the formula’s, and move with the next like', async () => {
   await world.pass(8 * DAY_MS);
   const [author, a, b] = await world.friends(3);

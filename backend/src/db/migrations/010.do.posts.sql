@@ -76,6 +76,7 @@ CREATE TABLE activity (
   PRIMARY KEY (user_id, kind, subject)
 );
 CREATE INDEX activity_by_user ON activity (user_id, at, seq) INCLUDE (kind, subject);
+CREATE INDEX activity_by_time ON activity (at, seq) INCLUDE (user_id, kind, subject);
 
 -- Its arguments are the kind, then the columns that hold the player, the subject and the time.
 CREATE FUNCTION track_activity() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -14,12 +14,26 @@ export const CIRCLE = `SELECT other_id AS id FROM friendships WHERE user_id = $1
 // A subquery hides the page size from the planner, which then plans once instead of on every call.
 const NEWEST = 'ORDER BY at DESC, seq DESC LIMIT (SELECT $5::int)';
 const OF_PLAYER = 'FROM activity WHERE user_id = circle.id AND (at, seq) < ($3, $4)';
+const CARD = 'user_id, at, seq, kind, subject';
 
 // A page can only hold cards of the players whose latest cards would fill it.
-const PAGE = `SELECT card.* FROM (
-    SELECT circle.id FROM (${CIRCLE}) circle
+const BY_PLAYER = `SELECT card.* FROM (
+    SELECT circle.id FROM circle
       CROSS JOIN LATERAL (SELECT at, seq ${OF_PLAYER} ORDER BY at DESC, seq DESC LIMIT 1) latest ${NEWEST}) circle
-  CROSS JOIN LATERAL (SELECT user_id, at, seq, kind, subject ${OF_PLAYER} ${NEWEST}) card ${NEWEST}`;
+  CROSS JOIN LATERAL (SELECT ${CARD} ${OF_PLAYER} ${NEWEST}) card ${NEWEST}`;
+
+// For a large circle it is quicker to skim everyone's newest cards than to look up each friend.
+// The skim stops where it would cost more than those look-ups, which then take over.
+const LARGE_CIRCLE = 300;
+const SKIMS_PER_LOOK_UP = 30;
+const SKIMMED = `SELECT * FROM (
+    SELECT ${CARD} FROM activity WHERE (at, seq) < ($3, $4) ORDER BY at DESC, seq DESC
+    LIMIT (SELECT CASE WHEN count(*) < ${LARGE_CIRCLE} THEN 0 ELSE count(*) * ${SKIMS_PER_LOOK_UP} END FROM circle)) recent
+  WHERE (user_id IN (SELECT id FROM circle)) IS TRUE ${NEWEST}`;
+
+const PAGE = `WITH circle AS (${CIRCLE}), skimmed AS (${SKIMMED})
+  SELECT * FROM skimmed WHERE (SELECT count(*) FROM skimmed) = $5
+  UNION ALL SELECT * FROM (${BY_PLAYER}) looked_up WHERE (SELECT count(*) FROM skimmed) < $5`;
 
 // It names no other player, since an opponent's history may be closed to the viewer.
 const GAMES = `SELECT json_build_object('day', page.subject, 'wins', count(*) FILTER (WHERE won),
