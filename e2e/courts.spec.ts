@@ -55,10 +55,15 @@ test('acceptance check 2: with location denied, a city gives its courts, offline
 
   await page.reload();
   await expect(seen(page, 'Courts near Łódź')).toBeVisible();
+  await expect(courts.first()).toContainText('Sample Cage');
   await expect(button(page, 'Pin: Sample Cage')).toBeVisible();
   await page.getByRole('group', { name: 'Map of courts' }).press('ArrowDown');
   await button(page, 'Search this area').click();
   await expect(courts.first()).toContainText('Sample Riverside');
+
+  for (let step = 0; step < 7; step++) await button(page, 'Zoom out').click();
+  await expect(page.getByTestId('map').getByText(/^Wars/).first()).toBeVisible();
+  await expect(page.getByTestId('map').locator('svg path')).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(seen(page, 'Offline', { exact: true })).toBeVisible();
@@ -106,7 +111,6 @@ test('acceptance check 3: a request 30 m from a court is offered that court firs
 
   await page.getByLabel('Search courts').fill('munich');
   await expect(rows(page, 'city-row').first()).toContainText('Germany');
-  await inspect(page, 'courts-typing');
   await page.getByLabel('Search courts').fill('riversde sample');
   await page.getByLabel('Search courts').press('Enter');
   await expect(rows(page, 'court-row').first()).toContainText('Sample Riverside');
@@ -134,9 +138,7 @@ test('acceptance check 7: a court leads to a run, which a fifth player finds ful
   await expect(rows(page, 'court-standing').first()).toHaveText(/Sample Ace.*4 wins/);
   await expect(rows(page, 'game-row')).toHaveCount(4);
   await inspect(page, 'court');
-  await rows(page, 'court-habits').scrollIntoViewIfNeeded();
   await expect(rows(page, 'court-habits')).toContainText('5 players');
-  await inspect(page, 'court-habits');
   await button(page, 'Photo by Sample Blaze').click();
   await inspect(page, 'court-photo');
   await button(page, 'Close').click();

@@ -56,7 +56,9 @@ function ornament(at: LatLngTuple, html: HTMLElement): Marker {
 }
 
 export function townMarker(at: LatLngTuple, name: string): Marker {
-  return ornament(at, element(name, { color: color.faint, fontSize: type.label.fontSize }));
+  // Set low, as a town's courts put a pin on its centre.
+  const look = { color: color.faint, fontSize: type.label.fontSize, marginTop: TAP / 2 };
+  return ornament(at, element(name, look));
 }
 
 export function meMarker(at: LatLngTuple): Marker {
