@@ -13,8 +13,7 @@ CREATE TABLE places (
   district boolean NOT NULL,
   name text NOT NULL,
   country_code text NOT NULL,
-  region_code text NOT NULL,
-  time_zone text NOT NULL
+  region_code text NOT NULL
 );
 
 CREATE TABLE place_names (
@@ -40,8 +39,6 @@ CREATE TABLE courts (
   point cube GENERATED ALWAYS AS (on_globe(lat, lng)) STORED,
   address text NOT NULL DEFAULT '',
   city text,
-  -- That of the nearest town, and null far from any.
-  time_zone text,
   surface text NOT NULL CHECK (surface IN ('indoor', 'outdoor')),
   source text NOT NULL CHECK (source IN ('app', 'osm', 'mapsearch', 'request')),
   osm_id text,

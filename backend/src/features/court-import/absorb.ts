@@ -35,6 +35,8 @@ export function replaceStarter(court: CourtRecord, pitch: Pitch): void {
  */
 export function absorb(court: CourtRecord, pitch: Pitch, isNew: boolean): void {
   const isItsOwn = pitch.osmId !== null && pitch.osmId === court.osmId;
+  // Another server's starter court, from its export, knows no better than this one's.
+  if (pitch.approximate) return;
   takeNames(court, pitch, isItsOwn);
   if (isItsOwn) takePin(court, pitch);
   const [first, second] = isItsOwn ? [pitch, court] : [court, pitch];

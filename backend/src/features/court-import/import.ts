@@ -60,6 +60,8 @@ export async function importCourts(
   }
 
   const batch: Pitch[] = [];
+  // One batch is stored while the next is read. Its failure is raised when it is next awaited.
+  let storing = Promise.resolve();
   for (const [path, file] of files) {
     for await (const reading of file.readings()) {
       if (++tally.read % BATCH === 0) watcher.onProgress?.(tally.read, total);
@@ -67,10 +69,13 @@ export async function importCourts(
         tally.skipped++;
         watcher.onSkip?.(path, reading.where, reading.reason);
       } else if (!starters.holds(reading.pitch) && batch.push(reading.pitch) === BATCH) {
-        await store(batch.splice(0));
+        await storing;
+        storing = store(batch.splice(0));
+        storing.catch(() => undefined);
       }
     }
   }
+  await storing;
   await store(batch);
   const held = starters.release();
   while (held.length > 0) await store(held.splice(0, BATCH));

@@ -15,7 +15,15 @@ export interface Pitch
     Point,
     Pick<
       Court,
-      'address' | 'surface' | 'source' | 'osmId' | 'hoops' | 'lit' | 'access' | 'credit'
+      | 'address'
+      | 'surface'
+      | 'source'
+      | 'osmId'
+      | 'hoops'
+      | 'lit'
+      | 'access'
+      | 'credit'
+      | 'approximate'
     > {
   /** The same on every import: its OpenStreetMap id, or else its surface and position. */
   key: string;
@@ -101,6 +109,7 @@ export class PitchReader {
       hoops: hoops > 0 && hoops <= MAX_HOOPS ? hoops : null,
       lit: yesOrNo(valuesOf(row, LIGHTS)[0]) ?? null,
       access: this.accessOf(row),
+      approximate: yesOrNo(row.fields.get('approximate')) ?? false,
       credit: isOsm ? OSM_CREDIT : credit && tidy(credit, MAX_ADDRESS),
     };
   }

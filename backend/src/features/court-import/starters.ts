@@ -25,7 +25,8 @@ function isSameName(a: string[], b: string[]): boolean {
 /** How strong a pitch's claim to be a starter court is: lower is stronger, and Infinity is none. */
 function claimOf(pitch: Pitch, starter: CourtRecord): number {
   const metres = distanceM(pitch, starter);
-  if (metres > NAMESAKE_REACH_M || pitch.surface !== starter.surface) return Infinity;
+  if (metres > NAMESAKE_REACH_M || pitch.surface !== starter.surface || pitch.approximate)
+    return Infinity;
   const isNamed = pitch.nameOrigin === 'own' || pitch.nameOrigin === 'park';
   const names = isNamed ? [pitch.name, ...pitch.otherNames].map(tellingWords) : [];
   const known = [starter.name, ...starter.otherNames].map(tellingWords);

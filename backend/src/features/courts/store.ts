@@ -12,18 +12,17 @@ export interface CourtRecord extends Omit<
   'status' | 'kingUserId' | 'kingSince' | 'distanceM'
 > {
   nameOrigin: NameOrigin;
-  timeZone: string | null;
   pinnedByStaff: boolean;
   otherNames: string[];
 }
 
 /** The columns of a CourtRecord, from `courts c`. */
 export const RECORD = `c.id, c.name, c.lat, c.lng, c.address, c.city, c.surface, c.source,
-  c.osm_id AS "osmId", c.hoops, c.lit, c.access, c.approximate, c.credit, c.time_zone AS "timeZone",
+  c.osm_id AS "osmId", c.hoops, c.lit, c.access, c.approximate, c.credit,
   c.name_origin AS "nameOrigin", c.pinned_by_staff AS "pinnedByStaff", c.other_names AS "otherNames"`;
 
 const WRITTEN = `name, lat, lng, address, city, surface, source, osm_id, hoops, lit, access,
-  approximate, credit, time_zone, name_origin, pinned_by_staff, other_names, name_key, words`;
+  approximate, credit, name_origin, pinned_by_staff, other_names, name_key, words`;
 const GIVEN = 'json_populate_recordset(NULL::courts, $1::text::json)';
 
 function asRows(records: CourtRecord[]): string {
@@ -43,7 +42,6 @@ function asRows(records: CourtRecord[]): string {
       access: record.access,
       approximate: record.approximate,
       credit: record.credit,
-      time_zone: record.timeZone,
       name_origin: record.nameOrigin,
       pinned_by_staff: record.pinnedByStaff,
       other_names: record.otherNames,

@@ -3,7 +3,8 @@ import type { Court } from '@pickup/core/api/courts';
 import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
 import type { Sql, Tx } from '../../db/types';
 import { notFound } from '../../refusal';
-import { type Town, TownFinder } from '../places/town-finder';
+import type { PlaceRow } from '../places/rows';
+import { TownFinder } from '../places/town-finder';
 import { readCourt } from './read';
 import { type CourtRecord, insertRecords, RECORD, settleCourts, updateRecords } from './store';
 
@@ -29,15 +30,13 @@ export function recordOf(court: NewCourt): CourtRecord {
     approximate: court.approximate ?? false,
     credit: court.credit ?? null,
     nameOrigin: court.nameOrigin ?? 'own',
-    timeZone: null,
     pinnedByStaff: false,
     otherNames: court.otherNames ?? [],
   };
 }
 
-/** Gives a court its town's time zone and, if it has none and the town is near enough, its city. */
-export function setTown(record: CourtRecord, town: Town | undefined): void {
-  record.timeZone = town?.timeZone ?? null;
+/** Makes a town the city of a court that has none, if it is near enough. */
+export function setTown(record: CourtRecord, town: PlaceRow | undefined): void {
   if (town && distanceM(record, town) <= NEAR_CITY_M) record.city ??= town.name;
 }
 

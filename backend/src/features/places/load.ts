@@ -59,8 +59,7 @@ async function insertLines(tx: Tx, lines: string[]): Promise<void> {
     const name = RENAMED[id] ?? listed;
     const population = Number(cells[14]);
     const tile = tileOf({ lat: Number(lat), lng: Number(lng) });
-    const [region, timeZone] = [cells[10], cells[17]];
-    places.push([lat, lng, id, population, tile, kind === 'PPLX', name, country, region, timeZone]);
+    places.push([lat, lng, id, population, tile, kind === 'PPLX', name, country, cells[10]]);
     for (const [key, weight] of weighNames([name, listed, ascii], others.split(','), population)) {
       names.push([id, weight, key]);
     }
@@ -70,7 +69,7 @@ async function insertLines(tx: Tx, lines: string[]): Promise<void> {
   const cellsOf = `(SELECT string_to_array(line, E'\\t') AS c FROM string_to_table($1, E'\\n') line OFFSET 0) lines`;
   await tx.run(
     `INSERT INTO places SELECT c[1]::float8, c[2]::float8, c[3]::int, c[4]::int, c[5]::int,
-       c[6]::boolean, c[7], c[8], c[9], c[10] FROM ${cellsOf}`,
+       c[6]::boolean, c[7], c[8], c[9] FROM ${cellsOf}`,
     [asText(places)],
   );
   await tx.run(`INSERT INTO place_names SELECT c[1]::int, c[2]::smallint, c[3] FROM ${cellsOf}`, [

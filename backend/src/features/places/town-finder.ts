@@ -3,24 +3,20 @@ import type { Sql } from '../../db/types';
 import { PLACE, type PlaceRow } from './rows';
 import { tileOf, tilesAround } from './tiles';
 
-export interface Town extends PlaceRow {
-  timeZone: string;
-}
-
 /** Rings of tiles to look through: the usual reach, then about 200 km for the wilderness. */
 const REACHES = [1, 4];
-const NO_TOWNS: Town[] = [];
+const NO_TOWNS: PlaceRow[] = [];
 
 /** Roughly how far a town spreads: 1 km for a village, 3.5 km for 100,000, 25 km for 9 million. */
-const radiusOf = (town: Town): number => 1000 + 8 * Math.sqrt(town.population);
+const radiusOf = (town: PlaceRow): number => 1000 + 8 * Math.sqrt(town.population);
 
 /** Says which town a position belongs to. It keeps the tiles it reads, so reuse one for a bulk job. */
 export class TownFinder {
-  private readonly tiles = new Map<number, Town[]>();
+  private readonly tiles = new Map<number, PlaceRow[]>();
 
   /** For each position, the town whose spread it is deepest in, or least far outside. */
-  async townsOf(sql: Sql, points: Point[]): Promise<(Town | undefined)[]> {
-    const towns = new Map<Point, Town | undefined>();
+  async townsOf(sql: Sql, points: Point[]): Promise<(PlaceRow | undefined)[]> {
+    const towns = new Map<Point, PlaceRow | undefined>();
     for (const rings of REACHES) {
       const lost = points.filter((point) => !towns.get(point));
       await this.read(sql, lost, rings);
@@ -30,14 +26,14 @@ export class TownFinder {
   }
 
   private async read(sql: Sql, points: Point[], rings: number): Promise<void> {
-    const unread = new Map<number, Town[]>();
+    const unread = new Map<number, PlaceRow[]>();
     for (const point of points) {
       for (const tile of tilesAround(point, rings)) if (!this.tiles.has(tile)) unread.set(tile, []);
     }
     if (unread.size === 0) return;
-    const towns = await sql.rows<Town>(
+    const towns = await sql.rows<PlaceRow>(
       `SELECT p.* FROM unnest($1::int[]) wanted,
-         LATERAL (SELECT ${PLACE}, p.time_zone AS "timeZone" FROM places p
+         LATERAL (SELECT ${PLACE} FROM places p
            WHERE p.tile = wanted AND NOT p.district OFFSET 0) p`,
       [[...unread.keys()]],
     );
@@ -45,13 +41,13 @@ export class TownFinder {
     for (const [tile, found] of unread) this.tiles.set(tile, found.length > 0 ? found : NO_TOWNS);
   }
 
-  private closest(point: Point, rings: number): Town | undefined {
-    let best: Town | undefined;
+  private closest(point: Point, rings: number): PlaceRow | undefined {
+    let best: PlaceRow | undefined;
     let bestRatio = Infinity;
-    for (const tile of tilesAround(point, rings)) {
+    for (const tile of [tileOf(point), ...tilesAround(point, rings)]) {
       for (const town of this.tiles.get(tile) ?? NO_TOWNS) {
         const radius = radiusOf(town);
-        // The gap in latitude alone rules out most towns, with no trigonometry.
+        // After its own tile, the gap in latitude alone rules out most towns, with no trigonometry.
         if (Math.abs(town.lat - point.lat) * 111_000 > bestRatio * radius) continue;
         const ratio = distanceM(point, town) / radius;
         if (ratio < bestRatio) [best, bestRatio] = [town, ratio];

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities';
 import { LRUCache } from 'lru-cache';
 import { foldText } from '../../../fold-text';
 
@@ -21,6 +22,7 @@ export function tidy(value: string, most = Infinity): string {
 
 /** Keeps a value under its heading, unless it is blank or that heading is taken. */
 export function addField(fields: Map<string, string>, heading: string, value: string): void {
-  const text = tidy(value);
+  // Lists made for a web page keep its escapes, such as &rsquo;.
+  const text = tidy(decodeHTMLStrict(value));
   if (!BLANK.test(text) && !fields.has(heading)) fields.set(heading, text);
 }

@@ -51,6 +51,7 @@ export async function* readDocument(text: AsyncIterable<string>, isArray: boolea
     else if (typeof key === 'number' && (isArray || isObject(value))) items.push(value);
   };
   parser.onError = (error) => {
+    if (error instanceof FileFault) throw error;
     throw new FileFault(`It is not valid JSON, or was cut short. ${error.message}`);
   };
   for await (const piece of text) {
