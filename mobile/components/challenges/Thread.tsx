@@ -2,7 +2,6 @@ import { type Challenge, getMessages, type Message } from '@pickup/core/api/chal
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Empty, isShowable, Missing } from '@/components/ui/States';
@@ -10,6 +9,7 @@ import { usePages } from '@/lib/api/hooks';
 import { useMyId } from '@/lib/session';
 import { GUTTER, space } from '@/lib/theme';
 import { MessageBubble } from './MessageBubble';
+import { MoreButton } from './MoreButton';
 import { opponentIn } from './wording';
 
 interface Props {
@@ -53,15 +53,7 @@ export function Thread({ challenge, header }: Props): ReactElement {
         <Column style={styles.header}>
           {header}
           <Section title="Trash talk" />
-          {query.hasNextPage && (
-            <Button
-              label="Earlier messages"
-              kind="link"
-              small
-              busy={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
+          <MoreButton label="Earlier messages" query={query} />
         </Column>
       }
     />

@@ -1,7 +1,7 @@
 import { getCrowns } from '@pickup/core/api/kings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/challenges/MoreButton';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { usePages } from '@/lib/api/hooks';
@@ -23,15 +23,7 @@ export function Crowns({ userId }: { userId: string }): ReactElement | null {
           onPress={() => router.push(`/court/${courtId}`)}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="More crowns"
-          kind="link"
-          small
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <MoreButton label="More crowns" query={query} />
     </Section>
   );
 }

@@ -11,7 +11,7 @@ import { type Attempt, attempt, outcomesOf } from './outcomes';
 import { admitContent } from './roster';
 import { settleGame } from './settle';
 import { digestOf, type StoredGame } from './stored';
-import { insertGame } from './write';
+import { insertGame, UNANSWERED } from './write';
 
 /** Starts a pending revision on its way: settled now if nobody could dispute it, else announced. */
 export function submitRevision(tx: Tx, game: StoredGame): Promise<void> {
@@ -54,12 +54,7 @@ async function logGame(
     revision: 1,
     status: 'pending',
     since: now.toISOString(),
-    confirmedAt: null,
-    confirmedHow: null,
-    confirmedBy: null,
-    fallback: null,
-    disputedBy: null,
-    reason: null,
+    ...UNANSWERED,
   };
   if (await insertGame(tx, game)) await submitRevision(tx, game);
   else await isResend(tx, loggerId, input);

@@ -64,6 +64,16 @@ export async function reviseGame(
   return revised;
 }
 
+/** A game that nobody has confirmed or disputed. */
+export const UNANSWERED = {
+  confirmedAt: null,
+  confirmedHow: null,
+  confirmedBy: null,
+  fallback: null,
+  disputedBy: null,
+  reason: null,
+};
+
 type Move = Pick<StoredGame, 'status'> &
   Partial<
     Pick<
@@ -74,15 +84,7 @@ type Move = Pick<StoredGame, 'status'> &
 
 /** Puts a game in a status and restarts its clock. Whatever `move` leaves out is cleared. */
 export async function moveGame(tx: Tx, game: StoredGame, move: Move): Promise<StoredGame> {
-  const cleared = {
-    confirmedAt: null,
-    confirmedHow: null,
-    confirmedBy: null,
-    fallback: null,
-    disputedBy: null,
-    reason: null,
-  };
-  const moved = { ...game, ...cleared, ...move, since: new Date().toISOString() };
+  const moved = { ...game, ...UNANSWERED, ...move, since: new Date().toISOString() };
   await tx.run(
     `WITH answered AS (UPDATE game_players SET awaiting = false WHERE game_id = $1 AND awaiting AND $2 <> 'pending')
      UPDATE games SET status = $2, since = $3, due_at = $4, confirmed_at = $5, confirmed_how = $6, confirmed_by = $7,
