@@ -33,7 +33,8 @@ export const holding: Holding = {
   // Games stay, and pending ones carry on, so that leaving cannot take a win from an opponent.
   async erase(tx, userId) {
     await renameClaimedGuests(tx, userId);
-    await tx.run('DELETE FROM guests WHERE owner_id = $1', [userId]);
+    // A claimed guest's row stays: it is how their own deletion will find the name.
+    await tx.run('DELETE FROM guests WHERE owner_id = $1 AND claimed_by IS NULL', [userId]);
     // A dispute's reason is free text by this player, or about them.
     await tx.run(
       `UPDATE games SET reason = NULL WHERE reason IS NOT NULL AND id IN (${GAME_IDS_OF_PLAYER})`,
