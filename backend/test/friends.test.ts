@@ -21,7 +21,7 @@ import { DAY_MS } from '@pickup/core/rules/days';
 import { describe, expect, test } from 'vitest';
 import { openSocket } from './support/socket';
 import { useWorld } from './support/use-world';
-import { NEW_YORK, type TestPlayer } from './support/world';
+import { NEW_YORK, PASSWORD, type TestPlayer } from './support/world';
 
 const world = useWorld();
 
@@ -253,4 +253,24 @@ describe('blocking', () => {
     ]);
     expect(await relation(b, a)).toBe('none');
   });
+});
+
+test('a deleted account leaves no friendship, request, block, code or searchable name', async () => {
+  const [gone, friend] = await world.friends(['Sample Vanishing', 'Sample Friend']);
+  const [asked, blocker] = await strangers();
+  await ask(gone, asked);
+  await blocker.call(blockPlayer, { params: { id: gone.id } });
+  const { code } = await gone.call(getInvite);
+  expect((await gone.send('DELETE', '/me', { password: PASSWORD })).status).toBe(200);
+
+  expect((await friend.call(getFriends)).items).toEqual([]);
+  expect((await asked.call(getFriendRequests)).total).toBe(0);
+  expect((await blocker.call(getBlocked)).items).toEqual([]);
+  expect((await world.anonymous.send('GET', `/i/${code}`)).status).toBe(404);
+  const traces = await world.db.rows(
+    `SELECT term FROM player_terms WHERE user_id = $1
+     UNION ALL SELECT search_name FROM users WHERE id = $1 AND search_name <> ''`,
+    [gone.id],
+  );
+  expect(traces).toEqual([]);
 });

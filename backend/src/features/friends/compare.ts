@@ -26,9 +26,11 @@ function sideSql(userId: string): string {
 
 // $1 is me and $2 them. $3 is whichever has fewer games: shared games are found by walking that
 // history. They are my own games too, so only `totals` depends on $5, whether I may see theirs.
+// Matching on `played_at` too makes each step one probe, whichever index the planner picks.
 const HISTORIES = `WITH together AS (
     SELECT a.game_id, a.played_at, a.won = b.won AS allied, CASE WHEN $3 = $1::uuid THEN a.won ELSE b.won END AS won
-    FROM results a, LATERAL (SELECT won FROM results WHERE game_id = a.game_id AND user_id = $4 OFFSET 0) b
+    FROM results a, LATERAL (
+      SELECT won FROM results WHERE (user_id, played_at, game_id) = ($4, a.played_at, a.game_id) OFFSET 0) b
     WHERE a.user_id = $3::uuid),
   totals AS (
     SELECT who.id AS user_id, played.* FROM (VALUES ($1), (CASE WHEN $5 THEN $2::uuid END)) who (id), LATERAL (

@@ -13,20 +13,18 @@ import type { Sql } from '../../db/types';
 import { type PlayerRow, playerSql, toPlayer } from '../players/rows';
 import { nameMatchesSql, searchPrefix } from './names';
 import { afterCursor, pageByTime } from './newest-first';
-import { personColumns } from './people';
+import { isFriendSql, personColumns } from './people';
 
 const SORT_NAME_LENGTH = 40;
 const LOWEST = -(2 ** 31);
 
-// OFFSET 0 keeps this one lookup per friend. Without it a planner may prefer to read every user.
+// The JSON is built outside the LIMIT, so a long list pays for one page of it.
 function friendsBy(key: string): string {
-  return `SELECT page.key, ${playerSql('u')} AS player FROM (
-      SELECT f.other_id AS id, friend.key FROM friendships f, LATERAL (
-        SELECT ${key} AS key FROM users u
-        WHERE u.id = f.other_id AND u.active AND ($5 = '' OR ${nameMatchesSql('u', '$5')}) OFFSET 0) friend
-      WHERE f.user_id = $1 AND f.status = 'accepted' AND (friend.key, f.other_id) > ($2, $3)
-      ORDER BY 2, 1 LIMIT $4) page,
-    LATERAL (SELECT * FROM users WHERE id = page.id OFFSET 0) u ORDER BY page.key, page.id`;
+  return `SELECT page.key, ${playerSql('page')} AS player FROM (
+    SELECT ${key} AS key, u.* FROM users u
+    WHERE ${isFriendSql('u', '$1')} AND u.active AND ($5 = '' OR ${nameMatchesSql('u', '$5')})
+      AND (${key}, u.id) > ($2, $3)
+    ORDER BY key, id LIMIT $4) page ORDER BY key, id`;
 }
 
 const numberCursor = z.tuple([z.int32(), id]);

@@ -12,6 +12,11 @@ export function personColumns(user: string): string {
   return `${refColumns(user)}, ${user}.city, ${user}.rep`;
 }
 
+/** As an array, the friends are fetched in one index scan, which is faster than a join. */
+export function isFriendSql(user: string, viewer: string): string {
+  return `${user}.id = ANY (ARRAY(SELECT other_id FROM friendships WHERE user_id = ${viewer} AND status = 'accepted'))`;
+}
+
 /** For players already known not to be blocked. */
 export function relationSql(viewer: string, other: string): string {
   return `CASE WHEN ${other} = ${viewer} THEN 'self' ELSE coalesce(

@@ -4,7 +4,7 @@ import type { Person, searchPlayers } from '@pickup/core/api/friends';
 import type { Sql } from '../../db/types';
 import { blockedSql } from '../players/privacy';
 import { nameMatchesSql, searchPrefix } from './names';
-import { personColumns, relationSql } from './people';
+import { isFriendSql, personColumns, relationSql } from './people';
 
 // A player can match by more than one term, and some matches are hidden from the caller.
 const TERMS_PER_RESULT = 3;
@@ -14,9 +14,8 @@ const SEARCH = `SELECT ${personColumns('u')}, ${relationSql('$1', 'u.id')} AS re
     SELECT id, min(place) AS place FROM (
       SELECT id, '0' COLLATE "C" AS place FROM users WHERE lower(handle) = $2
       UNION ALL
-      (SELECT f.other_id, '1' || friend.search_name FROM friendships f, LATERAL (
-         SELECT search_name FROM users u WHERE u.id = f.other_id AND ${nameMatchesSql('u', '$3')} OFFSET 0) friend
-       WHERE f.user_id = $1 AND f.status = 'accepted' AND $3 <> '' LIMIT $4)
+      (SELECT id, '1' || search_name FROM users u
+       WHERE ${isFriendSql('u', '$1')} AND ${nameMatchesSql('u', '$3')} AND $3 <> '' ORDER BY 2 LIMIT $4)
       UNION ALL
       (SELECT user_id, '2' || term FROM player_terms WHERE term >= $3 AND term < $3 || '~' AND $3 <> ''
        ORDER BY term, user_id LIMIT $4 * ${TERMS_PER_RESULT})
