@@ -67,10 +67,10 @@ export async function addByCode(scan: Scan): Promise<Added> {
 }
 
 export async function sendKeptScans(): Promise<void> {
-  const owner = currentSession()?.userId;
-  for (const scan of await keptScans.read()) {
-    if (currentSession()?.userId !== owner) return;
-    if (sending.has(scan.code)) continue;
+  for (;;) {
+    // Read afresh each time: a scan can be discarded or sent, or the account changed, meanwhile.
+    const scan = (await keptScans.read()).find(({ code }) => !sending.has(code));
+    if (!scan) return;
     try {
       if ((await send(scan, { watched: false })).status === 'kept') return;
     } catch (error) {
