@@ -74,7 +74,10 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   await author.close();
 
   const page = await open(b, '/explore');
-  for (const name of ['Like', 'Repost', 'Save']) {
+  await button(page, 'Saved posts').click();
+  await expect(seen(page, 'Nothing saved yet')).toBeVisible();
+  await button(page, 'Back').click();
+  for (const name of ['Save', 'Repost', 'Like']) {
     const saved = page.waitForResponse('**/marks/*');
     await toggle(page, `${name}, 0`).click();
     await expect(toggle(page, `${name}, 1`)).toBeChecked();

@@ -13,7 +13,7 @@ import {
   unmarkPost,
 } from '@pickup/core/api/posts';
 import { type InfiniteData, useMutation } from '@tanstack/react-query';
-import { keyOf, queryClient } from '../api/cache';
+import { queryClient } from '../api/cache';
 import { call } from '../api/client';
 import { reportUnexpected, showError } from '../toast';
 
@@ -23,6 +23,13 @@ const CHANGED: Partial<Record<Mark, Endpoint>> = { repost: getFeed, save: getSav
 
 const readsOf = ({ path }: Endpoint): { queryKey: unknown[] } => ({ queryKey: ['api', { path }] });
 
+/** Unlike `setQueryData`, this leaves a read that is due for a refetch still due. */
+function edit<T>(endpoint: Endpoint, change: (data: T) => T): void {
+  for (const query of queryClient.getQueryCache().findAll(readsOf(endpoint))) {
+    if (query.state.data) query.setState({ data: change(query.state.data as T) });
+  }
+}
+
 /** Changes a post wherever it is cached. Refetching the lists would move them under the thumb. */
 function patch(postId: string, change: (post: Post) => Post): void {
   type Item = Post | { id: string; post?: Post };
@@ -30,18 +37,13 @@ function patch(postId: string, change: (post: Post) => Post): void {
     if ('marks' in item) return item.id === postId ? change(item) : item;
     return item.post?.id === postId ? { ...item, post: change(item.post) } : item;
   };
+  edit(getPost, patchItem);
   for (const list of LISTS) {
-    queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-      readsOf(list),
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({ ...page, items: page.items.map(patchItem) })),
-        },
-    );
+    edit<InfiniteData<Page<Item>>>(list, (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.map(patchItem) })),
+    }));
   }
-  const key = keyOf(getPost, { params: { id: postId } });
-  queryClient.setQueryData<Post>(key, (post) => post && change(post));
 }
 
 function withMark(post: Post, mark: Mark, on: boolean): Post {
@@ -63,8 +65,11 @@ export function useToggleMark(post: Post, mark: Exclude<Mark, 'view'>): () => vo
       call(on ? markPost : unmarkPost, { params: { id, mark } }),
     onMutate: ({ id, on }) => patch(id, (cached) => withMark(cached, mark, on)),
     onSuccess() {
-      const list = CHANGED[mark];
-      if (list) void queryClient.invalidateQueries(readsOf(list));
+      // A fetch already on its way may have been answered before the mark was stored.
+      for (const read of [getPost, ...LISTS]) {
+        const fetchStatus = read === CHANGED[mark] ? undefined : 'fetching';
+        void queryClient.invalidateQueries({ ...readsOf(read), fetchStatus });
+      }
     },
     onError(error, { id, on }) {
       patch(id, (cached) => withMark(cached, mark, !on));
