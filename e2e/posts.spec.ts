@@ -167,7 +167,7 @@ test('Home starts empty, then folds a day’s games, and keeps its feed offline'
   const home = await open(me, '/', { viewport: { width: 390, height: 2400 } });
   const card = home.getByTestId('games-card');
   await expect(card).toContainText(/4W 0L.*REP.*21–15.*1 more that day/);
-  await expect(seen(home, /is king of Test Court/)).toBeVisible();
+  await expect(seen(home, /claimed the crown at Test Court/)).toBeVisible();
   await expect(home.getByTestId('post')).toContainText(/Reposted by Sample Blaze.*Runs all night/);
 
   await home.context().setOffline(true);
@@ -177,4 +177,9 @@ test('Home starts empty, then folds a day’s games, and keeps its feed offline'
   await expect(seen(home, /^No connection/)).toBeVisible();
   await expect(toggle(home, 'Like, 0')).not.toBeChecked();
   await inspect(home, 'feed');
+
+  await home.context().setOffline(false);
+  await home.goto(`/app/player/${rival.id}`);
+  await button(home, 'Post: Runs all night').scrollIntoViewIfNeeded();
+  await inspect(home, 'player-posts');
 });

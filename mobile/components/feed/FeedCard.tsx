@@ -22,7 +22,7 @@ export function FeedCard({ item }: { item: FeedItem }): ReactElement {
     case 'takeover':
       return (
         <Row
-          title={`${name} ${item.dethroned ? 'took the crown at' : 'is king of'} ${item.courtName}`}
+          title={`${name} ${item.dethroned ? 'dethroned the king of' : 'claimed the crown at'} ${item.courtName}`}
           subtitle={timeAgo(item.at)}
           lines={3}
           leading={<CrownIcon />}
