@@ -10,14 +10,9 @@ import { Empty, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
+import { savedCourts } from '@/lib/courts/saved';
 import { nearOf, usePosition } from '@/lib/device/location';
-import {
-  cachedCourts,
-  type CourtRef,
-  courtRef,
-  recentCourts,
-  rememberCourt,
-} from '@/lib/log/courts';
+import { type CourtRef, courtRef, recentCourts, rememberCourt } from '@/lib/log/courts';
 import { distinct, matching } from '@/lib/log/matches';
 import { messageOf, showError } from '@/lib/toast';
 import { useDebounced } from '@/lib/use-debounced';
@@ -64,7 +59,7 @@ function Results({
   const recent = recentCourts.useValue() ?? [];
   const search = useRead(searchCourts, { query: { q, near } }, { keepPrevious: true });
   const fromServer = search.isPlaceholderData && offline ? undefined : search.data?.items;
-  const known = fromServer ? recent : [...recent, ...cachedCourts()];
+  const known = fromServer ? recent : [...recent, ...savedCourts().map(courtRef)];
   const courts = distinct([
     ...matching(known, q, ({ name, address = '' }) => `${name} ${address}`).slice(0, OTHER_ROWS),
     ...(fromServer?.map(courtRef) ?? []),
@@ -101,7 +96,11 @@ function Suggestions({ near, ...rows }: CourtPickerProps & { near?: string }): R
   const onSite = here.map(courtRef);
   const recent = distinct([...onSite, ...saved]).slice(onSite.length, onSite.length + RECENT_ROWS);
   const shown = [...onSite, ...recent];
-  const rest = nearby.data ? found.map(courtRef) : offline ? [...saved, ...cachedCourts()] : [];
+  const rest = nearby.data
+    ? found.map(courtRef)
+    : offline
+      ? [...saved, ...savedCourts().map(courtRef)]
+      : [];
   const others = distinct([...shown, ...rest]).slice(shown.length, shown.length + OTHER_ROWS);
   const groups = [
     { title: 'You are here', courts: onSite },

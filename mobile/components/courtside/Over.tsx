@@ -3,6 +3,7 @@ import { ClaimLinkButton } from '@/components/friends/ClaimLinkButton';
 import { Notice } from '@/components/log/Notice';
 import { PendingSync } from '@/components/log/PendingSync';
 import { ShareImageSheet } from '@/components/share/ShareImageSheet';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -13,9 +14,7 @@ import { Section } from '@/components/ui/Section';
 import { Empty } from '@/components/ui/States';
 import { type Day, tableOf } from '@/lib/courtside/day';
 import { changeDay, savedDay } from '@/lib/courtside/store';
-import { SERVER_URL } from '@/lib/device/server-url';
-import { shareText } from '@/lib/device/share';
-import { plural } from '@/lib/format';
+import { shareInboxLink } from '@/lib/game/share-inbox';
 import { newGuests } from '@/lib/log/people';
 import { useGuests } from '@/lib/log/use-people';
 import { goBack } from '@/lib/navigation';
@@ -31,21 +30,20 @@ function GuestLinks({ day }: { day: Day }): ReactElement | null {
   return (
     <Section title="Guests">
       <Notice>A claim link gives a guest their games when they join.</Notice>
-      {guests.map(({ id, person: { displayName } }) => (
-        <Row
-          key={id}
-          title={displayName}
-          subtitle={unsynced.includes(id) ? 'Link ready once the games sync' : undefined}
-          actions={!unsynced.includes(id) && <ClaimLinkButton guestId={id} name={displayName} />}
-        />
-      ))}
+      {guests.map(({ id, person }) =>
+        unsynced.includes(id) ? (
+          <Row
+            key={id}
+            leading={<Avatar player={person} size={36} />}
+            title={person.displayName}
+            subtitle="Link ready once games sync"
+          />
+        ) : (
+          <ClaimLinkButton key={id} guestId={id} name={person.displayName} />
+        ),
+      )}
     </Section>
   );
-}
-
-function shareConfirmLink({ games, court }: Day): Promise<void> {
-  const played = `${plural(games.length, 'game')} at ${court?.name}`;
-  return shareText(`We played ${played}. Confirm yours on Pickup: ${SERVER_URL}/app/inbox`);
 }
 
 function closeDay(): void {
@@ -88,7 +86,7 @@ export function Over({ day }: { day: Day }): ReactElement {
             label="Share confirm link"
             icon="chatbubbles-outline"
             kind="secondary"
-            onPress={() => void shareConfirmLink(day).catch(showError)}
+            onPress={shareInboxLink}
           />
           <Notice>
             These are the scores as you kept them. A game moves REP once it is confirmed, so post

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { balanced, type Day, peopleAt } from '@/lib/courtside/day';
 import { changeDay } from '@/lib/courtside/store';
+import { plural } from '@/lib/format';
 import { useFriends } from '@/lib/log/use-friends';
 import { color, radius, TAP } from '@/lib/theme';
 import { toast } from '@/lib/toast';
@@ -32,13 +33,13 @@ export function Sides({ day }: { day: Day }): ReactElement {
             {peopleAt(day, lineup[team]).map((person) => (
               <PlayerChip key={person.id} person={person} onPress={() => move(person.id)} />
             ))}
-            {Array.from({ length: size - lineup[team].length }, (_, spot) => (
-              <View key={spot} style={styles.open}>
+            {lineup[team].length < size && (
+              <View style={styles.open}>
                 <Text variant="small" tone="muted">
-                  Open spot
+                  {plural(size - lineup[team].length, 'open spot')}
                 </Text>
               </View>
-            ))}
+            )}
           </Column>
         ))}
       </Inline>

@@ -36,7 +36,7 @@ export function EntryCard({ entry, status, urgent, children, testID }: Props): R
       {status && <Inline>{status}</Inline>}
       <Column gap="xs">
         {TEAMS.map((team) => {
-          const won = Number(scores[team]) > Number(scores[otherTeam(team)]);
+          const won = parseFloat(scores[team]) > parseFloat(scores[otherTeam(team)]);
           return (
             <Inline key={team} gap="md" justify="space-between">
               <Text variant="strong" tone={won ? 'text' : 'muted'} numberOfLines={3}>

@@ -6,9 +6,10 @@ import { Screen } from '@/components/ui/Screen';
 import { type Entry, peopleOf, problemsOf } from '@/lib/log/entry';
 import { distinct } from '@/lib/log/matches';
 import { type Draft, firstFault, stepAfter, stepBack, stepOf } from '@/lib/log/steps';
+import { useBackKey } from '@/lib/log/use-back-key';
 import { messageOf, reportUnexpected } from '@/lib/toast';
 import { Notice } from './Notice';
-import { StepHeader } from './StepHeader';
+import { Answers, StepHeader } from './StepHeader';
 import { FormatStep } from './steps/FormatStep';
 import { PlaceStep } from './steps/PlaceStep';
 import { ReviewStep } from './steps/ReviewStep';
@@ -23,8 +24,6 @@ interface Props {
   submitLabel: string;
   /** Shown between the question and the step's own controls. */
   intro?: ReactNode;
-  /** Shown beneath them. */
-  outro?: ReactNode;
   actions?: ReactNode;
   onChange(draft: Draft): void;
   onSubmit(draft: Draft): Promise<unknown>;
@@ -72,12 +71,15 @@ export function LogForm(props: Props): ReactElement {
     else props.onLeave();
   }
 
+  useBackKey(back);
+
   const stepProps = {
     entry,
     problems: tried === placeOf(draft) ? problemsOf(entry) : [],
     onChange: (changes: Partial<Entry>) => onChange(changed(changes)),
     onAnswer: (changes: Partial<Entry>) => goOn(changed(changes)),
   };
+  const answers = <Answers draft={draft} onTurn={(to) => onChange({ ...draft, step: to })} />;
   const canSubmit = step === 'review' || (step === 'score' && draft.isRematch);
   const footer = step !== 'format' && (
     <>
@@ -107,16 +109,16 @@ export function LogForm(props: Props): ReactElement {
       actions={props.actions}
       footer={footer}
     >
-      <StepHeader draft={draft} onTurn={(to) => onChange({ ...draft, step: to })} />
+      {kind === 'new' && <StepHeader draft={draft} />}
       {props.intro}
+      {step !== 'score' && answers}
       {step === 'format' && <FormatStep {...stepProps} />}
       {step === 'place' && <PlaceStep {...stepProps} />}
       {step === 'sides' && (
         <SidesStep {...stepProps} extras={draft.extras} accountsFixed={props.accountsFixed} />
       )}
-      {step === 'score' && <ScoreStep {...stepProps} />}
+      {step === 'score' && <ScoreStep {...stepProps}>{answers}</ScoreStep>}
       {step === 'review' && <ReviewStep draft={draft} kind={kind} onChange={onChange} />}
-      {props.outro}
     </Screen>
   );
 }

@@ -27,37 +27,47 @@ function answersOf(entry: Entry): { step: Step; label: string; icon: IconName }[
   ];
 }
 
-/** The counter, the earlier answers, each of which leads back to its step, and the question. */
-export function StepHeader({
+/** A chip for each earlier answer, which leads back to its step. */
+export function Answers({
   draft,
   onTurn,
 }: {
   draft: Draft;
   onTurn(step: Step): void;
-}): ReactElement {
+}): ReactElement | null {
   const index = STEPS.indexOf(draft.step);
-  const count = entriesOf(draft).length;
-  const isWholeBatch = count > 1 && draft.step === 'review';
   const answers = answersOf(draft.entry).filter(({ step }) => STEPS.indexOf(step) < index);
-  const counter = `Step ${index + 1} of ${STEPS.length}`;
-  const games = isWholeBatch ? `${count} games` : `Game ${draft.before.length + 1} of ${count}`;
+  if (answers.length === 0 || isWholeBatch(draft)) return null;
+  return (
+    <Inline wrap>
+      {answers.map(({ step, label, icon }) => (
+        <View key={icon} style={styles.answer}>
+          <Chip label={label} icon={icon} onPress={() => onTurn(step)} />
+        </View>
+      ))}
+    </Inline>
+  );
+}
+
+function isWholeBatch(draft: Draft): boolean {
+  return draft.step === 'review' && entriesOf(draft).length > 1;
+}
+
+export function StepHeader({ draft }: { draft: Draft }): ReactElement {
+  const number = STEPS.indexOf(draft.step) + 1;
+  const count = entriesOf(draft).length;
+  const counter = `Step ${number} of ${STEPS.length}`;
+  const games = isWholeBatch(draft)
+    ? `${count} games`
+    : `Game ${draft.before.length + 1} of ${count}`;
   return (
     <Column>
       <Column gap="xs">
         <Text variant="label" tone="muted">
           {count > 1 ? `${counter} · ${games}` : counter}
         </Text>
-        <ProgressBar label={counter} value={index + 1} max={STEPS.length} />
+        <ProgressBar label={counter} value={number} max={STEPS.length} />
       </Column>
-      {answers.length > 0 && !isWholeBatch && (
-        <Inline wrap>
-          {answers.map(({ step, label, icon }) => (
-            <View key={icon} style={styles.answer}>
-              <Chip label={label} icon={icon} onPress={() => onTurn(step)} />
-            </View>
-          ))}
-        </Inline>
-      )}
       <Text variant="title" role="heading" aria-level={2}>
         {QUESTIONS[draft.step]}
       </Text>

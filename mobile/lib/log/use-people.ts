@@ -19,15 +19,15 @@ import {
 } from './people';
 import { allPages, useFriends } from './use-friends';
 
-/** Undefined only until the disk has been read. */
+/** Undefined until the disk has been read or, on a phone's first start, the server has answered. */
 export function useMyself(): Person | undefined {
   const id = useMyId();
-  const me = useMe().data;
+  const { data, isLoading, isFetched } = useMe();
   const saved = savedMe.useValue();
-  if (me) return accountPerson(me);
-  return saved === null
-    ? accountPerson({ id, handle: null, displayName: 'You', photoUrl: null })
-    : saved;
+  if (data) return accountPerson(data);
+  if (saved !== null) return saved;
+  if (isLoading && !isFetched) return undefined;
+  return accountPerson({ id, handle: null, displayName: 'You', photoUrl: null });
 }
 
 /** The guests I have played with who have not joined yet, most recent first. */

@@ -4,14 +4,14 @@ import { getPlayer } from '@pickup/core/api/players';
 import { getRun } from '@pickup/core/api/runs';
 import { useRead } from '../api/hooks';
 import { type CourtRef, courtRef, recentCourts } from './courts';
-import { lastMatchup, type Matchup, rematchOf } from './draft';
+import { lastMatchup, type Matchup } from './draft';
 import { type Entry, newEntry, peopleOf } from './entry';
 import { accountPerson, guestPerson, type Person, savedFriends, without } from './people';
 import { type Draft, draftOf, stepAfter } from './steps';
 import { useMyself } from './use-people';
 
 export type LogLink = Partial<
-  Record<'courtId' | 'opponentId' | 'format' | 'challengeId' | 'runId' | 'rematch', string>
+  Record<'courtId' | 'opponentId' | 'format' | 'challengeId' | 'runId', string>
 >;
 
 /** A linked court, from disk if it is there. Undefined while it loads, null if it cannot be had. */
@@ -69,10 +69,8 @@ export function usePrefill(link: LogLink): Draft | undefined {
   const me = useMyself();
   const court = useLinkedCourt(link.courtId);
   const linked = useLinkedPerson(link.opponentId);
-  const rematch = useRematch();
   const run = useLinkedRun(link.runId);
-  if (!me || [court, linked, rematch, run].includes(undefined)) return undefined;
-  if (link.rematch && rematch) return rematchOf(rematch);
+  if (!me || [court, linked, run].includes(undefined)) return undefined;
   const opponents = linked ? without([linked], [me]) : [];
   const format = FORMATS.find((one) => one === link.format) ?? run?.format;
   const entry = newEntry({

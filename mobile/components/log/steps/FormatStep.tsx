@@ -5,13 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatLabel } from '@/lib/format';
+import { space } from '@/lib/theme';
 import type { StepProps } from './props';
 
 const HINTS: Record<Format, string> = {
   '1v1': 'One on one',
   '3v3': 'Three a side',
   '5v5': 'Five a side',
-  pickup: `Any sides, up to ${MAX_SIDE}`,
+  pickup: `1 to ${MAX_SIDE} a side`,
 };
 
 export function FormatStep({ entry, onAnswer }: StepProps): ReactElement {
@@ -38,5 +39,13 @@ export function FormatStep({ entry, onAnswer }: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '45%', flexGrow: 1, gap: 0, minHeight: 96, justifyContent: 'center' },
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    gap: 0,
+    minHeight: 128,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

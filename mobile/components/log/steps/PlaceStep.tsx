@@ -19,15 +19,15 @@ export function PlaceStep({ entry, problems, onChange, onAnswer }: StepProps): R
           value={instant ? new Date(instant) : new Date()}
           onChange={(date) => onChange({ playedAt: date.toISOString() })}
         />
-        {entry.playedAt && (
-          <Button
-            label="Set to just now"
-            kind="link"
-            small
-            onPress={() => onChange({ playedAt: null, scoredAt: undefined })}
-          />
-        )}
       </Labelled>
+      {entry.playedAt && (
+        <Button
+          label="Set to just now"
+          kind="plain"
+          small
+          onPress={() => onChange({ playedAt: null, scoredAt: undefined })}
+        />
+      )}
       <Column gap="xs">
         <Text variant="label" tone="muted" numberOfLines={1}>
           {entry.court ? `Court: ${entry.court.name}` : 'Court'}

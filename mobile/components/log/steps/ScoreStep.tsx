@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { hasNumbers } from '@/lib/log/entry';
 import { namesOf } from '@/lib/log/people';
 import { ScorePad } from '../ScorePad';
 import { StatsGrid } from '../StatsGrid';
 import type { StepProps } from './props';
 
-export function ScoreStep({ entry, problems, onChange }: StepProps): ReactElement {
+/** `children` go under the score boxes, which stay high enough to clear the keyboard. */
+export function ScoreStep({
+  entry,
+  problems,
+  onChange,
+  children,
+}: StepProps & { children: ReactNode }): ReactElement {
   return (
     <>
       <ScorePad
@@ -17,6 +23,7 @@ export function ScoreStep({ entry, problems, onChange }: StepProps): ReactElemen
           onChange({ scores, scoredAt: entry.scoredAt ?? new Date().toISOString() })
         }
       />
+      {children}
       <StatsGrid entry={entry} problems={problems} onChange={(stats) => onChange({ stats })} />
     </>
   );

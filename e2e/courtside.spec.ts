@@ -1,0 +1,180 @@
+import { confirmGames, getHistory, getInbox } from '@pickup/core/api/games';
+import { addRunGuest, createRun, joinRun, startRun } from '@pickup/core/api/runs';
+import type { Page } from '@playwright/test';
+import { enterScore, pickCourt, row } from './support/log-game';
+import { button, expect, inspect, seen, test } from './support/test';
+
+const ACCOUNTS = ['Keeper', 'Ace', 'Blaze', 'Cruz', 'Dime', 'Echo', 'Flash'].map(
+  (name) => `Sample ${name}`,
+);
+const GUESTS = [1, 2, 3, 4, 5, 6, 7].map((number) => `Guest ${number}`);
+const SCORES = [9, 7, -8, 5, -10, -6, 3, 9, -4, 2].map((other): [number, number] =>
+  other > 0 ? [11, other] : [-other, 11],
+);
+
+const names = (page: Page, group: string) =>
+  page.getByRole('group', { name: group }).getByRole('button').allTextContents();
+const sides = async (page: Page) => [await names(page, 'Side A'), await names(page, 'Side B')];
+
+/** Counts every tap from now on. Typing the two scores makes none. */
+async function countTaps(page: Page) {
+  let taps = 0;
+  await page.exposeFunction('noteTap', () => void taps++);
+  await page.evaluate(() => addEventListener('pointerdown', (window as any).noteTap, true));
+  return () => taps;
+}
+
+test('a Saturday of ten games for fourteen people is kept offline, at a tap a game', async ({
+  world,
+  open,
+}) => {
+  const players = [];
+  for (const displayName of ACCOUNTS) players.push(await world.player({ displayName }));
+  const [keeper, ...others] = players;
+  await world.befriend(keeper, ...others);
+  await world.homeCourt();
+  const page = await open(keeper, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await button(page, 'Courtside').click();
+  await row(page, 'Choose a court').click();
+  await pickCourt(page, 'Test Court');
+  await page.waitForFunction((key) => localStorage.getItem(key), `${keeper.id}:people-friends`);
+  await page.context().setOffline(true);
+
+  await page.getByRole('radio', { name: '5v5' }).click();
+  await row(page, 'Add players').click();
+  for (const [index, guest] of GUESTS.entries()) {
+    await page.getByLabel('Friend or guest name').fill(guest);
+    await button(page, `Add “${guest}” as a guest`).click();
+    if (others[index]) await row(page, others[index].displayName).click();
+  }
+  await button(page, 'Done').click();
+  await expect(row(page, '14 players')).toBeVisible();
+  await inspect(page, 'courtside-setup');
+  await button(page, 'Pick sides').click();
+  // Two are picked by hand, and the app balances the rest in.
+  await row(page, 'Bring on Sample Keeper').click();
+  await row(page, 'Bring on Sample Flash').click();
+  await inspect(page, 'courtside-picking');
+  await button(page, 'Balance by REP').click();
+
+  const taps = await countTaps(page);
+  const records = new Map([...ACCOUNTS, ...GUESTS].map((name) => [name, [0, 0]]));
+  let satOut = 0;
+  for (const [index, score] of SCORES.entries()) {
+    await expect(page.getByRole('heading', { name: `Game ${index + 1} · 5v5` })).toBeVisible();
+    const before = taps();
+    if (index === 3) await page.getByRole('radio', { name: 'Both' }).click();
+    if (index === 5) {
+      await enterScore(page, [1, 11]);
+      await button(page, 'Save game 6').click();
+      await button(page, 'Undo').click();
+      await expect(page.getByLabel('Side A score')).toHaveValue('1');
+    }
+    const playing = await sides(page);
+    const won = score[0] > score[1] ? 0 : 1;
+    playing.forEach((side, team) =>
+      side.forEach((name) => records.get(name)![team === won ? 0 : 1]++),
+    );
+    if (!playing.flat().includes('Sample Keeper')) satOut++;
+    const waiting = (await names(page, 'Got next')).map((text) => text.slice(1));
+    await enterScore(page, score);
+    await button(page, `Save game ${index + 1}`).click();
+    await expect(page.getByTestId('last-game')).toContainText(
+      `Game ${index + 1}: ${score.join('–')}`,
+    );
+    expect(taps() - before).toBe({ 3: 2, 5: 3 }[index] ?? 1);
+    const next = await sides(page);
+    expect(next[won]).toEqual(playing[won]);
+    expect(next[1 - won].slice(0, 4)).toEqual(waiting);
+  }
+  expect(satOut).toBeGreaterThan(0);
+  await inspect(page, 'courtside-playing');
+
+  // A restart with the server out of reach: only the app's own files load.
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.context().setOffline(false);
+  await page.goto('/app/');
+  await expect(page.getByTestId('pending-sync')).toContainText('10 games');
+  await row(page, 'Resume courtside').click();
+  await button(page, 'Finish').click();
+  await expect(page.getByTestId('day-row')).toHaveCount(14);
+  for (const [name, record] of records)
+    await expect(page.getByTestId('day-row').filter({ hasText: name })).toContainText(
+      record.join('–'),
+    );
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByTestId('day-row')).toHaveCount(14);
+  await expect(page.getByTestId('pending-sync')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Send card to Guest/ })).toHaveCount(7);
+  await inspect(page, 'courtside-table');
+  await button(page, 'Share confirm link').click();
+  await expect(seen(page, /^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `${world.url}/app/inbox`,
+  );
+  await button(page, 'Share as image').click();
+  await inspect(page, 'courtside-share');
+  const [picture] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share image').click(),
+  ]);
+  expect(picture.suggestedFilename()).toBe('pickup-day.png');
+
+  for (const player of others) {
+    const games = (await player.call(getInbox)).items;
+    if (games.length > 0) await player.call(confirmGames, { body: { games } });
+  }
+  const { items } = await keeper.call(getHistory, { params: { id: keeper.id } });
+  expect(
+    items.map(({ status, teamAScore, teamBScore }) => [status, teamAScore, teamBScore]).reverse(),
+  ).toEqual(SCORES.map((score) => ['confirmed', ...score]));
+  for (const player of players) {
+    const { wins, losses } = await player.me();
+    expect([wins, losses], player.displayName).toEqual(records.get(player.displayName));
+  }
+  expect(await world.ledgerFaults()).toEqual([]);
+});
+
+test("a run's members need not be friends, and people can leave between games", async ({
+  world,
+  open,
+}) => {
+  const [host, member] = [
+    await world.player({ displayName: 'Sample Host' }),
+    await world.player({ displayName: 'Sample Member' }),
+  ];
+  const startsAt = new Date(Date.now() + 10 * 60_000).toISOString();
+  const body = { courtId: await world.homeCourt(), startsAt, format: '1v1', capacity: 4 } as const;
+  const params = { id: (await host.call(createRun, { body })).id };
+  await member.call(joinRun, { params });
+  await host.call(addRunGuest, { params, body: { name: 'Sample Guest' } });
+  await host.call(startRun, { params });
+
+  const page = await open(host, `/courtside?runId=${params.id}`);
+  await button(page, 'Pick sides').click();
+  await button(page, 'Fill from line').click();
+  await enterScore(page, [5, 11]);
+  await button(page, 'Save game 1').click();
+  await expect.poll(() => sides(page)).toEqual([['Sample Guest'], ['Sample Member']]);
+  await button(page, 'Who is here').click();
+  await row(page, 'Sample Guest').click();
+  await button(page, 'Done').click();
+  await expect.poll(() => sides(page)).toEqual([['Sample Host'], ['Sample Member']]);
+
+  // With signal the last game still waits, so that it can be undone, until the day is finished.
+  await expect(button(page, 'Undo')).toBeVisible();
+  expect((await member.call(getInbox)).items).toEqual([]);
+  await button(page, 'Finish').click();
+  await expect
+    .poll(async () => (await member.call(getInbox)).items)
+    .toMatchObject([{ runId: params.id, teamBScore: 11 }]);
+  await button(page, 'Close the day').click();
+  await button(page, 'Close and clear').click();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await expect(row(page, 'See the day')).toHaveCount(0);
+});
