@@ -36,8 +36,11 @@ export default defineConfig(
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
-      // Metro loads images and fonts through require.
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+      // Metro loads images and fonts through require, and the watch library cannot be imported early.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|ttf)$', 'watch-connectivity'] },
+      ],
     },
   },
   {

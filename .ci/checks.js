@@ -27,6 +27,17 @@ step('Bundles for iOS and Android', 'npx', ['expo', 'export', ...platforms, ...b
   env: EXPO_ENV,
 });
 
+// Kept out of the project's own packages: it is large, and its install script downloads a binary.
+const swiftParser = ['tree-sitter@0.22.4', 'tree-sitter-swift@0.7.1'];
+step('Installing a Swift parser', 'npm', [
+  'install',
+  '--prefix',
+  '.cache/swift',
+  '--ignore-scripts',
+  '--no-save',
+  ...swiftParser,
+]);
+
 const COURTS_DIR = path.resolve(ROOT, '../shared/courts');
 const realData = existsSync(COURTS_DIR);
 if (!realData)

@@ -1,3 +1,16 @@
-export function FitnessSetting(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { Toggle } from '@/components/ui/Choice';
+import { recordsWorkouts } from '@/lib/live/store';
+import { showError } from '@/lib/toast';
+
+/** Apple does not reveal whether Health access was granted, so this never claims that it was. */
+export function FitnessSetting(): ReactElement {
+  return (
+    <Toggle
+      label="Record workouts"
+      hint="Heart rate and energy while you score on Apple Watch, which asks for Health access. Only you see them."
+      value={recordsWorkouts.useValue() ?? false}
+      onChange={(value) => void recordsWorkouts.update(() => value).catch(showError)}
+    />
+  );
 }

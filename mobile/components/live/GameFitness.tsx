@@ -1,5 +1,27 @@
 import type { Game } from '@pickup/core/api/games';
+import { getWorkout } from '@pickup/core/api/live';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Stat } from '@/components/ui/Figures';
+import { Inline } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { useRead } from '@/lib/api/hooks';
+import { useMyId } from '@/lib/session';
 
-export function GameFitness(_props: { game: Game }): null {
-  return null;
+const whole = (value?: number): number | null => (value === undefined ? null : Math.round(value));
+
+export function GameFitness({ game: { id, loggedBy } }: { game: Game }): ReactElement | null {
+  const workout = useRead(getWorkout, { params: { id } }, { enabled: loggedBy === useMyId() }).data
+    ?.workout;
+  if (!workout) return null;
+  return (
+    <Section title="Workout · only you see this">
+      <Card>
+        <Inline>
+          <Stat label="Average BPM" value={whole(workout.heartRate)} />
+          <Stat label="Active kcal" value={whole(workout.energy)} />
+        </Inline>
+      </Card>
+    </Section>
+  );
 }

@@ -1,0 +1,33 @@
+import { endLiveScore } from '@pickup/core/api/live';
+import { call } from '../api/client';
+import { savedDay } from '../courtside/store';
+import type { Entry } from '../log/entry';
+import { reportUnexpected } from '../toast';
+import { closeLive, type LiveGame } from './store';
+
+/** Puts a score on the courtside card that it was started from. False if that day is gone. */
+async function returnToCourtside({ id, scores, stats, source }: Entry): Promise<boolean> {
+  const day = await savedDay.read();
+  if (day?.card.id !== id) return day?.games.some((game) => game.id === id) ?? false;
+  const card = { id, scores, stats, source };
+  await savedDay.update((current) => current && { ...current, card });
+  return true;
+}
+
+export async function dropLive(gameId: string): Promise<void> {
+  await closeLive(gameId);
+  // With no signal, the server drops the running score by itself.
+  call(endLiveScore, { params: { id: gameId } }).catch(reportUnexpected);
+}
+
+/** Hands a finished game on, and lets go of it only once it is on disk there. Says where it went. */
+export async function finishLive(
+  { origin }: LiveGame,
+  scored: Entry,
+  keep: (entry: Entry) => Promise<void>,
+): Promise<LiveGame['origin']> {
+  const returned = origin === 'courtside' && (await returnToCourtside(scored));
+  if (!returned) await keep(scored);
+  await dropLive(scored.id);
+  return returned ? 'courtside' : 'log';
+}

@@ -1,0 +1,65 @@
+import { saveWorkout, shareLiveScore } from '@pickup/core/api/live';
+import type { Workout } from '@pickup/core/api/watch';
+import { tally } from '@pickup/core/rules/live-game';
+import { useEffect } from 'react';
+import { refresh } from '../api/cache';
+import { call } from '../api/client';
+import { ApiError } from '../api/error';
+import { useIsOffline } from '../connection';
+import { savedDay } from '../courtside/store';
+import { linesOf } from '../log/entry';
+import { useIsQueueLoaded, useQueue } from '../queue/store';
+import { reportUnexpected } from '../toast';
+import { savedLive } from './store';
+
+/** Sends the newest game's whole score on each change, so a lost call is mended by the next. */
+export function useScoreSharing(): void {
+  const game = savedLive.useValue()?.games[0];
+  const offline = useIsOffline();
+  useEffect(() => {
+    if (!game || offline) return;
+    const { entry, taps } = game;
+    const { A: teamAScore, B: teamBScore } = tally(taps).scores;
+    const body = {
+      teamAScore,
+      teamBScore,
+      sequence: taps.length,
+      players: linesOf(entry),
+      runId: entry.runId,
+    };
+    call(shareLiveScore, { params: { id: entry.id }, body }).catch(reportUnexpected);
+  }, [game, offline]);
+}
+
+async function upload(id: string, workout: Workout): Promise<void> {
+  try {
+    await call(saveWorkout, { params: { id }, body: workout });
+    void refresh(saveWorkout.topics);
+  } catch (error) {
+    // A refusal means that its game was discarded, so there is nothing to keep it for.
+    if (!(error instanceof ApiError && error.isRefusal)) throw error;
+  }
+  await savedLive.update((live) => {
+    const { [id]: _sent, ...workouts } = live.workouts;
+    return { ...live, workouts };
+  });
+}
+
+/** A workout follows its game, once that is no longer anywhere on the phone. */
+export function useWorkoutUploads(): void {
+  const live = savedLive.useValue();
+  const day = savedDay.useValue();
+  const queue = useQueue();
+  const isLoaded = useIsQueueLoaded() && day !== undefined;
+  const offline = useIsOffline();
+  const waiting = [
+    day?.card.id,
+    ...queue.map(({ input }) => input.id),
+    ...(live?.games.map(({ entry }) => entry.id) ?? []),
+  ];
+  const [id, workout] =
+    Object.entries(live?.workouts ?? {}).find(([gameId]) => !waiting.includes(gameId)) ?? [];
+  useEffect(() => {
+    if (id && workout && isLoaded && !offline) upload(id, workout).catch(reportUnexpected);
+  }, [id, workout, isLoaded, offline]);
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { watchLink } from '../device/watch';
+import { sideLabel } from './labels';
+import { useMyId } from '../session';
+import { showError } from '../toast';
+import { receiveFromWatch } from './from-watch';
+import { recordsWorkouts, savedLive, teamIn } from './store';
+
+/** Keeps the watch told of the newest live game, and takes in its taps. */
+export function useWatch(): void {
+  const [link] = useState(watchLink);
+  const userId = useMyId();
+  const live = savedLive.useValue();
+  const recordWorkout = recordsWorkouts.useValue();
+
+  const tell = useEffectEvent(() => {
+    if (!live || recordWorkout === undefined) return;
+    const [newest] = live.games;
+    const game = newest && {
+      gameId: newest.entry.id,
+      labelA: sideLabel(newest.entry, 'A'),
+      labelB: sideLabel(newest.entry, 'B'),
+      myTeam: teamIn(newest.entry, userId),
+      taps: newest.taps,
+    };
+    link?.send({ game, stored: live.closed, recordWorkout });
+  });
+  useEffect(() => tell(), [live, recordWorkout]);
+
+  useEffect(
+    () =>
+      link?.listen(
+        (payload) => void receiveFromWatch(userId, payload).catch(showError),
+        () => tell(),
+      ),
+    [link, userId],
+  );
+}
