@@ -7,6 +7,7 @@ import {
   removeCourtPhoto,
 } from '@pickup/core/api/court-pages';
 import { getReviewQueue, requestCourt } from '@pickup/core/api/court-review';
+import { reportTimeZone } from '@pickup/core/api/players';
 import { createRun, getRun, joinRun } from '@pickup/core/api/runs';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { expect, test } from 'vitest';
@@ -50,8 +51,10 @@ test('the leaderboard goes by rated wins, then REP, and honours opting out and b
   expect(await board(b)).toEqual(['1 C 1', '2 B 1', '3 D 0']);
 });
 
-test("a court's habits show from its fifth player, in the court's own time", async () => {
+test("a court's habits show from its fifth player, in the time that most of them keep", async () => {
   const [a, b, c, d, e] = await world.friends(5);
+  for (const local of [b, c, d])
+    await local.call(reportTimeZone, { body: { timeZone: 'America/New_York' } });
   const { courtId, params } = await newCourt();
   const read = async () => (await a.call(getCourtActivity, { params })).activity;
   // In New York: Saturday 19:00 in winter and in summer, then the small hours after a Sunday.

@@ -13,13 +13,11 @@ interface Row extends Pick<CourtActivity, 'players' | 'usualFormat'> {
   timeZone: string;
 }
 
-// Far from any town a court has no zone of its own, so it takes that of most of its players.
+// A court's clock is taken to be the one that most of its players keep.
 const ACTIVITY = `WITH recent AS (
     SELECT id, played_at, format FROM games WHERE court_id = ${LIVE_COURT('$1')} AND status = 'confirmed'
     ORDER BY played_at DESC LIMIT ${ACTIVITY_GAMES})
-  SELECT count(*) AS players,
-    coalesce((SELECT time_zone FROM courts WHERE id = ${LIVE_COURT('$1')}),
-      mode() WITHIN GROUP (ORDER BY time_zone)) AS "timeZone",
+  SELECT count(*) AS players, mode() WITHIN GROUP (ORDER BY time_zone) AS "timeZone",
     percentile_disc(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (ORDER BY rep) AS quartiles,
     (SELECT json_agg(date_part('epoch', played_at) * 1000) FROM recent) AS "playedAt",
     (SELECT mode() WITHIN GROUP (ORDER BY format) FROM recent) AS "usualFormat"
