@@ -160,6 +160,7 @@ test("reads OpenStreetMap's tags", async () => {
     mapped('n3', { leisure: 'stadium' }),
     mapped('n4', { sport: undefined }),
     mapped('n5', { access: 'no' }),
+    { ...feature(45.75, 4.85, { barrier: 'gate' }), id: 'n6' },
   );
   expect(await read(file)).toMatchObject([
     {
@@ -175,6 +176,7 @@ test("reads OpenStreetMap's tags", async () => {
     'record 3: a stadium, shop or club',
     'record 4: not basketball',
     'record 5: private',
+    'record 6: not basketball',
   ]);
 });
 

@@ -13,6 +13,7 @@ const SPORT_HEADING = /^(sports?|sportart|deportes?)$/;
 const KIND_HEADING =
   /sport|activi|disciplin|typ|tipo|categor|kategor|facilit|amenit|feature|art$|^use/;
 const FLAG_HEADING = /^(has)?basketball(courts?)?$/;
+const OSM_ID = /^([nwra]|node\/|way\/|relation\/)\d+$/;
 
 /** Learns from a file's rows whether it mixes sports, and then tells which rows are basketball. */
 export class Sports {
@@ -22,6 +23,8 @@ export class Sports {
   private readonly notSports: Set<string>;
   private readonly named: string[];
   private isMixed = false;
+  /** Whether the file holds OpenStreetMap's own tags. */
+  private isMapped = false;
 
   constructor(private readonly options: ImportOptions) {
     this.named = headingsFor('sport', options);
@@ -35,6 +38,8 @@ export class Sports {
   };
 
   learn({ fields }: Row): void {
+    this.isMapped ||=
+      fields.has('leisure') || fields.has('osmid') || OSM_ID.test(fields.get('featureid') ?? '');
     for (const [heading, value] of fields) {
       if (FLAG_HEADING.test(heading)) this.flags.add(heading);
       if (!KIND_HEADING.test(heading) || this.notSports.has(heading)) continue;
@@ -52,8 +57,7 @@ export class Sports {
       );
     }
     // OpenStreetMap has one word for the sport, and a thing without it is not a court.
-    const isMapped = row.fields.has('leisure') || row.fields.has('osmid');
-    if (isMapped && this.columns.has('sport') && this.options.sportValue === undefined) {
+    if (this.isMapped && this.columns.has('sport') && this.options.sportValue === undefined) {
       return /basketball/i.test(row.fields.get('sport') ?? '');
     }
     if (valuesOf(row, [...this.columns]).some(this.namesBasketball)) return true;
