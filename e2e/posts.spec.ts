@@ -32,6 +32,7 @@ test('acceptance check 10: a story is gone for others after 24 h, also by id and
 
   const page = await open(b);
   await expect(button(page, 'New story by Sample Ace')).toBeVisible();
+  await inspect(page, 'feed');
   await button(page, 'New story by Sample Ace').click();
   const photo = page.getByRole('img', { name: 'Photo by Sample Ace' });
   await expect(photo).toHaveJSProperty('naturalWidth', 1440);
@@ -86,10 +87,7 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   await button(page, 'Saved posts').click();
   await expect(page.getByRole('heading', { name: 'Saved' })).toBeVisible();
   await button(page, 'Comments, 0').click();
-  await page.getByRole('textbox', { name: 'Comment' }).fill('You travelled');
-  await button(page, 'Send comment').click();
-  await expect(page.getByTestId('comment')).toContainText('You travelled');
-  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
+  await expect(seen(page, 'No comments yet')).toBeVisible();
   await inspect(page, 'post');
   await button(page, 'More about this post').click();
   await inspect(page, 'post-menu');
@@ -98,6 +96,10 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   await inspect(page, 'report');
   await button(page, 'Send report').click();
   await expect(dialog(page)).toHaveCount(0);
+  await page.getByRole('textbox', { name: 'Comment' }).fill('You travelled');
+  await button(page, 'Send comment').click();
+  await expect(page.getByTestId('comment')).toContainText('You travelled');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
 
   const staff = await open(await world.staff(), '/staff/reports');
   await expect(staff.getByTestId('report')).toContainText(/Sample Ace.*Game point.*Spam/);
@@ -176,7 +178,6 @@ test('Home starts empty, then folds a day’s games, and keeps its feed offline'
   await toggle(home, 'Like, 0').click();
   await expect(seen(home, /^No connection/)).toBeVisible();
   await expect(toggle(home, 'Like, 0')).not.toBeChecked();
-  await inspect(home, 'feed');
 
   await home.context().setOffline(false);
   await home.goto(`/app/player/${rival.id}`);
