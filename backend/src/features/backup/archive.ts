@@ -51,7 +51,8 @@ async function unpack(file: string, folder: string): Promise<number> {
   try {
     const filter = (_: string, entry: object): boolean =>
       'type' in entry && (entry.type === 'File' || entry.type === 'Directory');
-    await tar.extract({ file, cwd: folder, strict: true, preserveOwner: false, filter });
+    // Synchronous, so that nothing is still being written when a broken file's folder is removed.
+    tar.extract({ file, cwd: folder, sync: true, strict: true, preserveOwner: false, filter });
     return manifestSchema.parse(JSON.parse(await readFile(path.join(folder, MANIFEST), 'utf8')))
       .schemaVersion;
   } catch (error) {
