@@ -108,6 +108,8 @@ test('a Saturday of ten games for fourteen people is kept offline, at a tap a ga
 
   await page.unrouteAll();
   await page.reload();
+  const logged = async () => (await keeper.call(getHistory, { params: { id: keeper.id } })).items;
+  await expect.poll(logged).toHaveLength(10);
   await expect(page.getByTestId('day-row')).toHaveCount(14);
   await expect(page.getByTestId('pending-sync')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /^Send card to Guest/ })).toHaveCount(7);
@@ -129,7 +131,7 @@ test('a Saturday of ten games for fourteen people is kept offline, at a tap a ga
     const games = (await player.call(getInbox)).items;
     if (games.length > 0) await player.call(confirmGames, { body: { games } });
   }
-  const { items } = await keeper.call(getHistory, { params: { id: keeper.id } });
+  const items = await logged();
   expect(
     items.map(({ status, teamAScore, teamBScore }) => [status, teamAScore, teamBScore]).reverse(),
   ).toEqual(SCORES.map((score) => ['confirmed', ...score]));

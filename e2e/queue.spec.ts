@@ -3,7 +3,7 @@ import { getGame, getHistory } from '@pickup/core/api/games';
 import type { Page } from '@playwright/test';
 import { forgetCaller } from '../backend/src/features/auth/sign-ins';
 import { PASSWORD, type TestPlayer, type World } from '../backend/test/support/world';
-import { enterScore, fillGame, row } from './support/log-game';
+import { enterScore, fillGame, pickCourt, row } from './support/log-game';
 import { button, expect, inspect, seen, test } from './support/test';
 
 const NAMES = ['Sample Ace', 'Sample Blaze'];
@@ -15,17 +15,19 @@ const history = async (player: TestPlayer) =>
 const queued = (page: Page) => page.getByTestId('queued-game');
 
 /** Sees the court and the friends once with signal, as any player has, then loses the signal. */
-async function loseSignal(page: Page, world: World, me: TestPlayer) {
+async function withNoSignal(world: World, open: (player: TestPlayer) => Promise<Page>) {
+  const [a, b] = await world.friends(NAMES);
+  const page = await open(a);
   await world.homeCourt();
   await button(page, 'Log Game').last().click();
   await row(page, '1v1').click();
-  await page.getByRole('textbox', { name: 'Search courts' }).fill('Test Court');
-  await row(page, 'Test Court').first().click();
-  await page.waitForFunction((key) => localStorage.getItem(key), `${me.id}:people-friends`);
+  await pickCourt(page, 'Test Court');
+  await page.waitForFunction((key) => localStorage.getItem(key), `${a.id}:people-friends`);
   await button(page, 'Close Log Game').click();
   await page.context().setOffline(true);
   await expect(seen(page, 'Offline', { exact: true })).toBeVisible();
   await button(page, 'Log Game').last().click();
+  return { a, b, page };
 }
 
 /** From the first step: a batch of 21–0, 21–1 and so on, starting at `from`. */
@@ -52,9 +54,7 @@ test('acceptance check 11: a game logged in airplane mode syncs and its badge cl
   world,
   open,
 }) => {
-  const [a, b] = await world.friends(NAMES);
-  const page = await open(a);
-  await loseSignal(page, world, a);
+  const { b, page } = await withNoSignal(world, open);
   await submitGames(page, 1);
   await expect(queued(page)).toContainText('Pending sync');
   await inspect(page, 'queue-saved');
@@ -79,9 +79,7 @@ test('twelve games logged offline arrive once each, through a lost reply', async
   world,
   open,
 }) => {
-  const [a, b] = await world.friends(NAMES);
-  const page = await open(a);
-  await loseSignal(page, world, a);
+  const { a, b, page } = await withNoSignal(world, open);
   await submitGames(page, 10);
   await button(page, 'Log another').click();
   await submitGames(page, 2, 10);
@@ -151,9 +149,7 @@ test('a queue outlasts an expired sign-in, and is never sent as someone else', a
   world,
   open,
 }) => {
-  const [a, b] = await world.friends(NAMES);
-  const page = await open(a);
-  await loseSignal(page, world, a);
+  const { a, b, page } = await withNoSignal(world, open);
   await submitGames(page, 3);
   await world.db.run('DELETE FROM sign_ins WHERE user_id = $1', [a.id]);
   await forgetCaller(world.db, a.id);
@@ -174,9 +170,7 @@ test('a game that both players logged is asked about, and a rejected one is fixe
   world,
   open,
 }) => {
-  const [a, b] = await world.friends(NAMES);
-  const page = await open(a);
-  await loseSignal(page, world, a);
+  const { a, b, page } = await withNoSignal(world, open);
   // On a fixed past date, so that no midnight can fall between the two loggers.
   await fillGame(page, GAME);
   await button(page, 'Just now').click();

@@ -18,9 +18,7 @@ export function row(page: Page | Locator, start: string) {
 export async function pickCourt(page: Page, court: string) {
   await page.getByRole('textbox', { name: 'Search courts' }).fill(court);
   // The suggestions give way to the results once typing has paused.
-  await expect(page.getByRole('heading', { name: /^(Recent|Nearby|You are here)$/ })).toHaveCount(
-    0,
-  );
+  await expect(page.getByRole('heading', { name: 'Matches' })).toBeVisible();
   await row(page, court).first().click();
 }
 

@@ -64,7 +64,12 @@ function Results({
     ...matching(known, q, ({ name, address = '' }) => `${name} ${address}`).slice(0, OTHER_ROWS),
     ...(fromServer?.map(courtRef) ?? []),
   ]);
-  if (courts.length > 0) return <CourtRows courts={courts} {...rows} />;
+  if (courts.length > 0)
+    return (
+      <Section title="Matches">
+        <CourtRows courts={courts} {...rows} />
+      </Section>
+    );
   if (offline)
     return (
       <Empty

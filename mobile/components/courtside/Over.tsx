@@ -59,15 +59,17 @@ export function Over({ day }: { day: Day }): ReactElement {
     <Screen
       title="The day’s table"
       footer={
-        <Inline>
-          <Button
-            label="Keep playing"
-            kind="plain"
-            grow
-            onPress={() => changeDay((now) => ({ ...now, phase: 'playing' }))}
-          />
-          <Button label="Close the day" grow onPress={() => setSheet('close')} />
-        </Inline>
+        hasGames && (
+          <Inline>
+            <Button
+              label="Confirm link"
+              aria-label="Share confirm link"
+              kind="plain"
+              onPress={shareInboxLink}
+            />
+            <Button label="Share as image" grow onPress={() => setSheet('share')} />
+          </Inline>
+        )
       }
     >
       <PendingSync />
@@ -76,18 +78,6 @@ export function Over({ day }: { day: Day }): ReactElement {
           <Card kind="hero">
             <DayTable day={day} />
           </Card>
-          <Button
-            label="Share as image"
-            icon="image-outline"
-            kind="secondary"
-            onPress={() => setSheet('share')}
-          />
-          <Button
-            label="Share confirm link"
-            icon="chatbubbles-outline"
-            kind="secondary"
-            onPress={shareInboxLink}
-          />
           <Notice>
             These are the scores as you kept them. A game moves REP once it is confirmed, so post
             the link in the group chat.
@@ -97,6 +87,15 @@ export function Over({ day }: { day: Day }): ReactElement {
       ) : (
         <Empty title="No games yet" hint="Save a game and everyone’s record shows here." />
       )}
+      <Inline>
+        <Button
+          label="Keep playing"
+          kind="plain"
+          grow
+          onPress={() => changeDay((now) => ({ ...now, phase: 'playing' }))}
+        />
+        <Button label="Close the day" kind="plain" grow onPress={() => setSheet('close')} />
+      </Inline>
       {sheet === 'share' && (
         <ShareImageSheet fileName="pickup-day" onClose={hide}>
           <DayTable day={day} />

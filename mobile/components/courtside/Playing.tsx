@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ScoreLiveButton } from '@/components/live/ScoreLiveButton';
 import { PendingSync } from '@/components/log/PendingSync';
 import { ScorePad } from '@/components/log/ScorePad';
 import { StatsGrid } from '@/components/log/StatsGrid';
@@ -73,6 +74,7 @@ export function Playing({ day }: { day: Day }): ReactElement {
       />
       <Sides day={day} />
       <WhoStays day={day} />
+      <ScoreLiveButton entry={entry} origin="courtside" />
       <StatsGrid entry={entry} problems={problems} onChange={(stats) => changeCard({ stats })} />
       <PendingSync />
       {isListing && <RosterSheet day={day} onClose={() => setListing(false)} />}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScoreLiveButton } from '@/components/live/ScoreLiveButton';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -117,7 +118,12 @@ export function LogForm(props: Props): ReactElement {
       {step === 'sides' && (
         <SidesStep {...stepProps} extras={draft.extras} accountsFixed={props.accountsFixed} />
       )}
-      {step === 'score' && <ScoreStep {...stepProps}>{answers}</ScoreStep>}
+      {step === 'score' && (
+        <ScoreStep {...stepProps}>
+          {answers}
+          {kind === 'new' && <ScoreLiveButton entry={entry} origin="log" />}
+        </ScoreStep>
+      )}
       {step === 'review' && <ReviewStep draft={draft} kind={kind} onChange={onChange} />}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { type Entry, newEntry } from '../log/entry';
 import { distinct } from '../log/matches';
 import type { Person } from '../log/people';
 
-type Scorecard = Pick<Entry, 'id' | 'scores' | 'stats'>;
+type Scorecard = Pick<Entry, 'id' | 'scores' | 'stats' | 'source'>;
 
 /** A day of games at one court. Every function here returns a new one. */
 export interface Day {
@@ -98,7 +98,7 @@ export function beforeLastGame(day: Day): Day {
     ...day,
     size: Math.max(day.size, A.length, B.length),
     lineup: rules.withPresent(day.last.lineup, present),
-    card: { id: randomUUID(), scores: game.scores, stats: game.stats },
+    card: { id: game.id, scores: game.scores, stats: game.stats, source: game.source },
     games: day.games.slice(0, -1),
     last: undefined,
   };

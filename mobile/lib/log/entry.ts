@@ -147,11 +147,13 @@ export function entryOf(game: Game): Entry {
   return entry;
 }
 
-/** "Ace v Blaze", or "Ace +2 v Blaze +2". */
-export function matchupLabel({ sides }: Pick<Entry, 'sides'>): string {
-  return TEAMS.map((team) => {
-    const [first, ...rest] = sides[team];
-    const name = first?.displayName ?? `Side ${team}`;
-    return rest.length > 0 ? `${name} +${rest.length}` : name;
-  }).join(' v ');
+/** "Ace", or "Ace +2". */
+export function sideLabel({ sides }: Pick<Entry, 'sides'>, team: Team): string {
+  const [first, ...rest] = sides[team];
+  const name = first?.displayName ?? `Side ${team}`;
+  return rest.length > 0 ? `${name} +${rest.length}` : name;
+}
+
+export function matchupLabel(entry: Pick<Entry, 'sides'>): string {
+  return TEAMS.map((team) => sideLabel(entry, team)).join(' v ');
 }
