@@ -1,4 +1,9 @@
-import { declineChallenge, sendChallenge, sendMessage } from '@pickup/core/api/challenges';
+import {
+  declineChallenge,
+  getMessages,
+  sendChallenge,
+  sendMessage,
+} from '@pickup/core/api/challenges';
 import { getCourt } from '@pickup/core/api/courts';
 import { getCrowns, getThrone } from '@pickup/core/api/kings';
 import { getReceipt } from '@pickup/core/api/ledger';
@@ -246,6 +251,7 @@ describe('a crown goes vacant', () => {
     expect(report).toMatchObject({ excerpt: 'A threat', owner: { id: king.id } });
     await staff.call(resolveReport, { params: { id: report.id }, body: { verdict: 'ban' } });
     expect([await kingOf(b, courtId), await statusOf(b, open)]).toEqual([null, 'expired']);
+    expect((await b.call(getMessages, { params })).items).toEqual([]);
   });
 
   test('when its king deletes the account, who cannot be crowned again', async () => {

@@ -28,7 +28,10 @@ export async function listMessages(
   const [before] = readCursor(cursor, seqCursor) ?? [Number.MAX_SAFE_INTEGER];
   await requireThread(sql, userId, challengeId);
   const rows = await sql.rows<Message & { seq: number }>(
-    `SELECT seq, ${COLUMNS} FROM challenge_messages WHERE challenge_id = $1 AND seq < $2 ORDER BY seq DESC LIMIT $3`,
+    `SELECT seq, ${COLUMNS} FROM challenge_messages WHERE challenge_id = $1 AND seq < $2
+       AND author_id <> ALL (ARRAY(SELECT u.id FROM challenges c JOIN users u ON u.id IN (c.from_id, c.to_id)
+                                   WHERE c.id = $1 AND u.banned_at IS NOT NULL))
+     ORDER BY seq DESC LIMIT $3`,
     [challengeId, before, limit + 1],
   );
   return toPage(
