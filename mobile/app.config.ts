@@ -119,6 +119,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['@bacons/apple-targets', { root: '../watch' }],
   ],
 };
 
