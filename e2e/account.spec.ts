@@ -7,7 +7,10 @@ import { PASSWORD } from '../backend/test/support/world';
 import { setUpProfile, signIn } from './support/sign-up';
 import { test as base, button, expect, inspect, seen } from './support/test';
 
-const test = base.extend<{ providers: Providers; mailbox: Awaited<ReturnType<typeof startMailbox>> }>({
+const test = base.extend<{
+  providers: Providers;
+  mailbox: Awaited<ReturnType<typeof startMailbox>>;
+}>({
   providers: async ({ browserName: _ }, use) => {
     const providers = await startProviders();
     await use(providers);
@@ -22,7 +25,8 @@ const test = base.extend<{ providers: Providers; mailbox: Awaited<ReturnType<typ
 });
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const inSheet = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const inSheet = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 async function continueWith(page: Page, provider: string, choice = 'Allow') {
   const [popup] = await Promise.all([
@@ -57,7 +61,11 @@ test('Apple and Google sign in through their own pages', async ({ open, provider
   await expect(button(page, 'Change password')).toHaveCount(0);
 });
 
-test('a player resets a password, changes settings, and signs out with no signal', async ({ world, open, mailbox }) => {
+test('a player resets a password, changes settings, and signs out with no signal', async ({
+  world,
+  open,
+  mailbox,
+}) => {
   const player = await world.player({ displayName: 'Sample Ace' });
   const page = await open(null, '/settings');
   await signIn(page, player.email, 'nope');
@@ -77,7 +85,9 @@ test('a player resets a password, changes settings, and signs out with no signal
 
   await button(page, 'Notifications').click();
   await page.getByRole('switch', { name: 'Runs' }).click();
-  await expect.poll(() => world.db.rows(`SELECT FROM users WHERE muted_groups = '{runs}'`)).toHaveLength(1);
+  await expect
+    .poll(() => world.db.rows(`SELECT FROM users WHERE muted_groups = '{runs}'`))
+    .toHaveLength(1);
   await inspect(page, 'settings-notifications');
   await button(page, 'Back').click();
 
@@ -107,11 +117,17 @@ test('a player resets a password, changes settings, and signs out with no signal
   await expect(page).toHaveURL(/\/app\/?$/);
 });
 
-test('an account is downloaded and deleted in the app, and another from the public page', async ({ world, open }) => {
+test('an account is downloaded and deleted in the app, and another from the public page', async ({
+  world,
+  open,
+}) => {
   const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
   await world.beat(a, b);
   const page = await open(b, '/settings/delete');
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /Download my data/).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, /Download my data/).click(),
+  ]);
   const data = JSON.parse(await readFile(await download.path(), 'utf8'));
   expect(data.account.profile).toMatchObject({ email: b.email, rep: 984 });
 
@@ -139,4 +155,34 @@ test('an account is downloaded and deleted in the app, and another from the publ
   await page.getByRole('button').click();
   await expect(page.getByRole('heading')).toHaveText('Your account is deleted');
   expect((await a.attempt(getSettings)).status).toBe(401);
+});
+
+test('views are counted on leaving the app, and a screen that crashes leads Home', async ({
+  world,
+  page,
+}) => {
+  const { token, id } = await world.player();
+  const session = JSON.stringify({ token, userId: id, hasProfile: true });
+  // Not through `open`, which fails a test on the console error that a crash is meant to log.
+  await page.addInitScript((value) => localStorage.setItem('session', value), session);
+  await page.goto(`${world.url}/app/`);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('cache')))
+    .toContain('countUsage');
+  const setVisibility = (value: string) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await setVisibility('hidden');
+  await expect
+    .poll(() => world.db.rows('SELECT area, views FROM usage_counts'))
+    .toEqual([{ area: 'home', views: 1 }]);
+
+  await page.route(`${world.url}/me/settings`, (route) => route.fulfill({ json: {} }));
+  await page.goto(`${world.url}/app/settings/notifications`);
+  await expect(seen(page, 'This screen crashed')).toBeVisible();
+  await inspect(page, 'crash');
+  await button(page, 'Go Home').click();
+  await expect(button(page, /Log Game/).first()).toBeVisible();
 });

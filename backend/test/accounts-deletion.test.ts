@@ -90,6 +90,7 @@ async function liveAFullLife() {
 
   const courtId = await newCourt(world);
   const win = await world.beat(me, rival, { courtId });
+  await did(me, 'PUT', `/games/${win.id}/workout`, { heartRate: 151, energy: 320 });
   await claimGuest(friend, rival, me, 'Zebulon');
   for (const [logger, disputer] of [
     [friend, me],
@@ -165,6 +166,7 @@ it('hands over, and then erases, all that a player has left anywhere', async () 
     'Zebulon again',
     'Zebulon approves',
     'Sample Yard',
+    '"heartRate":151',
   ])
     expect(download).toContain(own);
   expect(download).not.toMatch(new RegExp(`${friend.email}|\\$2[aby]\\$`));
@@ -179,6 +181,7 @@ it('hands over, and then erases, all that a player has left anywhere', async () 
   await closed;
   expect((await me.attempt(getMe)).status).toBe(401);
   expect(await tablesHolding(TRACE)).toEqual([]);
+  expect(await world.db.rows('SELECT * FROM workouts')).toEqual([]);
   expect(await filesIn('mail')).toEqual([]);
   expect(
     (await filesIn('media')).map((file) => theirs.mediaUrl.includes(path.basename(file))),
