@@ -102,6 +102,14 @@ test.each([
   for (const court of items) expect(distanceM(court, place!)).toBeLessThanOrEqual(NEAR_CITY_M);
 });
 
+test("a court's name is not taken for a town that was once called so", async () => {
+  await insertCourt(world.db, { name: 'Central Park', lat: 40.78, lng: -73.97 });
+  expect(await search('central park')).toMatchObject({
+    items: [{ name: 'Central Park' }],
+    place: null,
+  });
+});
+
 test('a city with no court is still named', async () => {
   expect(await search('reykjavik')).toMatchObject({ items: [], place: { name: 'Reykjavík' } });
 });

@@ -24,6 +24,13 @@ function costOf({ score }: CityReading): number {
   return Math.min(4, Math.max(0.8, (560 - score) / 100));
 }
 
+const TOWN_POPULATION = 100_000;
+
+/** "Central Park" is also an old name of Bethpage, which nobody who types it means. */
+function isByChance({ place }: CityReading, words: string[]): boolean {
+  return place.population < TOWN_POPULATION && wordsOf(place.name).join(' ') !== words.join(' ');
+}
+
 const isUnknown = (term: Term): boolean => term.courts === 0;
 
 /** Gathers hits from one reading of the text after another, taking more liberties as it goes. */
@@ -43,12 +50,15 @@ class Search {
       citiesNamed(sql, words, query.near),
     ]);
     const city = cities.find(({ rest }) => rest.length === 0);
-    if (city) await this.around(city);
-    if (city && city.score >= LIKELY_CITY) return this.named(typed);
+    if (city && city.score >= LIKELY_CITY) {
+      await this.around(city);
+      return this.named(typed);
+    }
 
     // A word that no court has is taken for a slip.
     const terms = await guessAt(sql, typed, isUnknown);
     await this.named(terms);
+    if (city && (hits.length === 0 || !isByChance(city, words))) await this.around(city);
     if (hits.some((hit) => hit.exact)) return;
     await this.inCities(
       terms,
