@@ -8,7 +8,7 @@ import {
 } from '@pickup/core/api/court-pages';
 import { getReviewQueue, requestCourt } from '@pickup/core/api/court-review';
 import { reportTimeZone } from '@pickup/core/api/players';
-import { createRun, getRun, joinRun } from '@pickup/core/api/runs';
+import { createRun, getCourtRuns, getRun, joinRun } from '@pickup/core/api/runs';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { expect, test } from 'vitest';
 import { insertCourt } from './support/courts';
@@ -124,4 +124,13 @@ test('deleting an account cancels its runs, frees its spots, and unlinks its req
 test("a browser is told the operator's tile address, with a credit", async () => {
   const { tiles } = await (await world.player()).call(getMapTiles);
   expect(tiles).toEqual({ url: TILES, credit: '© OpenStreetMap contributors' });
+});
+
+test('a court with nothing to show is empty, and one that does not exist is a 404', async () => {
+  const player = await world.player();
+  const { params } = await newCourt();
+  for (const read of [getCourtActivity, getCourtLeaderboard, getCourtPhotos, getCourtRuns]) {
+    expect((await player.attempt(read, { params })).status).toBe(200);
+    expect((await player.attempt(read, { params: { id: player.id } })).status).toBe(404);
+  }
 });

@@ -11,6 +11,7 @@ import { DONE } from '@pickup/core/api/fields';
 import { z } from 'zod';
 import { readSettings } from '../config';
 import { readActivity } from '../features/court-pages/activity';
+import { ofKnownCourt } from '../features/court-pages/known-court';
 import { readLeaderboard } from '../features/court-pages/leaderboard';
 import { addPhoto, listPhotos, removePhoto } from '../features/court-pages/photos';
 import { type Route, route } from '../middleware/route';
@@ -21,13 +22,15 @@ const tileSettings = z.object({
 });
 
 export const routes: Route[] = [
-  route(getCourtLeaderboard, ({ db, me, params, query }) =>
-    readLeaderboard(db, me.id, params.id, query),
+  route(getCourtLeaderboard, async ({ db, me, params, query }) =>
+    ofKnownCourt(db, params.id, await readLeaderboard(db, me.id, params.id, query)),
   ),
   route(getCourtActivity, async ({ db, params }) => ({
     activity: await readActivity(db, params.id),
   })),
-  route(getCourtPhotos, ({ db, me, params, query }) => listPhotos(db, me.id, params.id, query)),
+  route(getCourtPhotos, async ({ db, me, params, query }) =>
+    ofKnownCourt(db, params.id, await listPhotos(db, me.id, params.id, query)),
+  ),
   route(addCourtPhoto, ({ db, me, params, body }) =>
     db.transaction((tx) => addPhoto(tx, me.id, params.id, body.url)),
   ),

@@ -14,6 +14,7 @@ import {
   startRun,
 } from '@pickup/core/api/runs';
 import type { Db, Tx } from '../db/types';
+import { ofKnownCourt } from '../features/court-pages/known-court';
 import {
   listCourtRuns,
   listMyRuns,
@@ -45,7 +46,9 @@ export const routes: Route[] = [
   ),
   route(getRun, ({ db, me, params }) => readRun(db, me.id, params.id)),
   route(getNearbyRuns, ({ db, me, query }) => listNearbyRuns(db, me.id, query)),
-  route(getCourtRuns, ({ db, me, params, query }) => listCourtRuns(db, me.id, params.id, query)),
+  route(getCourtRuns, async ({ db, me, params, query }) =>
+    ofKnownCourt(db, params.id, await listCourtRuns(db, me.id, params.id, query)),
+  ),
   route(getMyRuns, ({ db, me, query }) => listMyRuns(db, me.id, query)),
   route(joinRun, (call) => changeRun(call, join)),
   route(leaveRun, (call) => changeRun(call, leave)),

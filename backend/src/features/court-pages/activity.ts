@@ -5,9 +5,11 @@ import {
   weekOf,
 } from '@pickup/core/rules/court-activity';
 import type { Sql } from '../../db/types';
+import { notFound } from '../../refusal';
 import { LIVE_COURT } from '../games/write';
 
 interface Row extends Pick<CourtActivity, 'players' | 'usualFormat'> {
+  known: boolean;
   playedAt: number[];
   quartiles: [number, number, number];
   timeZone: string;
@@ -18,6 +20,7 @@ const ACTIVITY = `WITH recent AS (
     SELECT id, played_at, format FROM games WHERE court_id = ${LIVE_COURT('$1')} AND status = 'confirmed'
     ORDER BY played_at DESC LIMIT ${ACTIVITY_GAMES})
   SELECT count(*) AS players, mode() WITHIN GROUP (ORDER BY time_zone) AS "timeZone",
+    EXISTS (SELECT FROM courts WHERE id = $1) AS known,
     percentile_disc(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (ORDER BY rep) AS quartiles,
     (SELECT json_agg(date_part('epoch', played_at) * 1000) FROM recent) AS "playedAt",
     (SELECT mode() WITHIN GROUP (ORDER BY format) FROM recent) AS "usualFormat"
@@ -26,6 +29,7 @@ const ACTIVITY = `WITH recent AS (
 
 export async function readActivity(sql: Sql, courtId: string): Promise<CourtActivity | null> {
   const row = await sql.one<Row>(ACTIVITY, [courtId]);
+  if (!row.known) throw notFound('court');
   if (row.players < MIN_PLAYERS_FOR_ACTIVITY) return null;
   const [low, median, high] = row.quartiles;
   return {
