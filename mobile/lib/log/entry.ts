@@ -148,10 +148,14 @@ export function entryOf(game: Game): Entry {
 }
 
 /** "Ace", or "Ace +2". */
-export function sideLabel({ sides }: Pick<Entry, 'sides'>, team: Team): string {
-  const [first, ...rest] = sides[team];
-  const name = first?.displayName ?? `Side ${team}`;
+export function namesLabel([first, ...rest]: readonly string[], team: Team): string {
+  const name = first ?? `Side ${team}`;
   return rest.length > 0 ? `${name} +${rest.length}` : name;
+}
+
+export function sideLabel({ sides }: Pick<Entry, 'sides'>, team: Team): string {
+  const names = sides[team].map(({ displayName }) => displayName);
+  return namesLabel(names, team);
 }
 
 export function matchupLabel(entry: Pick<Entry, 'sides'>): string {

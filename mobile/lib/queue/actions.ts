@@ -38,11 +38,15 @@ export async function enqueue(entries: readonly Entry[], holdMs?: number): Promi
   await rememberGuests(entries.flatMap(peopleOf));
 }
 
-/** Resolves to false, and changes nothing, if the game has left the phone or may have. */
+/** Resolves to false if the game has synced since. It rejects while the fate of a send is unknown. */
 export async function replaceQueued(entry: Entry): Promise<boolean> {
   const { put } = await changeQueue(signedIn().userId, (games) => {
     const old = find(games, entry.id);
-    if (!old || old.mayHaveLanded) return { put: [] };
+    if (!old) return { put: [] };
+    if (old.mayHaveLanded) {
+      const message = 'This game is being sent. Save again once it has synced.';
+      throw new ApiError({ code: 'in_flight', message }, 409);
+    }
     if (old.rejection?.code !== 'id_taken') return { put: [toQueued(entry)] };
     return { put: [toQueued({ ...entry, id: randomUUID() })], remove: [entry.id] };
   });
