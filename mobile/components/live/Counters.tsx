@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choice';
 import { Column, Inline } from '@/components/ui/Layout';
-import { sideLabel } from '@/lib/live/labels';
+import { sideLabel } from '@/lib/log/entry';
 import { type LiveGame, stamp, teamIn } from '@/lib/live/store';
 import { useMyId } from '@/lib/session';
 

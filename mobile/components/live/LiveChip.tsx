@@ -10,9 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
-import { namesLabel } from '@/lib/live/labels';
+
 import { savedLive } from '@/lib/live/store';
-import { matchupLabel } from '@/lib/log/entry';
+import { matchupLabel, namesLabel } from '@/lib/log/entry';
 import { ScoreLine } from './ScoreLine';
 
 /** On Home: games that I am scoring, and those of mine that someone else is. */

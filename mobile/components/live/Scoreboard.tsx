@@ -10,7 +10,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { dropLive, finishLive } from '@/lib/live/finish';
-import { sideLabel } from '@/lib/live/labels';
+import { sideLabel } from '@/lib/log/entry';
 import { addTaps, type LiveGame, scoredEntry, stamp } from '@/lib/live/store';
 import { reviewEntry } from '@/lib/log/draft';
 import { goBack } from '@/lib/navigation';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { watchLink } from '../device/watch';
-import { sideLabel } from './labels';
+import { sideLabel } from '../log/entry';
 import { useMyId } from '../session';
 import { showError } from '../toast';
 import { receiveFromWatch } from './from-watch';
