@@ -1,6 +1,5 @@
 import type { GameInput } from '@pickup/core/api/games';
 import { allowedActions, isResultProtected, keepsAccounts } from '@pickup/core/rules/game-life';
-import { taggedIds } from '@pickup/core/rules/sides';
 import { checkGame } from '@pickup/core/rules/valid-game';
 import type { Tx } from '../../db/types';
 import { accepted, conflict, forbidden, invalid, notFound } from '../../refusal';
@@ -57,7 +56,7 @@ export async function edit(
       'players',
     );
   }
-  const content = await admitContent(tx, userId, input, taggedIds(game));
+  const content = await admitContent(tx, userId, input, game);
   const locked = await lockPlayers(tx, [
     ...accountsOf(game),
     ...accountsOf({ ...game, ...content }),

@@ -7,7 +7,7 @@ import { challengedSql, linkGame } from '../challenges/game-link';
 import { refuseSlurs } from '../moderation/word-filter';
 import { blockedSql, friendsSql } from '../players/privacy';
 import { taggableInRun } from '../runs/game-link';
-import type { GameContent, StoredSeat } from './stored';
+import { accountsOf, type GameContent, type StoredGame, type StoredSeat } from './stored';
 import { holdCourtSql } from './write';
 
 const CHECK = `SELECT ${holdCourtSql('$2')} AS "courtId",
@@ -45,53 +45,59 @@ async function checkReferences(
   return courtId;
 }
 
-/** Remembers the guests, and gives the seat of one who has since joined to their account. */
+/**
+ * Remembers the guests, and gives the seat of one who has since joined to their account. That seat
+ * cannot dispute, so it takes a friendship that still stands, or being one of the `settled`.
+ */
 export async function seatGuests(
   tx: Tx,
   loggerId: string,
   content: GameContent,
+  settled: readonly string[],
 ): Promise<GameContent> {
   const guests = content.players.filter((seat) => seat.guestId);
   if (guests.length === 0) return content;
-  const known = await tx.rows<{ id: string; name: string; claimed_by: string | null }>(
+  const known = await tx.rows<{ id: string; name: string; claimer: string | null }>(
     `INSERT INTO guests AS g (owner_id, id, name, last_played_at)
      SELECT $1, id, name, $4 FROM unnest($2::uuid[], $3::text[]) AS seated(id, name) ORDER BY id
      ON CONFLICT (owner_id, id) DO UPDATE SET last_played_at = greatest(g.last_played_at, $4),
        name = CASE WHEN g.claimed_by IS NULL THEN excluded.name ELSE g.name END
-     RETURNING id, name, claimed_by`,
+     RETURNING id, name,
+       CASE WHEN claimed_by = ANY($5) OR ${friendsSql('$1', 'g.claimed_by')} THEN claimed_by END AS claimer`,
     [
       loggerId,
       guests.map((seat) => seat.guestId),
       guests.map((seat) => seat.guestName),
       content.playedAt,
+      settled,
     ],
   );
-  const seated = new Set(taggedIds(content));
+  const seated = new Set(content.players.map((seat) => seat.userId));
   const players = content.players.map((seat) => {
     const guest = known.find(({ id }) => id === seat.guestId);
-    if (!guest?.claimed_by || seated.has(guest.claimed_by)) return seat;
-    seated.add(guest.claimed_by);
-    return { ...seat, userId: guest.claimed_by, guestName: guest.name };
+    if (!guest?.claimer || seated.has(guest.claimer)) return seat;
+    seated.add(guest.claimer);
+    return { ...seat, userId: guest.claimer, guestName: guest.name };
   });
   return { ...content, players };
 }
 
 /**
- * Turns a valid input into a revision. `settled` are the accounts of the revision being edited:
- * they stay taggable, or unfriending or blocking the logger would make a game impossible to fix.
+ * Turns a valid input into a revision. The accounts of the revision being `edited` keep their
+ * places, or unfriending or blocking the logger would make a game impossible to fix.
  */
 export async function admitContent(
   tx: Tx,
   loggerId: string,
   input: GameInput,
-  settled: readonly string[] = [],
+  edited?: StoredGame,
 ): Promise<GameContent> {
   refuseSlurs(
     Object.fromEntries(
       input.players.map((line, seat) => [`players.${seat}.guestName`, line.guestName]),
     ),
   );
-  const courtId = await checkReferences(tx, loggerId, input, settled);
+  const courtId = await checkReferences(tx, loggerId, input, edited ? taggedIds(edited) : []);
   const players = input.players.map((line): StoredSeat => ({
     userId: line.userId ?? null,
     guestId: line.userId ? null : (line.guestId ?? randomUUID()),
@@ -103,5 +109,6 @@ export async function admitContent(
     confirmed: line.userId === loggerId,
   }));
   const { format, playedAt, teamAScore, teamBScore } = input;
-  return seatGuests(tx, loggerId, { format, courtId, playedAt, teamAScore, teamBScore, players });
+  const content = { format, courtId, playedAt, teamAScore, teamBScore, players };
+  return seatGuests(tx, loggerId, content, edited ? accountsOf(edited) : []);
 }

@@ -124,7 +124,7 @@ export async function restoreGame(
   const revised = await reviseGame(
     tx,
     edited,
-    await seatGuests(tx, edited.loggedBy, content),
+    await seatGuests(tx, edited.loggedBy, content, accountsOf(edited)),
     digest,
   );
   const locked = await lockPlayers(tx, accountsOf(revised));
