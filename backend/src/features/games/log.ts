@@ -31,14 +31,19 @@ async function isResend(tx: Tx, loggerId: string, input: GameInput): Promise<boo
   return stored !== undefined;
 }
 
+interface Batch {
+  batchId: string | null;
+  /** One instant for all its games, so that they come due together and confirm in playing order. */
+  now: Date;
+}
+
 async function logGame(
   tx: Tx,
   loggerId: string,
-  batchId: string | null,
+  { batchId, now }: Batch,
   value: unknown,
 ): Promise<void> {
   if (await isResend(tx, loggerId, accepted(check(gameInputSchema, value)))) return;
-  const now = new Date();
   const input = accepted(checkGame(value, now));
   const digest = digestOf(input);
   const game: StoredGame = {
@@ -67,11 +72,11 @@ export async function logBatch(
   loggerId: string,
   games: unknown[],
 ): Promise<{ results: GameOutcome[] }> {
-  const batchId = games.length > 1 ? randomUUID() : null;
+  const batch = { batchId: games.length > 1 ? randomUUID() : null, now: new Date() };
   const attempts: Attempt[] = [];
   for (const value of games) {
     const id = labelled.safeParse(value).data?.id ?? null;
-    attempts.push(await attempt(db, id, (tx) => logGame(tx, loggerId, batchId, value)));
+    attempts.push(await attempt(db, id, (tx) => logGame(tx, loggerId, batch, value)));
   }
   return outcomesOf(db, loggerId, attempts);
 }
