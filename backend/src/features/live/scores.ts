@@ -15,10 +15,11 @@ export function oldestLiveScore(): Date {
   return new Date(Date.now() - HOUR_MS);
 }
 
-// The people whom the keeper could tag, and the rest of the run. Anyone else hears nothing.
+// The people whom the keeper could tag, and the rest of a run that is on. Anyone else hears nothing.
 const AUDIENCE = `WITH run AS (
     SELECT user_id FROM run_members WHERE run_id = $3
-    AND EXISTS (SELECT FROM run_members WHERE run_id = $3 AND user_id = $1))
+    AND EXISTS (SELECT FROM run_members WHERE run_id = $3 AND user_id = $1)
+    AND (SELECT stage IN ('open', 'live') FROM runs WHERE id = $3))
   SELECT u.id FROM users u
   WHERE u.id = ANY ($2::uuid[] || ARRAY(SELECT user_id FROM run)) AND u.id <> $1 AND u.active
     AND NOT ${blockedSql('$1', 'u.id')}
@@ -63,6 +64,7 @@ const side = (team: string): string => `'${team}', ARRAY(
   SELECT coalesce(${displayNameSql('u')}, seat ->> 'guestName', 'Player')
   FROM jsonb_array_elements(l.seats) WITH ORDINALITY AS s(seat, n)
     LEFT JOIN users u ON u.id = (seat ->> 'userId')::uuid AND u.id = ANY (l.keeper_id || l.audience)
+      AND u.banned_at IS NULL AND NOT ${blockedSql('$1', 'u.id')}
   WHERE seat ->> 'team' = '${team}' ORDER BY n)`;
 
 // A phone that finished with no signal could not end its score, so a logged game ends it too.
@@ -71,6 +73,7 @@ const WATCHING = `SELECT l.id, l.team_a_score AS "teamAScore", l.team_b_score AS
     json_build_object(${side('A')}, ${side('B')}) AS sides
   FROM live_scores l
   WHERE l.audience @> ARRAY[$1::uuid] AND l.updated_at > $2 AND NOT ${blockedSql('$1', 'l.keeper_id')}
+    AND (SELECT active FROM users WHERE id = l.keeper_id)
     AND NOT EXISTS (SELECT FROM games WHERE id = l.id)
   ORDER BY l.updated_at DESC LIMIT ${MOST_SHOWN}`;
 

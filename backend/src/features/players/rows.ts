@@ -20,7 +20,7 @@ export function playerRefSql(user: string): string {
 export function playerSql(user: string): string {
   const columns =
     `id handle display_name photo_url city city_id position rep xp role wins losses ranked
-    opponents streak_length last_game_date time_zone history_public`.split(/\s+/);
+    opponents streak_length last_game_date time_zone`.split(/\s+/);
   const createdAt = `to_char(${user}.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   return `json_build_array(${columns.map((column) => `${user}.${column}`).join(', ')}, ${createdAt})`;
 }
@@ -43,15 +43,14 @@ export type PlayerRow = [
   streakLength: number,
   lastGameDate: string | null,
   timeZone: string,
-  historyPublic: boolean,
   createdAt: string,
 ];
 
-/** `trusted` is for the player themselves and their friends, who may see when they last played. */
+/** `trusted` is for a viewer who is known to be allowed to see when this player last played. */
 export function toPlayer(row: PlayerRow, trusted: boolean): Player {
   // prettier-ignore
   const [id, handle, displayName, photoUrl, city, cityId, position, rep, xp, role, wins, losses,
-    ranked, opponents, length, lastDay, timeZone, historyPublic, createdAt] = row;
+    ranked, opponents, length, lastDay, timeZone, createdAt] = row;
   // prettier-ignore
   return {
     id, handle, displayName, photoUrl, city, cityId, position, rep, xp, role, wins, losses,
@@ -59,6 +58,6 @@ export function toPlayer(row: PlayerRow, trusted: boolean): Player {
     level: levelFor(xp),
     provisional: isProvisional(opponents),
     streakDays: currentStreak({ length, lastDay }, timeZone, new Date()),
-    lastGameDate: trusted || historyPublic ? lastDay : null,
+    lastGameDate: trusted ? lastDay : null,
   };
 }
