@@ -124,6 +124,31 @@ if (Platform.OS === 'ios') {
     },
   );
 
+  test('a workout waits while its game is under review on the phone', async () => {
+    const phone = await boot();
+    const { savedLive, recordsWorkouts, addTaps, scoredEntry } = phone.live;
+    const { reviewEntry, savedDraft, submitDraft } = require('@/lib/log/draft');
+    const { getMe } = require('@pickup/core/api/players');
+    const { getWorkout } = require('@pickup/core/api/live');
+    await recordsWorkouts.update(() => true);
+    const gameId = await startGame(phone);
+    await addTaps(gameId, fixtures[2].taps);
+    const [game] = (await savedLive.read()).games;
+    const scored = scoredEntry(game, phone.player.userId);
+    await require('@/lib/live/finish').finishLive(game, scored, reviewEntry);
+
+    const workout = { heartRate: 140 };
+    mockWatch.listeners.get('user-info')!([{ gameId, taps: [], workout }]);
+    await phone.until(async () => expect((await savedLive.read()).workouts).toHaveProperty(gameId));
+    // A round trip, in which an upload that did not wait would be refused.
+    await phone.call(getMe, {});
+    await submitDraft(await savedDraft.read(), () => undefined);
+    await phone.until(async () =>
+      expect(await phone.call(getWorkout, { params: { id: gameId } })).toEqual({ workout }),
+    );
+    await phone.quit();
+  });
+
   test('a finish at a tie reopens the game, and an unknown game goes unanswered', async () => {
     const phone = await boot();
     const gameId = await startGame(phone);

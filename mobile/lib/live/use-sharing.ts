@@ -7,7 +7,9 @@ import { call } from '../api/client';
 import { ApiError } from '../api/error';
 import { useIsOffline } from '../connection';
 import { savedDay } from '../courtside/store';
+import { savedDraft } from '../log/draft';
 import { linesOf } from '../log/entry';
+import { entriesOf } from '../log/steps';
 import { useIsQueueLoaded, useQueue } from '../queue/store';
 import { reportUnexpected } from '../toast';
 import { savedLive } from './store';
@@ -49,11 +51,13 @@ async function upload(id: string, workout: Workout): Promise<void> {
 export function useWorkoutUploads(): void {
   const live = savedLive.useValue();
   const day = savedDay.useValue();
+  const draft = savedDraft.useValue();
   const queue = useQueue();
-  const isLoaded = useIsQueueLoaded() && day !== undefined;
+  const isLoaded = useIsQueueLoaded() && day !== undefined && draft !== undefined;
   const offline = useIsOffline();
   const waiting = [
     day?.card.id,
+    ...(draft?.hasWork ? entriesOf(draft).map((entry) => entry.id) : []),
     ...queue.map(({ input }) => input.id),
     ...(live?.games.map(({ entry }) => entry.id) ?? []),
   ];
