@@ -10,7 +10,7 @@ import { useWorld } from './support/use-world';
 const FIELDS = {
   player:
     'id handle displayName city position photoUrl rep xp level streakDays lastGameDate role createdAt',
-  court: 'id name lat lng address surface source osmId status kingUserId kingSince',
+  court: 'id name lat lng address surface source osmId status kingUserId kingSince requestedBy',
   run: 'id courtId hostId startsAt format capacity status',
   game: 'id runId courtId format playedAt teamAScore teamBScore loggedBy status batchId source revision insightId players',
   line: 'userId guestName team points assists rebounds confirmed displayName',
@@ -176,7 +176,8 @@ test('courts, runs and challenges', async () => {
   const { duplicates } = await refused(a, 'POST /courts/requests', pin, 409);
   expect(duplicates[0].id).toBe(courtId);
   const asked = await ok(a, 'POST /courts/requests', { ...pin, force: true }, 201);
-  expect(asked).toMatchObject({ status: 'pending', source: 'request' });
+  expect(asked).toMatchObject({ status: 'pending', source: 'request', requestedBy: a.id });
+  expect((await ok(b, `GET /courts/${asked.id}`)).requestedBy).toBeNull();
   const [found] = await list(b, '/courts/search?q=zephyr%20hoops');
   expect(found.id).toBe(asked.id);
   for (const one of [court, duplicates[0], asked, found]) expectFields(one, 'court');

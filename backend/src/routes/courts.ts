@@ -16,5 +16,5 @@ export const routes: Route[] = [
   route(getNearbyCourts, ({ db, query }) => nearestCourts(db, query)),
   route(searchCourts, ({ db, query }) => findCourts(db, query)),
   route(getCourtClusters, ({ db, query }) => clusterCourts(db, query)),
-  route(getCourt, ({ db, params }) => readCourt(db, params.id)),
+  route(getCourt, ({ db, me, params }) => readCourt(db, params.id, me.id)),
 ];

@@ -33,6 +33,7 @@ export const courtSchema = z.object({
   credit: z.string().nullable(),
   kingUserId: id.nullable(),
   kingSince: z.string().nullable(),
+  requestedBy: id.nullable().describe('Only for the requester, on a court read by itself'),
   /** From `near`, where the call has one. */
   distanceM: z.number().nullable(),
 });

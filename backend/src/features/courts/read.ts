@@ -8,15 +8,23 @@ import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import { chordOf, COURT, measureFrom, passing } from './rows';
 
-/** One court, or the court it was merged into. A rejected court is still read, for its games. */
-export async function readCourt(sql: Sql, courtId: string): Promise<Court> {
-  const court = await sql.maybeOne<Court>(
-    `SELECT ${COURT} FROM courts c
+/**
+ * One court, or the court it was merged into. A rejected court is still read, for its games.
+ * A request says where its player has been, so no other viewer learns who made it.
+ */
+export async function readCourt(
+  sql: Sql,
+  courtId: string,
+  viewerId: string | null = null,
+): Promise<Court> {
+  const row = await sql.maybeOne<Court & { mine: boolean | null }>(
+    `SELECT ${COURT}, c.requested_by = $2 AS mine FROM courts c
      WHERE c.id = (SELECT coalesce(merged_into, id) FROM courts WHERE id = $1)`,
-    [courtId],
+    [courtId, viewerId],
   );
-  if (!court) throw notFound('court');
-  return court;
+  if (!row) throw notFound('court');
+  const { mine, ...court } = row;
+  return { ...court, requestedBy: mine ? viewerId : null };
 }
 
 const lastCourt = z.tuple([latitude, longitude, id]);

@@ -9,7 +9,7 @@ export type NameOrigin = (typeof NAME_ORIGINS)[number];
 /** What describes a court. Its status, king and requester change by other paths. */
 export interface CourtRecord extends Omit<
   Court,
-  'status' | 'kingUserId' | 'kingSince' | 'distanceM'
+  'status' | 'kingUserId' | 'kingSince' | 'requestedBy' | 'distanceM'
 > {
   nameOrigin: NameOrigin;
   pinnedByStaff: boolean;

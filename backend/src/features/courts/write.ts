@@ -73,7 +73,7 @@ export async function addPendingCourt(
   const record = recordOf({ name, lat, lng, surface, address, source: 'request' });
   await findTowns(sql, [record]);
   await insertRecords(sql, [record], requestedBy);
-  return readCourt(sql, record.id);
+  return readCourt(sql, record.id, requestedBy);
 }
 
 async function lockRecord(tx: Tx, courtId: string): Promise<CourtRecord> {
