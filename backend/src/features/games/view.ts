@@ -1,4 +1,5 @@
 import type { Game, Line } from '@pickup/core/api/games';
+import { FORMER_PLAYER } from '@pickup/core/api/players';
 import { awardsFor } from '@pickup/core/rules/awards';
 import { allowedActions, deadlineOf } from '@pickup/core/rules/game-life';
 import { STARTING_REP } from '@pickup/core/rules/rep';
@@ -54,24 +55,19 @@ function repAtStake(row: GameRow, viewerId: string): number | null {
 function hideStrangers(game: Game, visible: string[]): Game {
   const shown = (userId: string | null): string | null =>
     userId && visible.includes(userId) ? userId : null;
-  const hidden = {
-    userId: null,
-    guestName: null,
-    handle: null,
-    photoUrl: null,
-    displayName: HIDDEN_NAME,
-  };
+  const mask = (name: string): string => (name === FORMER_PLAYER ? name : HIDDEN_NAME);
+  const hidden = { userId: null, guestName: null, handle: null, photoUrl: null };
   return {
     ...game,
     loggedBy: shown(game.loggedBy),
-    loggerName: shown(game.loggedBy) ? game.loggerName : HIDDEN_NAME,
+    loggerName: shown(game.loggedBy) ? game.loggerName : mask(game.loggerName),
     confirmedBy: shown(game.confirmedBy),
     runId: null,
     challengeId: null,
     players: game.players.map((line) => ({
       ...line,
       guestId: null,
-      ...(line.userId !== shown(line.userId) && hidden),
+      ...(line.userId !== shown(line.userId) && { ...hidden, displayName: mask(line.displayName) }),
     })),
   };
 }
