@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { changeSettings } from '@pickup/core/api/account';
+import { changeSettings, deleteAccount } from '@pickup/core/api/account';
 import { blockPlayer } from '@pickup/core/api/friends';
-import { editGame, logGames } from '@pickup/core/api/games';
+import { editGame, getGame, logGames } from '@pickup/core/api/games';
 import { claimCard, makeClaimLink } from '@pickup/core/api/invites';
 import { getLadder } from '@pickup/core/api/ladder';
 import { getLiveScores, shareLiveScore } from '@pickup/core/api/live';
-import { cancelRun, createRun, joinRun } from '@pickup/core/api/runs';
+import { getReports, resolveReport, sendReport } from '@pickup/core/api/moderation';
+import { cancelRun, createRun, getRun, joinRun } from '@pickup/core/api/runs';
 import { HOUR_MS } from '@pickup/core/rules/days';
 import { afterEach, expect, test } from 'vitest';
 import { useWorld } from './support/use-world';
-import type { TestPlayer } from './support/world';
+import { PASSWORD, type TestPlayer } from './support/world';
 
 // Where one feature's act has to reach into another.
 const world = useWorld();
@@ -69,6 +70,27 @@ test("a run's live score names nobody across a block, and stops when the run is 
   expect(await watch(1)).toMatchObject([{ sides: { A: [host.displayName], B: ['Player'] } }]);
   await host.call(cancelRun, { params: run });
   expect(await watch(2)).toEqual([]);
+});
+
+test('a ban frees the spots that a player holds, and calls off the runs that they host', async () => {
+  const [banned, a, b] = await world.friends(3);
+  const [hosted, joined] = [await runOf(banned, a), await runOf(a, banned, b)];
+  await a.call(sendReport, { body: { kind: 'user', subjectId: banned.id, reason: 'abuse' } });
+  const staff = await world.staff();
+  const [report] = (await staff.call(getReports)).items;
+  await staff.call(resolveReport, { params: report, body: { verdict: 'ban' } });
+  expect(await a.call(getRun, { params: hosted })).toMatchObject({ status: 'cancelled' });
+  expect(await a.call(getRun, { params: joined })).toMatchObject({ status: 'open', taken: 2 });
+});
+
+test('a deleted player is a "Former player" to an onlooker too', async () => {
+  const [leaver, a, onlooker] = await world.friends(3);
+  const game = await world.beat(leaver, a);
+  await leaver.call(deleteAccount, { body: { password: PASSWORD } });
+  expect(await onlooker.call(getGame, { params: game })).toMatchObject({
+    loggerName: 'Former player',
+    players: [{ displayName: 'Former player', userId: null }, { userId: a.id }],
+  });
 });
 
 test('the games of one batch share a deadline, so no sweep can confirm them out of order', async () => {

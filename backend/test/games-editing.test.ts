@@ -176,6 +176,7 @@ test('a guest who joins gets the games, XP and later arrivals, but never REP', a
   ).body;
 
   const newcomer = await world.player();
+  await world.befriend(newcomer, a);
   const claim = () => world.db.transaction((tx) => giveGuestGames(tx, a.id, guestId, newcomer.id));
   expect([await claim(), await claim()]).toEqual([true, false]);
   await dispute(b, underEdit);

@@ -9,6 +9,7 @@ import { voidLocked } from '../games/edit';
 import { lockGame } from '../games/stored';
 import { retirePlayer } from '../kings/vacancy';
 import { sweepMedia } from '../media/files';
+import { leaveRuns } from '../runs/spots';
 import { SUBJECTS } from './subjects';
 
 type Decision = Parsed<typeof resolveReport>['body'];
@@ -51,6 +52,7 @@ async function ban(tx: Tx, userId: string): Promise<void> {
   );
   if (!banned) throw forbidden('Staff cannot be banned.');
   await retirePlayer(tx, userId);
+  await leaveRuns(tx, userId, 'unfinished');
   await endSignIns(tx, userId);
 }
 

@@ -5,8 +5,8 @@ import { notify } from '../../realtime/push';
 import { conflict, notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { blockedSql } from '../players/privacy';
-import { requireHost } from './stages';
-import { refreshMembers, type StoredRun } from './stored';
+import { callOff, requireHost } from './stages';
+import { lockRun, refreshMembers, type StoredRun } from './stored';
 
 function requireUnfinished(run: StoredRun): void {
   if (!isOver(run)) return;
@@ -56,9 +56,28 @@ export async function join(tx: Tx, run: StoredRun, userId: string): Promise<void
   });
 }
 
-export async function freeSpot(tx: Tx, run: StoredRun, userId: string): Promise<void> {
+async function freeSpot(tx: Tx, run: StoredRun, userId: string): Promise<void> {
   await tx.run('DELETE FROM run_members WHERE run_id = $1 AND user_id = $2', [run.id, userId]);
   await saveSpots(tx, run);
+}
+
+/** For a deleted or banned account: calls off the runs it hosts, and frees its spots. */
+export async function leaveRuns(
+  tx: Tx,
+  userId: string,
+  which: 'all' | 'unfinished',
+): Promise<void> {
+  const joined = await tx.rows<{ id: string }>(
+    `SELECT r.id FROM run_members m JOIN runs r ON r.id = m.run_id
+     WHERE m.user_id = $1 AND ($2 OR r.due_at IS NOT NULL) ORDER BY r.id`,
+    [userId, which === 'all'],
+  );
+  for (const { id } of joined) {
+    const run = await lockRun(tx, id);
+    const hosted = run.hostId === userId;
+    if (hosted && !isOver(run)) await callOff(tx, run, 'A run that you joined was cancelled.');
+    await freeSpot(tx, hosted ? { ...run, guests: [] } : run, userId);
+  }
 }
 
 export async function leave(tx: Tx, run: StoredRun, userId: string): Promise<void> {

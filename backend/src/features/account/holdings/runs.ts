@@ -1,7 +1,4 @@
-import { isOver } from '@pickup/core/rules/runs';
-import { freeSpot } from '../../runs/spots';
-import { callOff } from '../../runs/stages';
-import { lockRun } from '../../runs/stored';
+import { leaveRuns } from '../../runs/spots';
 import type { Holding } from '../holding';
 
 export const holding: Holding = {
@@ -14,16 +11,5 @@ export const holding: Holding = {
       [userId],
     ),
 
-  async erase(tx, userId) {
-    const joined = await tx.rows<{ id: string }>(
-      'SELECT run_id AS id FROM run_members WHERE user_id = $1 ORDER BY run_id',
-      [userId],
-    );
-    for (const { id } of joined) {
-      const run = await lockRun(tx, id);
-      const hosted = run.hostId === userId;
-      if (hosted && !isOver(run)) await callOff(tx, run, 'A run that you joined was cancelled.');
-      await freeSpot(tx, hosted ? { ...run, guests: [] } : run, userId);
-    }
-  },
+  erase: (tx, userId) => leaveRuns(tx, userId, 'all'),
 };
