@@ -19,7 +19,7 @@ function operationOf(endpoint: Endpoint): ZodOpenApiOperationObject {
     description: `Access: ${access}.`,
     tags: [endpoint.path.split('/')[1] ?? ''],
     security: access === 'public' ? [] : [{ bearer: [] }],
-    requestParams: { path: endpoint.params, query: endpoint.query },
+    requestParams: { path: endpoint.params ?? z.object(), query: endpoint.query ?? z.object() },
     requestBody: endpoint.body && json(endpoint.body),
     responses: {
       [String(endpoint.status ?? 200)]: { description: 'Done', ...json(endpoint.reply) },
