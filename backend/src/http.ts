@@ -3,7 +3,7 @@ import express, { type Express } from 'express';
 import type { App } from './context';
 import { loadFolder } from './load-folder';
 import { replyWithError } from './middleware/errors';
-import { mountRoutes } from './middleware/mount';
+import { serveRoutes } from './middleware/mount';
 import type { Route, RouteModule } from './middleware/route';
 import { securityHeaders } from './middleware/security-headers';
 import { notFound } from './refusal';
@@ -22,7 +22,7 @@ export async function buildHttp(app: App): Promise<Express> {
   // Any origin may call: sign-in is by header, so a foreign page has no cookie to ride on.
   http.use(securityHeaders(app), cors());
   const routes = await allRoutes();
-  mountRoutes(http, app, routes);
+  http.use(serveRoutes(app, routes));
   for (const folder of ['./routes/', './pages/']) {
     for (const module of await loadModules(folder)) module.raw?.(http, app, routes);
   }

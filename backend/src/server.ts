@@ -11,6 +11,7 @@ import {
 } from './features/auth/sign-ins';
 import { modelFrom } from './features/insights/model';
 import { buildHttp } from './http';
+import { callsFinished } from './middleware/mount';
 import { localAddress, openApp } from './open-app';
 import { type Hub, startHub } from './realtime/hub';
 import { startSchedule } from './schedule';
@@ -44,6 +45,7 @@ async function drain(server: Server): Promise<void> {
   const cutOff = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   const reaper = setInterval(() => server.closeIdleConnections(), 50);
   await new Promise((resolve) => server.close(resolve));
+  await callsFinished();
   clearTimeout(cutOff);
   clearInterval(reaper);
 }

@@ -50,10 +50,16 @@ export function openPostgres(connectionString: string, log: Logger): Db {
 
   async function attempt<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     const client = await pool.connect();
+    const sql = sqlOn(client);
+    // A commit that holds a notice takes a server-wide lock until it is on disk, so they follow it.
+    const notices = new Map<string, string[]>();
+    const notify: Sql['notify'] = async (channel, payloads) =>
+      void notices.set(channel, [...(notices.get(channel) ?? []), ...payloads]);
     try {
       await client.query('BEGIN');
-      const result = await work({ ...sqlOn(client), inTransaction: true });
+      const result = await work({ ...sql, notify, inTransaction: true });
       await client.query('COMMIT');
+      for (const [channel, payloads] of notices) await sql.notify(channel, payloads).catch(onLost);
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(onLost);

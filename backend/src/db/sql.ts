@@ -28,6 +28,13 @@ export function sqlOver(driver: Driver): Sql {
     },
     run: async (text, params = []) => (await driver.query(text, params as unknown[])).changed,
     script: async (text) => void (await driver.script(text)),
+    async notify(channel, payloads) {
+      if (payloads.length === 0) return;
+      await rows('SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload', [
+        channel,
+        payloads,
+      ]);
+    },
   };
 }
 

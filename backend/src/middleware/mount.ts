@@ -13,10 +13,17 @@ function parseQuery(schema: NonNullable<Endpoint['query']>, { query }: Request):
   return accepted(check(schema, query));
 }
 
+const underWay = new Set<Promise<unknown>>();
+
+/** A call goes on after its client hangs up, so closed connections do not mean that all are done. */
+export function callsFinished(): Promise<unknown> {
+  return Promise.allSettled(underWay);
+}
+
 function answer(app: App, { endpoint, handle }: Route): RequestHandler {
   return async (request, response) => {
     const started = performance.now();
-    const reply = await handle({
+    const work = handle({
       app,
       db: app.db,
       me: response.locals.me,
@@ -26,12 +33,13 @@ function answer(app: App, { endpoint, handle }: Route): RequestHandler {
       query: endpoint.query && parseQuery(endpoint.query, request),
       body: endpoint.body && accepted(check(endpoint.body, request.body ?? {})),
     } as never);
+    underWay.add(work);
+    const reply = await work.finally(() => underWay.delete(work));
     // `response.json` would also hash and re-encode the reply, which no API client needs.
-    response.writeHead(endpoint.status ?? 200, {
-      'Content-Type': 'application/json; charset=utf-8',
-      'Cache-Control': 'no-store',
-    });
-    response.end(JSON.stringify(reply));
+    response.status(endpoint.status ?? 200).setHeader('Cache-Control', 'no-store');
+    response
+      .setHeader('Content-Type', 'application/json; charset=utf-8')
+      .end(JSON.stringify(reply));
     // The pattern, not the address: a query can hold a player's position.
     app.log.debug(
       { method: endpoint.method, route: endpoint.path, ms: performance.now() - started },
@@ -46,7 +54,11 @@ function bySpecificity(a: Route, b: Route): number {
   return key(a) < key(b) ? -1 : Number(key(a) > key(b));
 }
 
-export function mountRoutes(router: Router, app: App, routes: Route[]): void {
+const subjectOf = (path: string): string | undefined => path.split('/', 2)[1];
+
+/** Express tries routes one by one, so each first path segment gets a short list of its own. */
+export function serveRoutes(app: App, routes: Route[]): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   const readJson = express.json({ limit: '256kb' });
   const byAddress = limitByAddress();
   const byAccount = limitByAccount(app.config.CALLS_PER_MINUTE);
@@ -59,6 +71,12 @@ export function mountRoutes(router: Router, app: App, routes: Route[]): void {
     };
     const guards = access === 'public' ? [byAddress] : [signIn, byAccount];
     const verb = method.toLowerCase() as Lowercase<Endpoint['method']>;
+    const router = routers.get(subjectOf(path)) ?? express.Router();
+    routers.set(subjectOf(path), router);
     router[verb](path, ...guards, ...(body ? [readJson] : []), answer(app, entry));
   }
+  return (request, response, next) => {
+    const router = routers.get(subjectOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

@@ -17,9 +17,5 @@ export async function publish(sql: Sql, ...envelopes: Envelope[]): Promise<void>
       JSON.stringify({ to: to.slice(part * IDS_PER_NOTICE, (part + 1) * IDS_PER_NOTICE), event }),
     ),
   );
-  if (notices.length === 0) return;
-  await sql.run('SELECT pg_notify($1, notice) FROM unnest($2::text[]) notice', [
-    EVENT_CHANNEL,
-    notices,
-  ]);
+  await sql.notify(EVENT_CHANNEL, notices);
 }

@@ -26,10 +26,18 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+// A list of players asks for today in the same few zones over and over.
+const lastDayIn = new Map<string, { minute: number; day: string }>();
+
 /** The calendar date of an instant in a zone, as `YYYY-MM-DD`. */
 export function dayIn(timeZone: string, at: Date): string {
-  const [month, day, year] = formatterFor(timeZone).format(at).split('/');
-  return `${year}-${month}-${day}`;
+  const [key, minute] = [timeZone.toLowerCase(), Math.floor(at.getTime() / MINUTE_MS)];
+  const last = lastDayIn.get(key);
+  if (last?.minute === minute) return last.day;
+  const [month, date, year] = formatterFor(timeZone).format(at).split('/');
+  const day = `${year}-${month}-${date}`;
+  lastDayIn.set(key, { minute, day });
+  return day;
 }
 
 /** Whole dates from one `YYYY-MM-DD` to another. Both parse as UTC, so no clock change intrudes. */

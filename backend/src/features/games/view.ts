@@ -94,7 +94,8 @@ function maySee({ visible, status, players, loggedBy }: GameRow): boolean {
   );
 }
 
-const BY_IDS = `${SELECT_GAMES} WHERE g.id = ANY($2) ORDER BY g.played_at, g.id`;
+// Hiding the list's length from the planner lets it keep one plan. Planning costs more than running.
+const BY_IDS = `${SELECT_GAMES} WHERE g.id = ANY (ARRAY(SELECT unnest($2::uuid[]))) ORDER BY g.played_at, g.id`;
 
 /** Those of the games that the viewer may see, oldest first. */
 export async function readGames(
