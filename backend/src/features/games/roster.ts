@@ -57,27 +57,33 @@ export async function seatGuests(
 ): Promise<GameContent> {
   const guests = content.players.filter((seat) => seat.guestId);
   if (guests.length === 0) return content;
-  const known = await tx.rows<{ id: string; name: string; claimer: string | null }>(
+  const known = await tx.rows<{ id: string; name: string; claimed_by: string | null }>(
     `INSERT INTO guests AS g (owner_id, id, name, last_played_at)
      SELECT $1, id, name, $4 FROM unnest($2::uuid[], $3::text[]) AS seated(id, name) ORDER BY id
      ON CONFLICT (owner_id, id) DO UPDATE SET last_played_at = greatest(g.last_played_at, $4),
        name = CASE WHEN g.claimed_by IS NULL THEN excluded.name ELSE g.name END
-     RETURNING id, name,
-       CASE WHEN claimed_by = ANY($5) OR ${friendsSql('$1', 'g.claimed_by')} THEN claimed_by END AS claimer`,
+     RETURNING id, name, claimed_by`,
     [
       loggerId,
       guests.map((seat) => seat.guestId),
       guests.map((seat) => seat.guestName),
       content.playedAt,
-      settled,
     ],
+  );
+  const claimers = known.flatMap((guest) => guest.claimed_by ?? []);
+  if (claimers.length === 0) return content;
+  // A statement of its own, so that it sees the friendship of a claim that the one above waited for.
+  const welcome = await tx.rows<{ id: string }>(
+    `SELECT id FROM unnest($2::uuid[]) id WHERE id = ANY($3) OR ${friendsSql('$1', 'id')}`,
+    [loggerId, claimers, settled],
   );
   const seated = new Set(content.players.map((seat) => seat.userId));
   const players = content.players.map((seat) => {
     const guest = known.find(({ id }) => id === seat.guestId);
-    if (!guest?.claimer || seated.has(guest.claimer)) return seat;
-    seated.add(guest.claimer);
-    return { ...seat, userId: guest.claimer, guestName: guest.name };
+    const claimer = welcome.find(({ id }) => id === guest?.claimed_by);
+    if (!guest || !claimer || seated.has(claimer.id)) return seat;
+    seated.add(claimer.id);
+    return { ...seat, userId: claimer.id, guestName: guest.name };
   });
   return { ...content, players };
 }
