@@ -149,6 +149,16 @@ if (Platform.OS === 'ios') {
     await phone.quit();
   });
 
+  test('saving a courtside game by hand ends its live score', async () => {
+    const phone = await boot();
+    const gameId = await startGame(phone);
+    const [{ entry }] = (await phone.live.savedLive.read()).games;
+    const typed = { ...entry, scores: { A: '11', B: '9' } };
+    await require('@/lib/courtside/store').saveGame({ games: [] }, typed);
+    expect(await phone.live.savedLive.read()).toMatchObject({ games: [], closed: [gameId] });
+    await phone.quit();
+  });
+
   test('a finish at a tie reopens the game, and an unknown game goes unanswered', async () => {
     const phone = await boot();
     const gameId = await startGame(phone);

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@pickup/core/rules/days';
+import { closeLive, savedLive } from '../live/store';
 import type { Entry } from '../log/entry';
 import { enqueue, release, withdraw } from '../queue/actions';
 import { savedValue } from '../saved-value';
@@ -27,6 +28,9 @@ export async function saveGame(day: Day, scored: Entry): Promise<void> {
   const entry = { ...scored, playedAt: new Date().toISOString() };
   await enqueue([entry], UNDO_MS);
   await update((current) => afterGame(current, entry));
+  // Left open, its live score could be finished later and logged as a second game.
+  if ((await savedLive.read()).games.some((live) => live.entry.id === entry.id))
+    await closeLive(entry.id);
   await releaseLast(day);
 }
 
