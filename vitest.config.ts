@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,6 +9,7 @@ export default defineConfig({
       ...(process.env.COURTS_DIR ? ['.ci/**/*.test.ts'] : []),
     ],
     expect: { poll: { timeout: 20_000 } },
+    maxWorkers: Math.min(4, availableParallelism()),
     globalSetup: 'backend/test/support/template.ts',
     testTimeout: 120_000,
     hookTimeout: 180_000,

@@ -18,13 +18,14 @@ import { isFriendSql, personColumns } from './people';
 const SORT_NAME_LENGTH = 40;
 const LOWEST = -(2 ** 31);
 
-// The JSON is built outside the LIMIT, so a long list pays for one page of it.
+// The JSON is built outside the LIMIT, so a long list pays for one page of it. It comes back as
+// one value, which the driver takes in faster than a row for each friend.
 function friendsBy(key: string): string {
-  return `SELECT page.key, ${playerSql('page')} AS player FROM (
+  return `SELECT json_agg(json_build_array(key, ${playerSql('page')}) ORDER BY key, id) AS rows FROM (
     SELECT ${key} AS key, u.* FROM users u
     WHERE ${isFriendSql('u', '$1')} AND u.active AND ($5 = '' OR ${nameMatchesSql('u', '$5')})
       AND (${key}, u.id) > ($2, $3)
-    ORDER BY key, id LIMIT $4) page ORDER BY key, id`;
+    ORDER BY key, id LIMIT $4) page`;
 }
 
 const numberCursor = z.tuple([z.int32(), id]);
@@ -53,17 +54,17 @@ export async function listFriends(
   if (q !== undefined && prefix === '' && q !== '@') return { items: [], next: null };
   const order = ORDERS[sort];
   const after = readCursor(cursor, order.shape) ?? [order.first, FIRST_ID];
-  const rows = await sql.rows<{ key: string | number; player: PlayerRow }>(order.sql, [
+  const { rows } = await sql.one<{ rows: [string | number, PlayerRow][] | null }>(order.sql, [
     userId,
     ...after,
     limit + 1,
     prefix,
   ]);
   return toPage(
-    rows,
+    rows ?? [],
     limit,
-    ({ key, player }) => [key, player[0]],
-    ({ player }) => toPlayer(player, true),
+    ([key, player]) => [key, player[0]],
+    ([, player]) => toPlayer(player, true),
   );
 }
 
