@@ -17,6 +17,8 @@ import { type Hub, startHub } from './realtime/hub';
 import { startSchedule } from './schedule';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+// Longer than proxies keep an idle connection, so that we never close one that is being reused.
+const KEEP_ALIVE_MS = 125_000;
 
 export interface RunningServer {
   app: App;
@@ -59,7 +61,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
   // Half-set model settings should stop the start, not fail each insight later.
   modelFrom(config.env);
   const app = await openApp(config);
-  const server = createServer(stillStarting);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, stillStarting);
   try {
     await once(server.listen(config.PORT, config.HOST), 'listening');
     const url = localAddress(config.HOST, (server.address() as AddressInfo).port);

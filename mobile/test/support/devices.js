@@ -41,6 +41,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 require('axios').defaults.adapter = 'http';
+// Compiling the app stalls this process for long enough that a kept connection would go stale.
+require('node:http').globalAgent.keepAlive = false;
 globalThis.WebSocket = require('ws');
 
 // Replies from a real server arrive whenever they do, outside any `act`.
