@@ -124,11 +124,14 @@ test('requests are answered in the row, and players are found, unfriended and bl
   await inspect(page, 'player-search');
 
   await page.getByTestId('person-row').filter({ hasText: 'Sample Ána' }).click();
-  await expect(button(page, 'Unfriend')).toBeVisible();
+  await expect(button(page, 'Log Game')).toBeVisible();
   await inspect(page, 'friend-card');
+  await button(page, 'More about this player').click();
+  await inspect(page, 'player-menu');
   await button(page, 'Unfriend').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Unfriend' }).click();
   await expect(button(page, 'Add friend')).toBeVisible();
+  await button(page, 'More about this player').click();
   await button(page, 'Block player').click();
   await button(page, 'Block').click();
   await expect(button(page, 'Unblock')).toBeVisible();

@@ -28,7 +28,7 @@ export function ChallengeSummary({ challenge, onPress }: Props): ReactElement {
           <Text variant="detail" tone="muted" numberOfLines={1}>
             {challenge.fromId === myId ? 'You challenged' : 'Challenge from'}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {opponent.displayName}
           </Text>
         </Column>

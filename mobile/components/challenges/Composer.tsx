@@ -1,8 +1,7 @@
 import { MAX_MESSAGE, sendMessage } from '@pickup/core/api/challenges';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/Button';
-import { ErrorText, Input } from '@/components/ui/Field';
+import { SendBox } from '@/components/ui/SendBox';
 import { useWrite } from '@/lib/api/hooks';
 import { savedValue } from '@/lib/saved-value';
 import { messageOf, showError } from '@/lib/toast';
@@ -28,28 +27,20 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
   });
   const ready = Boolean(draft?.text.trim()) && !send.isPending;
   const failed = send.isError && send.variables.body.id === draft?.id;
-  const submit = (): void => {
-    if (draft && ready) send.mutate({ params: { id: threadId }, body: draft });
-  };
+  const submit =
+    draft && ready ? () => send.mutate({ params: { id: threadId }, body: draft }) : undefined;
   return (
-    <>
-      {failed && <ErrorText>{`Not sent. ${messageOf(send.error)}`}</ErrorText>}
-      <Input
-        label="Message"
-        placeholder="Talk your talk"
-        value={draft?.text ?? ''}
-        onChangeText={(text) =>
-          changeDraft(threadId, () => (text ? { id: randomUUID(), text } : undefined))
-        }
-        maxLength={MAX_MESSAGE}
-        invalid={failed}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        onSubmitEditing={submit}
-        trailing={
-          <IconButton icon="send" label="Send" tone="accent" disabled={!ready} onPress={submit} />
-        }
-      />
-    </>
+    <SendBox
+      label="Message"
+      placeholder="Talk your talk"
+      value={draft?.text ?? ''}
+      onChangeText={(text) =>
+        changeDraft(threadId, () => (text ? { id: randomUUID(), text } : undefined))
+      }
+      maxLength={MAX_MESSAGE}
+      sendLabel="Send"
+      failure={failed ? messageOf(send.error) : undefined}
+      onSend={submit}
+    />
   );
 }

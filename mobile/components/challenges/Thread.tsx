@@ -3,13 +3,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Layout';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Section } from '@/components/ui/Section';
 import { Empty, isShowable, Missing } from '@/components/ui/States';
 import { usePages } from '@/lib/api/hooks';
 import { useMyId } from '@/lib/session';
 import { GUTTER, space } from '@/lib/theme';
 import { MessageBubble } from './MessageBubble';
-import { MoreButton } from './MoreButton';
 import { opponentIn } from './wording';
 
 interface Props {

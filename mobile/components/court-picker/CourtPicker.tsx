@@ -10,6 +10,7 @@ import { Empty, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
+import { openRequest } from '@/lib/courts/links';
 import { savedCourts } from '@/lib/courts/saved';
 import { nearOf, usePosition } from '@/lib/device/location';
 import { type CourtRef, courtRef, recentCourts, rememberCourt } from '@/lib/log/courts';
@@ -85,8 +86,15 @@ function Results({
   ) : (
     <Empty
       title="No court by that name"
-      hint="Try its park, street or city. You can request a missing court from the Courts tab."
-    />
+      hint="Try its park, street or city. A court that you request takes games right away."
+    >
+      <Button
+        label="Request Court"
+        kind="secondary"
+        small
+        onPress={() => openRequest({ name: q })}
+      />
+    </Empty>
   );
 }
 

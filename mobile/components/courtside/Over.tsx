@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { ClaimLinkButton } from '@/components/friends/ClaimLinkButton';
-import { Notice } from '@/components/log/Notice';
 import { PendingSync } from '@/components/log/PendingSync';
 import { ShareImageSheet } from '@/components/share/ShareImageSheet';
 import { Avatar } from '@/components/ui/Avatar';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

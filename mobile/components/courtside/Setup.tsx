@@ -1,11 +1,11 @@
 import { everyone, resize } from '@pickup/core/rules/rotation';
 import { type ReactElement, useState } from 'react';
 import { CourtSheet } from '@/components/court-picker/CourtSheet';
-import { Notice } from '@/components/log/Notice';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { useRelation } from '@/lib/friends/use-relation';
 import { byline } from '@/lib/friends/wording';
 
@@ -42,6 +43,7 @@ function detailOf({ relation, city }: Person): string | null {
 /** A player with the next step of our relationship in the row. */
 export function PersonRow({ person, note }: { person: Person; note?: string }): ReactElement {
   const { add, accept, drop } = useRelation(person);
+  const { isNarrow } = useRoom();
   const name = person.displayName;
   const steps: Partial<Record<Person['relation'], ReactElement>> = {
     none: <Button label="Add" aria-label={`Add ${name}`} kind="secondary" small {...add} />,
@@ -74,6 +76,7 @@ export function PersonRow({ person, note }: { person: Person; note?: string }): 
       player={person}
       subtitle={note ?? byline(person, detailOf(person))}
       actions={actions}
+      {...(isNarrow && person.relation === 'received' && { leading: null })}
       trailing={actions ? undefined : <RepFigure rep={person.rep} />}
     />
   );

@@ -49,8 +49,8 @@ export function RelationButton({ person }: { person: Person }): ReactElement {
     case 'received':
       return (
         <Inline>
-          <Button label="Accept request" grow {...accept} />
           <Button label="Decline" kind="plain" {...drop} />
+          <Button label="Accept request" grow {...accept} />
         </Inline>
       );
     case 'accepted':

@@ -10,17 +10,17 @@ export function ShareLink({ url, message }: { url: string; message: string }): R
   return (
     <Inline>
       <Button
-        label="Share link"
-        icon="share-outline"
-        grow
-        onPress={() => void shareText(`${message} ${url}`).catch(showError)}
-      />
-      <Button
         label="Copy"
         aria-label="Copy link"
         icon="copy-outline"
         kind="plain"
         onPress={() => void copyText(url, 'Link copied').catch(showError)}
+      />
+      <Button
+        label="Share link"
+        icon="share-outline"
+        grow
+        onPress={() => void shareText(`${message} ${url}`).catch(showError)}
       />
     </Inline>
   );

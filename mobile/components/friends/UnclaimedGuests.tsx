@@ -1,6 +1,6 @@
 import { getGuests } from '@pickup/core/api/games';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { usePages } from '@/lib/api/hooks';
@@ -19,15 +19,7 @@ export function UnclaimedGuests(): ReactElement | null {
       {items.map(({ id, name }) => (
         <ClaimLinkButton key={id} guestId={id} name={name} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="More guests"
-          kind="link"
-          small
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <MoreButton label="More guests" query={query} />
     </Section>
   );
 }

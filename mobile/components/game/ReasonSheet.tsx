@@ -55,7 +55,11 @@ export function ReasonSheet({
     );
   }
   return (
-    <Sheet title={title} onClose={typed ? () => setLeaving(true) : onClose}>
+    <Sheet
+      title={title}
+      onClose={typed ? () => setLeaving(true) : onClose}
+      footer={<Button label={action} kind="danger" busy={sending.isPending} onPress={submit} />}
+    >
       <Text variant="small" tone="muted">
         {message}
       </Text>
@@ -76,7 +80,6 @@ export function ReasonSheet({
         error={errors.of('reason')}
         multiline
       />
-      <Button label={action} kind="danger" busy={sending.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -37,7 +37,7 @@ export function ReceiptEntry({ title, delta, unit, note, children }: Props): Rea
 export function ReceiptLine({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Inline justify="space-between" accessible>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" style={{ flexShrink: 0, maxWidth: '75%' }}>
         {label}
       </Text>
       <Text variant="smallStrong" numberOfLines={1}>

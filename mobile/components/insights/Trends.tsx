@@ -8,7 +8,7 @@ import { Stat } from '@/components/ui/Figures';
 import { Inline } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatLabel, plural } from '@/lib/format';
+import { formatLabel } from '@/lib/format';
 import { BarChart } from './BarChart';
 
 const STAT_OPTIONS = [
@@ -43,7 +43,7 @@ function StatTrend({ games }: { games: TrendGame[] }): ReactElement {
 
 export function Trends({ games }: { games: TrendGame[] }): ReactElement {
   return (
-    <Section title={`Your last ${plural(games.length, 'game')}`}>
+    <Section title={games.length > 1 ? `Your last ${games.length} games` : 'Your last game'}>
       <Card>
         <Text variant="strong">Won or lost by</Text>
         <BarChart label="Margin by game" values={games.map(({ margin }) => margin)} tone="win" />

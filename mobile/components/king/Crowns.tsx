@@ -1,7 +1,7 @@
 import { getCrowns } from '@pickup/core/api/kings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MoreButton } from '@/components/challenges/MoreButton';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { usePages } from '@/lib/api/hooks';

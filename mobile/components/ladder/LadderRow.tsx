@@ -5,11 +5,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { useMyId } from '@/lib/session';
 
 const PODIUM = ['I', 'II', 'III'];
 
 export function LadderRow({ rank, player, testID }: Standing & { testID: string }): ReactElement {
+  const { isNarrow } = useRoom();
   const numeral = rank === null ? undefined : PODIUM[rank - 1];
   const record = `${player.wins}–${player.losses}`;
   const mark = player.ranked ? player.provisional && 'Provisional' : 'Unranked';
@@ -29,7 +31,7 @@ export function LadderRow({ rank, player, testID }: Standing & { testID: string 
           >
             {numeral ?? rank ?? '–'}
           </Text>
-          <Avatar player={player} size={36} />
+          {!isNarrow && <Avatar player={player} size={36} />}
         </Inline>
       }
       title={player.displayName}

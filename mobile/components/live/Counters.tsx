@@ -22,7 +22,7 @@ export function Counters({
   const [nextIsMine, setNextIsMine] = useState(false);
   const { points, assists, rebounds } = tally(taps);
   return (
-    <Column gap="sm" grow>
+    <Column gap="sm" style={{ flexGrow: 1 }}>
       {myTeam && entry.format !== '1v1' && (
         <Chip
           label={`Next basket is mine · ${points} so far`}

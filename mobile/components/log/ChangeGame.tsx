@@ -1,6 +1,7 @@
 import { editGame, type Game, getGame } from '@pickup/core/api/games';
 import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, isShowable, Loading, Missing } from '@/components/ui/States';
 import { keyOf, queryClient, refresh } from '@/lib/api/cache';
@@ -16,7 +17,6 @@ import { describeRejection } from '@/lib/queue/describe';
 import { useIsQueueLoaded, useQueue } from '@/lib/queue/store';
 import { showError, toast } from '@/lib/toast';
 import { LogForm } from './LogForm';
-import { Notice } from './Notice';
 
 const TITLE = 'Edit game';
 

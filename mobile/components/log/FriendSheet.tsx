@@ -19,9 +19,13 @@ interface Props {
 export function FriendSheet({ title, chosen, onPick, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   return (
-    <Sheet title={title} onClose={onClose} tall>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      tall
+      footer={chosen && <Button label="Done" onPress={onClose} />}
+    >
       <SearchField label="Search friends" value={typed} onChangeText={setTyped} />
-      {chosen && <Button label="Done" kind="secondary" small onPress={onClose} />}
       <Loaded query={useFriends()}>
         {(friends) => {
           const found = peopleMatching(friends, typed);

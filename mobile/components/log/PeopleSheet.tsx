@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorText, SearchField } from '@/components/ui/Field';
-import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Missing } from '@/components/ui/States';
@@ -13,7 +13,6 @@ import { distinct } from '@/lib/log/matches';
 import { guestPerson, peopleMatching, type Person } from '@/lib/log/people';
 import { useFriends } from '@/lib/log/use-friends';
 import { useGuests, useMyself } from '@/lib/log/use-people';
-import { Notice } from './Notice';
 import { PersonRows } from './PersonRows';
 
 const newGuest = z.object({ guestName });
@@ -58,7 +57,12 @@ export function PeopleSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} tall>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      tall
+      footer={!guest && <Button label="Done" onPress={onClose} />}
+    >
       <SearchField
         label="Friend or guest name"
         autoCapitalize="words"
@@ -68,12 +72,9 @@ export function PeopleSheet({
       {guest ? (
         <ErrorText>{guest.ok ? undefined : guest.problems[0].message}</ErrorText>
       ) : (
-        <Inline justify="space-between">
-          <Text variant="small" tone="muted">
-            No account? Type a name to add a guest.
-          </Text>
-          <Button label="Done" kind="secondary" small onPress={onClose} />
-        </Inline>
+        <Text variant="small" tone="muted">
+          No account? Type a name to add a guest.
+        </Text>
       )}
       {groups.map((group) => (
         <Section key={group.title} title={group.title}>

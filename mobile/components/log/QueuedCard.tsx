@@ -4,6 +4,7 @@ import { Tag } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { amendDay } from '@/lib/courtside/store';
 import { canWithdraw, sendAgain, withdraw } from '@/lib/queue/actions';
 import { describeRejection } from '@/lib/queue/describe';
@@ -11,7 +12,6 @@ import { needsAnswer, type QueuedGame } from '@/lib/queue/store';
 import { useSync } from '@/lib/queue/sync';
 import { showError, toast } from '@/lib/toast';
 import { EntryCard } from './EntryCard';
-import { Notice } from './Notice';
 import { SameGame } from './SameGame';
 
 async function discard(id: string): Promise<void> {

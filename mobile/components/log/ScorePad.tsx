@@ -34,6 +34,7 @@ export function ScorePad({ scores, titles, problems, autoFocus, onChange }: Prop
               value={scores[team]}
               onChangeText={(typed) => onChange({ ...scores, [team]: typed })}
               onSubmitEditing={() => team === 'A' && second.current?.focus()}
+              submitBehavior={team === 'A' ? 'submit' : 'blurAndSubmit'}
               invalid={errorOf(team) !== undefined}
               autoFocus={autoFocus && team === 'A'}
               inputMode="numeric"

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText, Input } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { type Entry, hasStats, messageFor, peopleOf, STAT_LABELS, STATS } from '@/lib/log/entry';
 import type { Person } from '@/lib/log/people';
 import { space } from '@/lib/theme';
-import { Notice } from './Notice';
 
 interface Props {
   entry: Entry;

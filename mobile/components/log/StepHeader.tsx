@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Choice';
 import { ProgressBar } from '@/components/ui/Figures';
 import type { IconName } from '@/components/ui/Icon';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
+import { Sideways } from '@/components/ui/Sideways';
 import { Text } from '@/components/ui/Text';
 import { dayLabel, formatLabel, plural } from '@/lib/format';
 import { type Entry, peopleOf } from '@/lib/log/entry';
@@ -39,13 +40,13 @@ export function Answers({
   const answers = answersOf(draft.entry).filter(({ step }) => STEPS.indexOf(step) < index);
   if (answers.length === 0 || isWholeBatch(draft)) return null;
   return (
-    <Inline wrap>
+    <Sideways>
       {answers.map(({ step, label, icon }) => (
         <View key={icon} style={styles.answer}>
           <Chip label={label} icon={icon} onPress={() => onTurn(step)} />
         </View>
       ))}
-    </Inline>
+    </Sideways>
   );
 }
 
@@ -75,4 +76,4 @@ export function StepHeader({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ answer: { maxWidth: '66%' } });
+const styles = StyleSheet.create({ answer: { maxWidth: 180 } });

@@ -16,7 +16,7 @@ const LINES = {
   /** From the sideline: the centre circle, with a key and an arc at each end. */
   full: (
     <>
-      <Path d="M180 0v480M0 14h18a96 96 0 0 1 0 182H0M360 14h-18a96 96 0 0 0 0 182h18" />
+      <Path d="M180 0v196M0 14h18a96 96 0 0 1 0 182H0M360 14h-18a96 96 0 0 0 0 182h18" />
       <Path d="M0 75h58v60H0M360 75h-58v60h58" />
       <Circle cx={180} cy={105} r={32} />
     </>

@@ -2,6 +2,7 @@ import { GAME_TOPICS, getHistory } from '@pickup/core/api/games';
 import type { PlayerCard } from '@pickup/core/api/players';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
+import { RelationButton } from '@/components/friends/RelationButton';
 import { GameRow } from '@/components/game/GameRow';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
@@ -27,8 +28,10 @@ export function PlayerCardScreen({
       {...frame}
       scroll={!open}
       footer={
-        isNew && (
+        isNew ? (
           <Button label="Log your first game" icon="add" onPress={() => router.push('/log')} />
+        ) : (
+          player && player.relation !== 'self' && <RelationButton person={player} />
         )
       }
     >

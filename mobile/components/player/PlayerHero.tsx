@@ -7,8 +7,8 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/theme';
+import { BigRep, Streak } from './CardFigures';
 import { CourtPanel } from './CourtPanel';
-import { Foil } from './Foil';
 import { LevelMeter, TierMeter } from './Meters';
 import { RimAvatar } from './RimAvatar';
 
@@ -31,12 +31,7 @@ export function PlayerHero({ player }: { player: PlayerCard }): ReactElement {
         </Text>
       </Column>
       <Column gap="none" align="center">
-        <Inline align="baseline">
-          <Foil testID="card-rep">{player.rep}</Foil>
-          <Text variant="label" tone="highlight">
-            REP
-          </Text>
-        </Inline>
+        <BigRep rep={player.rep} testID="card-rep" />
         {player.provisional && (
           <Text variant="detail" tone="muted" center>
             Provisional · {player.opponents} of {ESTABLISHED_OPPONENTS} opponents faced
@@ -52,7 +47,7 @@ export function PlayerHero({ player }: { player: PlayerCard }): ReactElement {
           label="Win rate"
           value={played > 0 ? `${Math.round((100 * wins) / played)}%` : null}
         />
-        <Stat label="Day streak" value={streakDays} tone={streakDays > 0 ? 'highlight' : 'text'} />
+        <Streak days={streakDays} />
       </Inline>
     </CourtPanel>
   );

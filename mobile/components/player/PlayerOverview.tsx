@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { AchievementShelf } from '@/components/achievements/AchievementShelf';
 import { ChallengeButton } from '@/components/challenges/ChallengeButton';
 import { PlayerPosts } from '@/components/feed/PlayerPosts';
-import { RelationActions } from '@/components/friends/RelationActions';
+import { RelationButton } from '@/components/friends/RelationButton';
 import { Crowns } from '@/components/king/Crowns';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stat } from '@/components/ui/Figures';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Inline } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { PlayedCourts } from './PlayedCourts';
 import { PlayerHero } from './PlayerHero';
@@ -36,10 +36,19 @@ export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement
   return (
     <>
       <PlayerHero player={player} />
-      <Column gap="sm">
-        <RelationActions player={player} />
-        {!isMe && <ChallengeButton player={player} />}
-      </Column>
+      {isMe && <RelationButton person={player} />}
+      {!isMe && player.relation !== 'blocked' && (
+        <Inline>
+          <Button
+            label="Compare"
+            icon="stats-chart"
+            kind="plain"
+            grow
+            onPress={() => router.push(`/compare/${player.id}`)}
+          />
+          <ChallengeButton player={player} grow />
+        </Inline>
+      )}
       {hasGames && <Averages {...player.averages} />}
       {player.ranked && player.historyVisible && (
         <Section

@@ -1,8 +1,7 @@
 import { addComment, type Comment, MAX_COMMENT } from '@pickup/core/api/posts';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/Button';
-import { ErrorText, Input } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { SendBox } from '@/components/ui/SendBox';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/lib/api/hooks';
 import { timeAgo } from '@/lib/format';
@@ -41,26 +40,15 @@ export function CommentBox({ postId }: { postId: string }): ReactElement {
       ? () => mutate({ params: { id: postId }, body: { text } })
       : undefined;
   return (
-    <>
-      <ErrorText>{failure}</ErrorText>
-      <Input
-        label="Comment"
-        placeholder="Add a comment"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={send}
-        maxLength={MAX_COMMENT}
-        invalid={Boolean(failure)}
-        trailing={
-          <IconButton
-            icon="send"
-            label="Send comment"
-            tone="accent"
-            disabled={!send}
-            onPress={send}
-          />
-        }
-      />
-    </>
+    <SendBox
+      label="Comment"
+      placeholder="Add a comment"
+      value={text}
+      onChangeText={setText}
+      maxLength={MAX_COMMENT}
+      sendLabel="Send comment"
+      failure={failure}
+      onSend={send}
+    />
   );
 }

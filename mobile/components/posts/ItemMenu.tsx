@@ -1,7 +1,7 @@
 import type { PlayerRef } from '@pickup/core/api/players';
 import { deleteComment, deletePost } from '@pickup/core/api/posts';
 import { type ReactElement, useState } from 'react';
-import { BlockSheet } from '@/components/friends/BlockButton';
+import { BlockSheet } from '@/components/friends/BlockSheet';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';

@@ -5,19 +5,19 @@ import {
   postDetailsSchema,
   type PostType,
 } from '@pickup/core/api/posts';
-import { router, useNavigation } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
 import { ErrorText, Field, Labelled } from '@/components/ui/Field';
+import { ProgressBar } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ApiError } from '@/lib/api/error';
 import type { Picked } from '@/lib/media/pick';
 import { usePublish } from '@/lib/posts/use-publish';
 import { useTyped } from '@/lib/posts/use-typed';
-import { color, radius } from '@/lib/theme';
 import { messageOf, reportUnexpected, toast } from '@/lib/toast';
 import { useFormErrors } from '@/lib/use-form-errors';
 import { MediaPicker } from './MediaPicker';
@@ -42,15 +42,6 @@ export interface PostStart {
   challengeId?: string;
 }
 
-function Progress({ share }: { share: number }): ReactElement {
-  const percent = Math.round(share * 100);
-  return (
-    <View role="progressbar" aria-label="Upload" aria-valuenow={percent} style={styles.track}>
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
-  );
-}
-
 export function PostForm({ start }: { start: PostStart }): ReactElement {
   const [type, setType] = useState(start.type);
   const [picked, setPicked] = useState<Picked>();
@@ -60,6 +51,7 @@ export function PostForm({ start }: { start: PostStart }): ReactElement {
   const [people, setPeople] = useState<PlayerRef[]>([]);
   const [challengeId, setChallengeId] = useState(start.challengeId);
   const [failure, setFailure] = useState<string>();
+  const [postedId, setPostedId] = useState<string>();
   const errors = useFormErrors(FIELDS);
   const { publish, progress } = usePublish();
   const navigation = useNavigation();
@@ -81,8 +73,7 @@ export function PostForm({ start }: { start: PostStart }): ReactElement {
     setCaption('');
     setTeamTag('');
     toast.success('Posted');
-    // A player who left during a long upload stays where they are.
-    if (navigation.isFocused()) router.replace(`/post/${post.id}`);
+    setPostedId(post.id);
   }
 
   // The field at fault may be scrolled away, so the failure also stands by the button.
@@ -94,12 +85,18 @@ export function PostForm({ start }: { start: PostStart }): ReactElement {
     if (error instanceof ApiError && FIELDS.includes(error.problem.field ?? '')) errors.show(error);
   }
 
+  // A player who left during a long upload stays where they are.
+  if (postedId) return <Redirect href={`/post/${postedId}`} />;
   return (
     <Screen
       title="Create Post"
       footer={
         <>
-          {busy ? <Progress share={progress} /> : <ErrorText>{failure}</ErrorText>}
+          {busy ? (
+            <ProgressBar label="Upload" value={Math.round(progress * 100)} max={100} />
+          ) : (
+            <ErrorText>{failure}</ErrorText>
+          )}
           <Button
             label={busy ? `Uploading ${Math.round(progress * 100)}%` : `Share ${type}`}
             busy={busy}
@@ -148,16 +145,7 @@ export function PostForm({ start }: { start: PostStart }): ReactElement {
           />
         )}
       </Column>
+      <LeaveGuard when={picked !== undefined && !busy} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: color.outline,
-  },
-  bar: { height: '100%', backgroundColor: color.accent },
-});

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/ui/MoreButton';
+import { Sideways } from '@/components/ui/Sideways';
 import type { Pages } from '@/lib/api/hooks';
-import { GUTTER, space } from '@/lib/theme';
 
 interface Props {
   query: Pages<unknown, unknown>['query'];
@@ -12,27 +11,9 @@ interface Props {
 /** A paged list that scrolls sideways, from edge to edge of the screen. */
 export function Strip({ query, children }: Props): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <Sideways>
       {children}
-      {query.hasNextPage && (
-        <Button
-          label="More"
-          kind="link"
-          small
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
-    </ScrollView>
+      <MoreButton label="More" query={query} />
+    </Sideways>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -GUTTER },
-  content: { gap: space.sm, paddingHorizontal: GUTTER },
-});

@@ -4,10 +4,11 @@ import { getContest, getContests } from '@pickup/core/api/posts';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { CourtSheet } from '@/components/court-picker/CourtSheet';
 import { FriendSheet } from '@/components/log/FriendSheet';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Empty, Loaded } from '@/components/ui/States';
@@ -121,9 +122,7 @@ function ContestChoices({ value, onChange }: FieldProps<string | undefined>): Re
               onPress={() => onChange(contest.id)}
             />
           ))}
-          {query.hasNextPage && (
-            <Button label="More" kind="plain" small onPress={() => void query.fetchNextPage()} />
-          )}
+          <MoreButton label="More" query={query} />
         </>
       )}
     </Loaded>

@@ -1,7 +1,7 @@
 import { getGuests } from '@pickup/core/api/games';
 import { addRunGuest, removeRunGuest, type Run } from '@pickup/core/api/runs';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { PlayerRow, RepFigure } from '@/components/friends/PersonRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choice';
@@ -10,7 +10,6 @@ import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { usePages, useWrite } from '@/lib/api/hooks';
 import { matching } from '@/lib/log/matches';
 import { useFormErrors } from '@/lib/use-form-errors';
@@ -68,18 +67,12 @@ export function RunRoster({ run }: { run: Run }): ReactElement {
       }
     >
       {run.members.map((member) => (
-        <Row
+        <PlayerRow
           key={member.id}
           testID="run-member"
-          leading={<Avatar player={member} size={36} />}
-          title={member.displayName}
+          player={member}
           subtitle={member.id === run.hostId ? 'Host' : `@${member.handle}`}
-          trailing={
-            <Text variant="value" tone="accent" accessibilityLabel={`${member.rep} REP`}>
-              {member.rep}
-            </Text>
-          }
-          onPress={() => router.push(`/player/${member.id}`)}
+          trailing={<RepFigure rep={member.rep} />}
         />
       ))}
       {run.guests.map((guest) => (

@@ -21,7 +21,18 @@ export function ShareImageSheet({ fileName, children, onClose }: Props): ReactEl
   const picture = useRef<View>(null);
   const share = useMutation({ mutationFn: () => shareView(picture, fileName), onError: showError });
   return (
-    <Sheet title="Share as image" onClose={onClose}>
+    <Sheet
+      title="Share as image"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Share image"
+          icon="share-outline"
+          busy={share.isPending}
+          onPress={() => share.mutate()}
+        />
+      }
+    >
       <View ref={picture} collapsable={false} style={styles.picture}>
         {children}
         <Divider />
@@ -29,12 +40,6 @@ export function ShareImageSheet({ fileName, children, onClose }: Props): ReactEl
           Pickup
         </Text>
       </View>
-      <Button
-        label="Share image"
-        icon="share-outline"
-        busy={share.isPending}
-        onPress={() => share.mutate()}
-      />
     </Sheet>
   );
 }

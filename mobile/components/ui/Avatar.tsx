@@ -11,6 +11,14 @@ interface Props {
   size?: number;
 }
 
+function initialsOf(name: string): string {
+  const words = name.split(/\s+/, 2);
+  return words
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
 /** Decorative: a name always stands beside it. */
 export function Avatar({ player: { displayName, photoUrl }, size = 40 }: Props): ReactElement {
   return (
@@ -19,9 +27,9 @@ export function Avatar({ player: { displayName, photoUrl }, size = 40 }: Props):
         variant="value"
         tone="highlight"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
       >
-        {[...displayName][0]?.toUpperCase()}
+        {initialsOf(displayName)}
       </Text>
       {photoUrl && (
         <Image

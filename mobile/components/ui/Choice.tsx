@@ -102,8 +102,12 @@ const styles = StyleSheet.create({
     borderColor: color.outline,
     backgroundColor: color.panel,
   },
+  // A long label takes room from its short neighbours before it is cut.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TAP,
+    maxWidth: '50%',
     minHeight: TAP,
     alignItems: 'center',
     justifyContent: 'center',

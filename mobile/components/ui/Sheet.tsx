@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, GUTTER, MAX_WIDTH, radius, space } from '@/lib/theme';
 import { IconButton } from './Button';
@@ -8,22 +9,38 @@ import { Inline } from './Layout';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
+const RISE = {
+  animationName: {
+    from: { transform: [{ translateY: 48 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const;
+
 interface Props {
   title: string;
   onClose(): void;
   children: ReactNode;
   /** Holds its height, for a search whose results come and go. */
   tall?: boolean;
+  /** The main action, which stays in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /** A task that rises from the bottom. Render it only while it is open. */
-export function Sheet({ title, onClose, children, tall }: Props): ReactElement {
+export function Sheet({ title, onClose, children, tall, footer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const moving = !useReducedMotion();
+  // A link can open another screen at any time, and a modal would stay on top of it.
+  const isInFront = useIsFocused();
   return (
+    // iOS cannot present a modal while another fades out, so only the content is animated.
     <Modal
       transparent
+      visible={isInFront}
       aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType="none"
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -33,7 +50,14 @@ export function Sheet({ title, onClose, children, tall }: Props): ReactElement {
           onPress={onClose}
           style={[{ minHeight: insets.top + space.xl }, !tall && styles.fill]}
         />
-        <View style={[styles.sheet, tall && styles.fill, { paddingBottom: insets.bottom }]}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            tall && styles.fill,
+            { paddingBottom: insets.bottom },
+            moving && RISE,
+          ]}
+        >
           <Inline style={styles.header}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.fill}>
               {title}
@@ -47,7 +71,8 @@ export function Sheet({ title, onClose, children, tall }: Props): ReactElement {
           >
             {children}
           </ScrollView>
-        </View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toasts. */}
       <Toasts />
@@ -72,4 +97,10 @@ const styles = StyleSheet.create({
   },
   header: { paddingLeft: GUTTER, paddingRight: space.sm, paddingTop: space.sm },
   content: { gap: space.md, padding: GUTTER, paddingTop: space.sm },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: color.outline,
+  },
 });

@@ -30,7 +30,11 @@ export function Empty({
           {hint}
         </Text>
       ) : null}
-      {children}
+      {children ? (
+        <Column gap="xs" style={styles.actions}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -81,5 +85,6 @@ export function Loaded<T>({
 }
 
 const styles = StyleSheet.create({
+  actions: { minWidth: 180, marginTop: space.sm },
   state: { paddingVertical: space.xxl, paddingHorizontal: space.lg },
 });

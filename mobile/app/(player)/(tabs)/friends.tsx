@@ -12,13 +12,13 @@ import { GUTTER, space } from '@/lib/theme';
 function QrButtons(): ReactElement {
   return (
     <Inline>
-      <Button label="Scan a code" icon="scan" grow onPress={() => router.push('/qr?mode=scan')} />
       <Button
         label="My QR"
         icon="qr-code-outline"
         kind="plain"
         onPress={() => router.push('/qr?mode=mine')}
       />
+      <Button label="Scan a code" icon="scan" grow onPress={() => router.push('/qr?mode=scan')} />
     </Inline>
   );
 }

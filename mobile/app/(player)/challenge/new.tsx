@@ -1,5 +1,5 @@
 import { sendChallenge } from '@pickup/core/api/challenges';
-import { type Format, FORMATS } from '@pickup/core/api/games';
+import type { Format } from '@pickup/core/api/games';
 import { CASCADE_KINGS, CASCADE_PERCENT } from '@pickup/core/rules/crown';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfHour } from 'date-fns/startOfHour';
@@ -7,17 +7,14 @@ import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CourtField, OpponentField } from '@/components/challenges/ChallengeFields';
+import { FormatField } from '@/components/game/FormatField';
 import { Button } from '@/components/ui/Button';
-import { Segmented } from '@/components/ui/Choice';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Labelled } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/lib/api/hooks';
-import { formatLabel } from '@/lib/format';
 import { useFormErrors } from '@/lib/use-form-errors';
-
-const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: formatLabel(value) }));
 
 interface Terms {
   toId?: string;
@@ -65,16 +62,7 @@ export default function NewChallengeScreen(): ReactElement {
         error={tried && !terms.toId ? 'Choose who to challenge.' : errors.of('toId')}
         onChange={link.toId ? undefined : (toId) => change({ toId })}
       />
-      {!forCrown && (
-        <Labelled label="Format">
-          <Segmented
-            label="Format"
-            options={FORMAT_OPTIONS}
-            value={terms.format}
-            onChange={(format) => change({ format })}
-          />
-        </Labelled>
-      )}
+      {!forCrown && <FormatField value={terms.format} onChange={(format) => change({ format })} />}
       <CourtField
         value={terms.courtId}
         error={errors.of('courtId')}

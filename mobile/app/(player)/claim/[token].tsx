@@ -39,7 +39,7 @@ export default function ClaimScreen(): ReactElement {
           {state === 'claimed' ? (
             <Button label="See my card" onPress={() => router.dismissTo('/profile')} />
           ) : (
-            <Button label="Go to Home" kind="plain" onPress={() => router.dismissTo('/')} />
+            <Button label="Go Home" kind="plain" onPress={() => router.dismissTo('/')} />
           )}
         </>
       }

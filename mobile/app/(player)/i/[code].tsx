@@ -40,7 +40,7 @@ export default function InviteLinkScreen(): ReactElement {
             <RelationButton person={person} />
           )}
           <Button
-            label="Go to Home"
+            label="Go Home"
             kind={person?.relation === 'sent' ? 'primary' : 'plain'}
             onPress={() => router.dismissTo('/')}
           />

@@ -1,7 +1,7 @@
 import { getPlayer } from '@pickup/core/api/players';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReportButton } from '@/components/moderation/ReportButton';
+import { PlayerMenu } from '@/components/friends/PlayerMenu';
 import { PlayerCardScreen } from '@/components/player/PlayerCardScreen';
 import { useRead } from '@/lib/api/hooks';
 
@@ -12,7 +12,7 @@ export default function PlayerScreen(): ReactElement {
     <PlayerCardScreen
       title="Player Card"
       card={card}
-      actions={card.data && card.data.relation !== 'self' && <ReportButton kind="user" id={id} />}
+      actions={card.data && card.data.relation !== 'self' && <PlayerMenu player={card.data} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { getCourt } from '@pickup/core/api/courts';
-import { type Format, FORMATS } from '@pickup/core/api/games';
+import type { Format } from '@pickup/core/api/games';
 import { createRun } from '@pickup/core/api/runs';
 import { MAX_CAPACITY, MIN_CAPACITY } from '@pickup/core/rules/runs';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -7,18 +7,17 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CourtSheet } from '@/components/court-picker/CourtSheet';
+import { FormatField } from '@/components/game/FormatField';
 import { Button } from '@/components/ui/Button';
-import { Segmented, Toggle } from '@/components/ui/Choice';
+import { Toggle } from '@/components/ui/Choice';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field, Labelled } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useRead, useWrite } from '@/lib/api/hooks';
-import { formatLabel } from '@/lib/format';
 import type { CourtRef } from '@/lib/log/courts';
 import { useFormErrors } from '@/lib/use-form-errors';
 
-const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: formatLabel(value) }));
 /** Two sides, and enough waiting to keep the court busy. */
 const USUAL_CAPACITY: Record<Format, number> = { '1v1': 4, '3v3': 9, '5v5': 15, pickup: 12 };
 
@@ -62,9 +61,7 @@ export default function CreateRunScreen(): ReactElement {
       <Labelled label="Date and time" error={errors.of('startsAt')}>
         <DateTimeInput label="Date and time" value={startsAt} onChange={setStartsAt} />
       </Labelled>
-      <Labelled label="Format">
-        <Segmented label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
-      </Labelled>
+      <FormatField value={format} onChange={setFormat} />
       <Field
         label="Capacity"
         hint={`${MIN_CAPACITY} to ${MAX_CAPACITY} players, you included.`}

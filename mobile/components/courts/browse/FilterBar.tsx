@@ -1,7 +1,8 @@
 import type { Surface } from '@pickup/core/api/courts';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Choice';
+import { Sideways } from '@/components/ui/Sideways';
 import type { Origin } from '@/lib/courts/origin';
 import type { Filters } from '@/lib/courts/use-nearby';
 import { GUTTER, space } from '@/lib/theme';
@@ -20,38 +21,33 @@ interface Props {
 
 export function FilterBar({ origin, filters, onChange, onEnterCity }: Props): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
-      <Chip
-        icon="location-outline"
-        label={origin?.kind === 'city' ? origin.name : 'City'}
-        onPress={onEnterCity}
-      />
-      {SURFACE_OPTIONS.map(({ value, label }) => (
+    <View style={styles.bar}>
+      <Sideways>
         <Chip
-          key={value}
-          label={label}
-          selected={filters.surface === value}
-          onPress={() =>
-            onChange({ ...filters, surface: filters.surface === value ? undefined : value })
-          }
+          icon="location-outline"
+          label={origin?.kind === 'city' ? origin.name : 'City'}
+          onPress={onEnterCity}
         />
-      ))}
-      <Chip
-        label="Upcoming runs"
-        selected={filters.runsOnly}
-        onPress={() => onChange({ ...filters, runsOnly: !filters.runsOnly })}
-      />
-    </ScrollView>
+        {SURFACE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={filters.surface === value}
+            onPress={() =>
+              onChange({ ...filters, surface: filters.surface === value ? undefined : value })
+            }
+          />
+        ))}
+        <Chip
+          label="Upcoming runs"
+          selected={filters.runsOnly}
+          onPress={() => onChange({ ...filters, runsOnly: !filters.runsOnly })}
+        />
+      </Sideways>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: GUTTER, paddingVertical: space.sm },
+  bar: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
 });

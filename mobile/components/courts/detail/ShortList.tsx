@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Section } from '@/components/ui/Section';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -35,16 +35,7 @@ export function ShortList<T>({
           )
         }
       </Loaded>
-      {query.hasNextPage && (
-        <Button
-          label="Show more"
-          accessibilityHint={title}
-          kind="link"
-          small
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <MoreButton label="Show more" hint={title} query={query} />
     </Section>
   );
 }

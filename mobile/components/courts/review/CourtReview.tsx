@@ -2,6 +2,7 @@ import { editCourt, type getCourtReview } from '@pickup/core/api/court-review';
 import type { Reply } from '@pickup/core/api/endpoint';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { plural } from '@/lib/format';
 import { toast } from '@/lib/toast';
 import { CourtRow } from '../CourtRow';
 import { CourtFields } from '../request/CourtFields';
-import { LeaveGuard } from '../request/LeaveGuard';
 import { Decisions } from './Decisions';
 
 const STATUSES = { pending: 'Waiting for review', active: 'Listed', rejected: 'Rejected' };

@@ -2,8 +2,8 @@ import { approveCourt, mergeCourt, rejectCourt } from '@pickup/core/api/court-re
 import type { Court } from '@pickup/core/api/courts';
 import { type ReactElement, useState } from 'react';
 import { CourtPicker } from '@/components/court-picker/CourtPicker';
+import { ReasonSheet } from '@/components/game/ReasonSheet';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -14,7 +14,8 @@ import { distanceLabel } from '@/lib/courts/distance';
 import type { CourtRef } from '@/lib/log/courts';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
-import { useFormErrors } from '@/lib/use-form-errors';
+
+const REJECTIONS = ['No court there', 'Private property'];
 
 interface Props {
   court: Court;
@@ -69,19 +70,15 @@ function MergeSheet({ court, nearby, onClose }: Props & { onClose(): void }): Re
 
 export function Decisions({ court, nearby }: Props): ReactElement {
   const [open, setOpen] = useState<'merge' | 'reject'>();
-  // Kept here, so that closing the sheet loses nothing.
-  const [reason, setReason] = useState('');
-  const errors = useFormErrors(['reason']);
   const params = { id: court.id };
   const approve = useWrite(approveCourt, { onSuccess: leaveWith('Approved.') });
-  const reject = useWrite(rejectCourt, { onSuccess: leaveWith('Rejected.'), onError: errors.show });
+  const reject = useWrite(rejectCourt, {
+    onSuccess: leaveWith('Rejected.'),
+    // The sheet shows the failure.
+    onError: () => undefined,
+  });
   const isPending = court.status === 'pending';
   const close = (): void => setOpen(undefined);
-
-  function sendRejection(): void {
-    const body = errors.validate(rejectCourt.body, { reason });
-    if (body) reject.mutate({ params, body });
-  }
 
   return (
     <Inline>
@@ -100,23 +97,14 @@ export function Decisions({ court, nearby }: Props): ReactElement {
       )}
       {open === 'merge' && <MergeSheet court={court} nearby={nearby} onClose={close} />}
       {open === 'reject' && (
-        <Sheet title="Reject this request" onClose={close}>
-          <Field
-            label="Reason"
-            hint="The player who asked for it reads this."
-            multiline
-            autoFocus
-            value={reason}
-            onChangeText={setReason}
-            error={errors.of('reason')}
-          />
-          <Button
-            label="Reject request"
-            kind="danger"
-            busy={reject.isPending}
-            onPress={sendRejection}
-          />
-        </Sheet>
+        <ReasonSheet
+          title="Reject this request"
+          message="The player who asked for it reads your reason."
+          action="Reject request"
+          presets={REJECTIONS}
+          send={(reason) => reject.mutateAsync({ params, body: { reason } })}
+          onClose={close}
+        />
       )}
     </Inline>
   );

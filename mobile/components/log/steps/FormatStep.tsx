@@ -1,51 +1,75 @@
 import { type Format, FORMATS, MAX_SIDE } from '@pickup/core/api/games';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Inline } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatLabel } from '@/lib/format';
-import { space } from '@/lib/theme';
+import { color, radius, space } from '@/lib/theme';
 import type { StepProps } from './props';
 
-const HINTS: Record<Format, string> = {
-  '1v1': 'One on one',
-  '3v3': 'Three a side',
-  '5v5': 'Five a side',
-  pickup: `1 to ${MAX_SIDE} a side`,
+const TILES: Record<Format, { hint: string; sides: [number, number] }> = {
+  '1v1': { hint: 'One on one', sides: [1, 1] },
+  '3v3': { hint: 'Three a side', sides: [3, 3] },
+  '5v5': { hint: 'Five a side', sides: [5, 5] },
+  pickup: { hint: `1 to ${MAX_SIDE} a side`, sides: [4, 2] },
 };
 
+/** Each side as a row of marks, as on a coach's board. */
+function LineUp({ sides }: { sides: number[] }): ReactElement {
+  return (
+    <Column gap="sm" align="flex-end" aria-hidden>
+      {sides.map((size, side) => (
+        <Inline key={side} gap="xs">
+          {Array.from({ length: size }, (_, seat) => (
+            <View key={seat} style={[styles.mark, side === 0 && styles.ours]} />
+          ))}
+        </Inline>
+      ))}
+    </Column>
+  );
+}
+
+/** The tiles fill the screen, so that a thumb finds one without looking twice. */
 export function FormatStep({ entry, onAnswer }: StepProps): ReactElement {
   return (
-    <Inline gap="md" align="stretch" wrap>
+    <Column gap="sm" style={styles.tiles}>
       {FORMATS.map((format) => (
         <Card
           key={format}
           kind={format === entry.format ? 'selected' : 'plain'}
-          label={`${formatLabel(format)}, ${HINTS[format]}`}
+          label={`${formatLabel(format)}, ${TILES[format].hint}`}
           onPress={() => onAnswer({ format })}
           style={styles.tile}
         >
-          <Text variant="score" numberOfLines={1} adjustsFontSizeToFit>
-            {formatLabel(format)}
-          </Text>
-          <Text variant="small" tone="muted">
-            {HINTS[format]}
-          </Text>
+          <Column gap="none" grow>
+            <Text variant="score">{formatLabel(format)}</Text>
+            <Text variant="small" tone="muted">
+              {TILES[format].hint}
+            </Text>
+          </Column>
+          <LineUp sides={TILES[format].sides} />
         </Card>
       ))}
-    </Inline>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  tiles: { flexGrow: 1 },
   tile: {
-    flexBasis: '45%',
     flexGrow: 1,
-    gap: 0,
-    minHeight: 128,
-    paddingHorizontal: space.xs,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
   },
+  mark: {
+    width: 16,
+    height: 16,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: color.control,
+  },
+  ours: { borderColor: color.accent, backgroundColor: color.accent },
 });

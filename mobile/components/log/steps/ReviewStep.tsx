@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Toggle } from '@/components/ui/Choice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { checkEntry, type Entry, problemsOf } from '@/lib/log/entry';
 import { addGame, canAddGame, type Draft, entriesOf, removeGame, turnTo } from '@/lib/log/steps';
 import { useMyId } from '@/lib/session';
 import { EntryCard } from '../EntryCard';
-import { Notice } from '../Notice';
 
 interface Props {
   draft: Draft;

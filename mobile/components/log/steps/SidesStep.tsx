@@ -6,13 +6,14 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useRoom } from '@/components/ui/use-room';
 import { messageFor, peopleOf } from '@/lib/log/entry';
 import { describePerson, type Person, without } from '@/lib/log/people';
 import { useLinkedRun } from '@/lib/log/use-prefill';
 import { useMyId } from '@/lib/session';
-import { Notice } from '../Notice';
 import { PeopleSheet } from '../PeopleSheet';
 import type { StepProps } from './props';
 
@@ -30,6 +31,7 @@ export function SidesStep({
   onChange,
 }: Props): ReactElement {
   const [adding, setAdding] = useState<Team>();
+  const { isNarrow } = useRoom();
   const myId = useMyId();
   const run = useLinkedRun(entry.runId);
   const { sides } = entry;
@@ -78,7 +80,7 @@ export function SidesStep({
               <Row
                 title={person.displayName}
                 subtitle={person.id === myId ? 'You' : describePerson(person)}
-                leading={<Avatar player={person} size={36} />}
+                leading={!isNarrow && <Avatar player={person} size={36} />}
                 actions={canMove(person) ? actionsFor(person, team) : undefined}
               />
               <ErrorText>{messageFor(problems, `players.${playing.indexOf(person)}`)}</ErrorText>

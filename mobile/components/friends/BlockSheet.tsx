@@ -1,7 +1,6 @@
 import { blockPlayer } from '@pickup/core/api/friends';
 import type { PlayerRef } from '@pickup/core/api/players';
-import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import { type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useWrite } from '@/lib/api/hooks';
 import { toast } from '@/lib/toast';
@@ -9,14 +8,10 @@ import { toast } from '@/lib/toast';
 interface Props {
   player: Pick<PlayerRef, 'id' | 'displayName'>;
   onBlocked?(): void;
+  onClose(): void;
 }
 
-/** Asks, then blocks. For a menu that has its own row for it. */
-export function BlockSheet({
-  player,
-  onBlocked,
-  onClose,
-}: Props & { onClose(): void }): ReactElement {
+export function BlockSheet({ player, onBlocked, onClose }: Props): ReactElement {
   const block = useWrite(blockPlayer, {
     onSuccess() {
       onClose();
@@ -33,15 +28,5 @@ export function BlockSheet({
       onConfirm={() => block.mutate({ params: { id: player.id } })}
       onClose={onClose}
     />
-  );
-}
-
-export function BlockButton(props: Props): ReactElement {
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button label="Block player" icon="ban" kind="danger" onPress={() => setAsking(true)} />
-      {asking && <BlockSheet {...props} onClose={() => setAsking(false)} />}
-    </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Icon } from './Icon';
+import { Inline } from './Layout';
+import { Text } from './Text';
 
 /** A line on what an action will do, or with `isFault` on why it could not be done. */
 export function Notice({

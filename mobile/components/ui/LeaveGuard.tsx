@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before Back, by button or by swipe, drops what was typed. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
