@@ -50,6 +50,11 @@ const privacyManifests = {
   })),
 };
 
+// Xcode cannot sign the watch target without a team.
+const WATCH_APP: [string, object][] = env.APPLE_TEAM_ID
+  ? [['@bacons/apple-targets', { root: '../watch' }]]
+  : [];
+
 const config: ExpoConfig = {
   name: 'Pickup',
   slug: 'pickup',
@@ -119,7 +124,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY }],
-    ['@bacons/apple-targets', { root: '../watch' }],
+    ...WATCH_APP,
   ],
 };
 

@@ -6,7 +6,10 @@ export function raw(router: Router, { publicUrl }: App, routes: readonly Route[]
   let document: object | undefined;
   router.get('/openapi.json', async (_request, response) => {
     const { describeApi } = await import('../openapi');
-    document ??= describeApi(publicUrl, routes.map((route) => route.endpoint));
+    document ??= describeApi(
+      publicUrl,
+      routes.map((route) => route.endpoint),
+    );
     response.json(document);
   });
 }
