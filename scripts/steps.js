@@ -53,35 +53,32 @@ function digestOf(sources) {
   return hash.digest('hex');
 }
 
-/** Runs `build` unless `stamp` shows that it last ran on these very sources. */
-function whenChanged(sources, stamp, build) {
-  const [digest, file] = [digestOf(sources), path.join(ROOT, stamp)];
-  if (existsSync(file) && readFileSync(file, 'utf8') === digest) return;
-  build();
-  writeFileSync(file, digest);
-}
-
 export function install() {
-  whenChanged(['package-lock.json'], 'node_modules/.installed', () =>
-    step('Installing packages (a minute or two, the first time)', 'npm', ['ci', '--include=dev']),
-  );
+  const changedAt = (file) => statSync(path.join(ROOT, file), { throwIfNoEntry: false })?.mtimeMs;
+  // npm writes its own record last, so a newer one means a finished install of this lock.
+  const isCurrent = changedAt('node_modules/.package-lock.json') >= changedAt('package-lock.json');
+  if (isCurrent && changedAt('node_modules/typescript')) return;
+  step('Installing packages (a minute or two, the first time)', 'npm', ['ci', '--include=dev']);
 }
 
+/** Builds unless the last build was made from these very sources. */
 export function buildWeb() {
-  const sources = [
+  const inMobile = ['app', 'app.config.ts', 'assets', 'components', 'lib'];
+  const digest = digestOf([
     'package-lock.json',
     'core/src',
-    ...['app', 'app.config.ts', 'assets', 'components', 'lib'].map((name) => `mobile/${name}`),
-  ];
-  whenChanged(sources, 'mobile/dist/.built', () => {
-    // Browsers get the QR decoder from us. Left alone, its library fetches it from a CDN.
-    const decoder = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
-    mkdirSync(path.join(MOBILE, 'public'), { recursive: true });
-    copyFileSync(decoder, path.join(MOBILE, 'public/zxing_reader.wasm'));
-    const env = { ...EXPO_ENV, CI: '1', WEB_BASE_PATH: '/app' };
-    step('Building the app for browsers', 'npx', ['expo', 'export', '--platform', 'web'], {
-      cwd: MOBILE,
-      env,
-    });
+    ...inMobile.map((name) => `mobile/${name}`),
+  ]);
+  const stamp = path.join(MOBILE, 'dist/.built');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  // Browsers get the QR decoder from us. Left alone, its library fetches it from a CDN.
+  const decoder = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
+  mkdirSync(path.join(MOBILE, 'public'), { recursive: true });
+  copyFileSync(decoder, path.join(MOBILE, 'public/zxing_reader.wasm'));
+  const env = { ...EXPO_ENV, CI: '1', WEB_BASE_PATH: '/app' };
+  step('Building the app for browsers', 'npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: MOBILE,
+    env,
   });
+  writeFileSync(stamp, digest);
 }
