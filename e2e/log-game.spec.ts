@@ -166,3 +166,26 @@ test('a disputed game is corrected, and a confirmed one keeps its accounts', asy
   await expect(seen(page, /its accounts stay on their sides/)).toBeVisible();
   await expect(button(page, 'Remove Sample Blaze')).toHaveCount(0);
 });
+
+test('a missing court is requested from Log Game, and takes the game at once', async ({
+  world,
+  open,
+}) => {
+  const [a] = await world.friends(NAMES);
+  const page = await open(a, '/log');
+  await row(page, '1v1').click();
+  await page.getByRole('textbox', { name: 'Search courts' }).fill('Zyxxor Qwyv');
+  await button(page, 'Request Court').click();
+  await page.getByRole('textbox', { name: 'Pin' }).fill('10.5, 10.5');
+  await button(page, 'Submit request').click();
+  await button(page, 'Log Game here').click();
+  await row(page, '1v1').click();
+  await button(page, 'Add to side B').click();
+  await row(page.getByRole('dialog'), NAMES[1]).click();
+  await button(page, 'Next').click();
+  await enterScore(page, [21, 15]);
+  await button(page, 'Review').click();
+  await button(page, 'Submit game').click();
+  await page.waitForURL(/\/game\//);
+  expect(await history(a)).toMatchObject([{ courtName: 'Zyxxor Qwyv' }]);
+});

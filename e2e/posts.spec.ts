@@ -59,6 +59,9 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   const author = await open(a, `/post/new?courtId=${await world.homeCourt()}`);
   await choose(author);
   await expect(author.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await button(author, 'Back').click();
+  await expect(seen(author, 'Leave without saving?')).toBeVisible();
+  await button(author, 'Cancel').click();
   await author.getByLabel('Caption').fill('Game point from the logo');
   await author.getByLabel('Team').fill('Sample Squad');
   await button(author, 'People').click();
