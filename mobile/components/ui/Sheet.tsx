@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, GUTTER, MAX_WIDTH, radius, space } from '@/lib/theme';
+import { handOverToast } from '@/lib/toast';
 import { IconButton } from './Button';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, children, tall, footer }: Props): ReactE
   const moving = !useReducedMotion();
   // A link can open another screen at any time, and a modal would stay on top of it.
   const isInFront = useIsFocused();
+  useEffect(() => handOverToast, []);
   return (
     // iOS cannot present a modal while another fades out, so only the content is animated.
     <Modal
