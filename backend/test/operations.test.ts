@@ -17,9 +17,9 @@ import { Client } from './support/client';
 import { POSTGRES_URL, scratchStorage } from './support/template';
 import { useWorld } from './support/use-world';
 
-const world = useWorld();
 const spare = await scratchStorage({ empty: true });
 afterAll(spare.remove);
+const world = useWorld();
 
 async function whileDown(...args: string[]) {
   let result: Awaited<ReturnType<typeof pickup>>;
