@@ -50,7 +50,9 @@ await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
 
 for (let round = 0; round <= ROUNDS; round++) {
   await page.goto(`${world.url}/app/`);
-  const drawnAt = await (await page.waitForFunction('window.drawnAt')).jsonValue();
+  const drawnAt = await (
+    await page.waitForFunction(() => Reflect.get(window, 'drawnAt'))
+  ).jsonValue();
   note('Home draws from cache', Number(drawnAt));
   await page.waitForTimeout(2500);
   for (const name of ['Friends', 'Profile', 'Courts', 'Home'])

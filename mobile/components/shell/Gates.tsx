@@ -1,13 +1,22 @@
 import { type Href, Redirect, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { intendedScreen } from '@/lib/navigation';
 import { useSession } from '@/lib/session';
 import { reportUnexpected } from '@/lib/toast';
+import { answerFirst } from './answer-first';
 import { Services } from './Services';
 
-function Screens(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+const OPTIONS = { headerShown: false };
+
+// The gate renders on every navigation, and these must not follow it.
+const PlayerScreens = memo(function PlayerScreens(): ReactElement {
+  return (
+    <>
+      <Stack screenOptions={OPTIONS} screenLayout={answerFirst} />
+      <Services />
+    </>
+  );
+});
 
 /** Guards every screen of a player. A visitor who came by a link is brought back to it afterwards. */
 export function PlayerGate(): ReactElement {
@@ -21,12 +30,7 @@ export function PlayerGate(): ReactElement {
       intendedScreen.update(() => (isPlayer ? null : (arrivedAt ?? null))).catch(reportUnexpected);
   }, [isPlayer, arrivedAt]);
   if (!isPlayer) return <Redirect href={session ? '/profile-setup' : '/sign-in'} />;
-  return (
-    <>
-      <Screens />
-      <Services key={session.userId} />
-    </>
-  );
+  return <PlayerScreens key={session.userId} />;
 }
 
 /** Holds the screens before that, and moves a visitor on as soon as each step is done. */
@@ -38,7 +42,7 @@ export function VisitorGate(): ReactElement | null {
     return intended === undefined ? null : <Redirect href={(intended ?? '/') as Href} />;
   return (
     <>
-      <Screens />
+      <Stack screenOptions={OPTIONS} />
       {Boolean(session) !== inSetup && <Redirect href={session ? '/profile-setup' : '/sign-in'} />}
     </>
   );

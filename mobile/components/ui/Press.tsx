@@ -1,32 +1,31 @@
-import { type ReactElement, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-
-export interface PressProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+export interface PressProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: it dims under the thumb, and shrinks unless motion is reduced. */
 export function Press({ style, role = 'button', ...rest }: PressProps): ReactElement {
-  const [pressed, setPressed] = useState(false);
   const still = useReducedMotion();
+  // Not an animated component: a screen mounts dozens of these, and each would slow its opening.
   return (
-    <AnimatedPressable
+    <Pressable
       role={role}
       {...rest}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
-      style={[
-        style,
-        pressed && { opacity: 0.8 },
-        !still && {
-          transform: [{ scale: pressed ? 0.96 : 1 }],
-          transitionProperty: 'transform',
-          transitionDuration: 110,
-        },
-      ]}
+      style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.8 },
+  shrunk: { transform: [{ scale: 0.96 }] },
+});

@@ -2,6 +2,7 @@ import { getInbox } from '@pickup/core/api/games';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { answerFirst } from '@/components/shell/answer-first';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { usePages } from '@/lib/api/hooks';
 import { useRequestCount } from '@/lib/friends/use-request-count';
@@ -17,6 +18,7 @@ export default function TabsLayout(): ReactElement {
   ];
   return (
     <Tabs
+      screenLayout={answerFirst}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: color.accent,
