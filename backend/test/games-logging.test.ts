@@ -89,6 +89,19 @@ test("a second logger's copy is matched, from either side, but a rematch is not"
   expect((await b.call(findLookAlikes, { body: { games: [yesterday] } })).matches).toEqual([]);
 });
 
+test('a scorekeeper who sat out is asked too, unless a player in it is a stranger', async () => {
+  const [a, b, keeper] = await world.friends(3);
+  const friendOfA = await world.player();
+  await world.befriend(a, friendOfA);
+  const first = await world.log(a, await world.game([a], [b]));
+  const body = { games: [await world.game([a], [b], { playedAt: first.playedAt })] };
+  expect((await keeper.call(findLookAlikes, { body })).matches).toMatchObject([
+    { game: { id: first.id, can: { confirm: false } } },
+  ]);
+  expect((await keeper.call(getGame, { params: first })).status).toBe('pending');
+  expect((await friendOfA.call(findLookAlikes, { body })).matches).toEqual([]);
+});
+
 test('history pages newest first, with each game once', async () => {
   const a = await world.player();
   const times = [3, 1, 2, 2, 2].map((days) => `2026-05-0${days}T10:00:00.000Z`);

@@ -2,12 +2,12 @@ import type { Parsed, Reply } from '@pickup/core/api/endpoint';
 import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
 import type { findLookAlikes, Game, GameInput, getHistory, getInbox } from '@pickup/core/api/games';
 import { DAY_MS, dayIn } from '@pickup/core/rules/days';
-import { sameResult } from '@pickup/core/rules/sides';
+import { sameResult, taggedIds } from '@pickup/core/rules/sides';
 import { z } from 'zod';
 import { FIRST_ID, LAST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { requireHistoryAccess } from '../players/privacy';
-import { type GameRow, SELECT_GAMES, toGame } from './view';
+import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
 import { LIVE_COURT } from './write';
 
 const gameCursor = z.tuple([instant, id]);
@@ -76,7 +76,7 @@ export async function listInbox(
 }
 
 const NEAR_IN_TIME = `${SELECT_GAMES} WHERE g.court_id = ${LIVE_COURT('$2')} AND g.logged_by <> $1 AND g.status <> 'void'
-  AND g.id = ANY (ARRAY(SELECT game_id FROM game_players WHERE user_id = $1 AND played_at BETWEEN $3 AND $4))`;
+  AND g.id = ANY (ARRAY(SELECT game_id FROM game_players WHERE user_id = $5 AND played_at BETWEEN $3 AND $4))`;
 
 /** Pairs each input with at most one game, and each game with at most one input: rematches are real. */
 export async function matchLookAlikes(
@@ -97,8 +97,11 @@ export async function matchLookAlikes(
       input.courtId,
       new Date(at - 2 * DAY_MS),
       new Date(at + 2 * DAY_MS),
+      // Any account in it will do, which also serves a scorekeeper who sat it out.
+      taggedIds(input)[0] ?? userId,
     ]);
     const [match] = rows
+      .filter(seesWhole)
       .filter(
         (row) =>
           dayIn(zone, new Date(row.playedAt)) === dayIn(zone, new Date(at)) &&

@@ -84,14 +84,20 @@ export function toGame(row: GameRow, viewerId: string): Game {
   return visible ? hideStrangers(game, visible) : game;
 }
 
-/** Others see a game once it is confirmed, through the history of someone who played in it. */
-function maySee({ visible, status, players, loggedBy }: GameRow): boolean {
+/** Whether the viewer is in a game, or may see the history of every account in it. */
+export function seesWhole({ visible, status, players }: GameRow): boolean {
   if (!visible) return true;
   const accounts = players.flatMap((seat) => seat.userId ?? []);
-  return (
-    status === 'confirmed' &&
-    (accounts.length > 0 ? accounts : [loggedBy]).some((id) => visible.includes(id))
-  );
+  const isStanding = status === 'pending' || status === 'confirmed';
+  return isStanding && accounts.length > 0 && accounts.every((id) => visible.includes(id));
+}
+
+/** Once a game is confirmed, the history of one player in it is enough. */
+function maySee(row: GameRow): boolean {
+  if (seesWhole(row)) return true;
+  const accounts = row.players.flatMap((seat) => seat.userId ?? []);
+  const owners = accounts.length > 0 ? accounts : [row.loggedBy];
+  return row.status === 'confirmed' && owners.some((id) => row.visible?.includes(id));
 }
 
 // Hiding the list's length from the planner lets it keep one plan. Planning costs more than running.
