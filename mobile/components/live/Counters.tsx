@@ -2,12 +2,16 @@ import { TEAMS } from '@pickup/core/api/games';
 import type { Tap } from '@pickup/core/api/watch';
 import { tally } from '@pickup/core/rules/live-game';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choice';
 import { Column, Inline } from '@/components/ui/Layout';
+import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
 import { sideLabel } from '@/lib/log/entry';
 import { type LiveGame, stamp, teamIn } from '@/lib/live/store';
 import { useMyId } from '@/lib/session';
+import { color, radius, TAP } from '@/lib/theme';
 
 const VALUES = [1, 2, 3] as const;
 
@@ -23,6 +27,33 @@ export function Counters({
   const { points, assists, rebounds } = tally(taps);
   return (
     <Column gap="sm" style={{ flexGrow: 1 }}>
+      <Inline align="stretch" style={{ flexGrow: 1 }}>
+        {TEAMS.map((team) => (
+          <Column key={team} gap="sm" grow>
+            {VALUES.map((value) => (
+              <Press
+                key={value}
+                aria-label={`${value} for ${sideLabel(entry, team)}`}
+                style={styles.basket}
+                onPress={() => {
+                  onTap({
+                    ...stamp(),
+                    kind: 'points',
+                    team,
+                    value,
+                    mine: nextIsMine && team === myTeam,
+                  });
+                  if (team === myTeam) setNextIsMine(false);
+                }}
+              >
+                <Text variant="score" tone="accent">
+                  +{value}
+                </Text>
+              </Press>
+            ))}
+          </Column>
+        ))}
+      </Inline>
       {myTeam && entry.format !== '1v1' && (
         <Chip
           label={`Next basket is mine · ${points} so far`}
@@ -49,31 +80,19 @@ export function Counters({
           />
         </Inline>
       )}
-      <Inline align="stretch" style={{ flexGrow: 1 }}>
-        {TEAMS.map((team) => (
-          <Column key={team} gap="sm" grow>
-            {VALUES.map((value) => (
-              <Button
-                key={value}
-                label={`+${value}`}
-                aria-label={`${value} for ${sideLabel(entry, team)}`}
-                kind="secondary"
-                style={{ flexGrow: 1 }}
-                onPress={() => {
-                  onTap({
-                    ...stamp(),
-                    kind: 'points',
-                    team,
-                    value,
-                    mine: nextIsMine && team === myTeam,
-                  });
-                  if (team === myTeam) setNextIsMine(false);
-                }}
-              />
-            ))}
-          </Column>
-        ))}
-      </Inline>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  basket: {
+    flexGrow: 1,
+    minHeight: TAP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.accent,
+    backgroundColor: color.accentWash,
+  },
+});
