@@ -18,4 +18,8 @@ const PUBLIC_URL = process.env.PUBLIC_URL || `http://${lan.address}:${process.en
 install();
 console.log(`\n▸ Serving the API at ${PUBLIC_URL} and starting Expo`);
 supervise(process.execPath, [...PICKUP, 'serve'], { env: { HOST: '0.0.0.0', PUBLIC_URL } });
-supervise('npx', ['expo', 'start', '--lan'], { cwd: MOBILE, env: { ...EXPO_ENV, PUBLIC_URL } });
+const expo = path.join(ROOT, 'node_modules/expo/bin/cli');
+supervise(process.execPath, [expo, 'start', '--lan'], {
+  cwd: MOBILE,
+  env: { ...EXPO_ENV, PUBLIC_URL },
+});

@@ -36,6 +36,9 @@ export function step(title, command, args, options) {
 export function supervise(command, args, options) {
   const child = spawn(command, args, optionsFor(command, options));
   for (const signal of ['SIGINT', 'SIGTERM', 'exit']) process.on(signal, () => child.kill());
+  // npm passes a signal to its shell, which can die without passing it on.
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.exit(), 500).unref();
   child.on('exit', (code) => process.exit(code ?? 0));
 }
 
