@@ -8,7 +8,7 @@ import {
   takesMessages,
 } from '@pickup/core/rules/challenge';
 import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import { END_OF_TIME, LAST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import { blockedSql } from '../players/privacy';
@@ -75,7 +75,7 @@ export async function listChallenges(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Challenge>> {
-  const before = readCursor(cursor, listCursor) ?? [true, new Date('9999'), LAST_ID];
+  const before = readCursor(cursor, listCursor) ?? [true, END_OF_TIME, LAST_ID];
   const rows = await sql.rows<Row>(LIST, [userId, ...before, limit + 1]);
   return toPage(rows, limit, (row) => [isOpen(row.status), row.createdAt, row.id], toChallenge);
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@pickup/core/api/challenges';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../db/paging';
+import { lastFirstStart, toPage } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { publish } from '../../realtime/publish';
 import { notify } from '../../realtime/push';
@@ -12,7 +11,6 @@ import { refuseSlurs } from '../moderation/word-filter';
 import { readChallenge } from './read';
 
 const COLUMNS = 'id, author_id AS "authorId", text, created_at AS "createdAt"';
-const seqCursor = z.tuple([z.int()]);
 
 async function requireThread(sql: Sql, userId: string, challengeId: string): Promise<void> {
   const text = 'SELECT FROM challenges WHERE id = $1 AND $2 IN (from_id, to_id)';
@@ -25,7 +23,7 @@ export async function listMessages(
   challengeId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Message>> {
-  const [before] = readCursor(cursor, seqCursor) ?? [Number.MAX_SAFE_INTEGER];
+  const before = lastFirstStart(cursor);
   await requireThread(sql, userId, challengeId);
   const rows = await sql.rows<Message & { seq: number }>(
     `SELECT seq, ${COLUMNS} FROM challenge_messages WHERE challenge_id = $1 AND seq < $2

@@ -1,7 +1,6 @@
 import { type CourtPhoto, MAX_PHOTOS_PER_PLAYER } from '@pickup/core/api/court-pages';
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
-import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
+import { newestFirstStart, toPage } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { conflict, forbidden, notFound } from '../../refusal';
 import type { Caller } from '../auth/sign-ins';
@@ -17,7 +16,7 @@ export async function listPhotos(
   courtId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<CourtPhoto>> {
-  const before = readCursor(cursor, z.tuple([instant, id])) ?? [new Date('9999'), LAST_ID];
+  const before = newestFirstStart(cursor);
   const rows = await sql.rows<CourtPhoto & { at: string }>(
     `SELECT p.id, p.url, p.created_at AS at, ${playerRefSql('u')} AS author
      FROM court_photos p JOIN users u ON u.id = p.user_id

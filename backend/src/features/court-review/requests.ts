@@ -7,11 +7,10 @@ import {
 } from '@pickup/core/api/court-review';
 import type { Court } from '@pickup/core/api/courts';
 import type { Parsed, Reply } from '@pickup/core/api/endpoint';
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
 import { SAME_SITE_M } from '@pickup/core/rules/geo';
-import { z } from 'zod';
 import { lockName } from '../../db/locks';
-import { FIRST_ID, LAST_ID, readCursor, toPage } from '../../db/paging';
+import { newestFirstStart, oldestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { Refusal, tooMany } from '../../refusal';
 import { courtsAtSite, courtsWithin, readCourt } from '../courts/read';
@@ -51,18 +50,11 @@ export async function submitRequest(
   return court;
 }
 
-const requestCursor = z.tuple([instant, id]);
-
 function pageOfRequests<R extends { id: string; createdAt: string }>(
   rows: R[],
   limit: number,
 ): Page<R> {
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.createdAt);
 }
 
 export async function listMyRequests(
@@ -70,7 +62,7 @@ export async function listMyRequests(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<CourtRequest>> {
-  const before = readCursor(cursor, requestCursor) ?? [new Date('9999'), LAST_ID];
+  const before = newestFirstStart(cursor);
   const rows = await sql.rows<CourtRequest>(
     `SELECT c.id, coalesce(c.merged_into, c.id) AS "courtId", c.name, q.reason, q.created_at AS "createdAt",
        CASE WHEN c.merged_into IS NOT NULL THEN 'merged' WHEN c.status = 'active' THEN 'approved'
@@ -86,7 +78,7 @@ export async function listMyRequests(
 type Queue = Reply<typeof getReviewQueue>;
 
 export async function listQueue(sql: Sql, { limit, cursor }: PageQuery): Promise<Queue> {
-  const after = readCursor(cursor, requestCursor) ?? [new Date(0), FIRST_ID];
+  const after = oldestFirstStart(cursor);
   const rows = await sql.rows<Queue['items'][number]>(
     `SELECT c.id, c.name, c.city, q.created_at AS "createdAt",
        (SELECT ${playerRefSql('u')} FROM users u WHERE u.id = q.user_id) AS requester

@@ -3,9 +3,9 @@ import { instant, type Page, type PageQuery } from '@pickup/core/api/fields';
 import type { PlayerRef } from '@pickup/core/api/players';
 import { z } from 'zod';
 import type { App } from '../../context';
-import { readCursor } from '../../db/paging';
+import { END_OF_TIME, readCursor } from '../../db/paging';
 import { playerRefSql } from '../players/rows';
-import { END_OF_TIME, fillPage } from '../posts/cursors';
+import { fillPage } from '../posts/fill-page';
 import { type PostRow, postSql, toPost } from '../posts/view';
 
 /** The viewer $1 and their friends, who may all see each other's games. */

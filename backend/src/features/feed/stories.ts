@@ -1,8 +1,9 @@
 import type { StoryRing } from '@pickup/core/api/feed';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
+import { newestFirstStart } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { playerRefSql } from '../players/rows';
-import { fillPage, newestAfter } from '../posts/cursors';
+import { fillPage } from '../posts/fill-page';
 import { isoSql } from '../posts/view';
 import { CIRCLE } from './activity';
 
@@ -30,11 +31,15 @@ export function listStories(
   viewerId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<StoryRing>> {
-  return fillPage<[string, string], StoryRing>(limit, newestAfter(cursor), async (after, count) => {
-    const rows = await sql.rows<Row>(RINGS, [viewerId, new Date(), ...after, count]);
-    return rows.map(({ id, ends, player, stories }) => ({
-      key: [ends, id],
-      item: player && { player, stories },
-    }));
-  });
+  return fillPage<[string, string], StoryRing>(
+    limit,
+    newestFirstStart(cursor),
+    async (after, count) => {
+      const rows = await sql.rows<Row>(RINGS, [viewerId, new Date(), ...after, count]);
+      return rows.map(({ id, ends, player, stories }) => ({
+        key: [ends, id],
+        item: player && { player, stories },
+      }));
+    },
+  );
 }

@@ -1,11 +1,11 @@
 import type { Reply } from '@pickup/core/api/endpoint';
 import type { PageQuery } from '@pickup/core/api/fields';
 import type { getBlocked } from '@pickup/core/api/friends';
+import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
 import { endChallengesBetween } from '../challenges/end';
 import { lockPlayers } from '../ledger/lock';
-import { afterCursor, pageByTime } from './newest-first';
 import { lockPair, partPair } from './pair';
 import { refColumns } from './people';
 
@@ -41,7 +41,7 @@ export async function listBlocked(
      FROM blocks b JOIN users u ON u.id = b.blocked_id
      WHERE b.blocker_id = $1 AND (b.created_at, b.blocked_id) < ($2, $3)
      ORDER BY b.created_at DESC, b.blocked_id DESC LIMIT $4`,
-    [userId, ...afterCursor(cursor), limit + 1],
+    [userId, ...newestFirstStart(cursor), limit + 1],
   );
   return pageByTime(rows, limit, (row) => row.blockedAt);
 }

@@ -8,11 +8,10 @@ import type {
 } from '@pickup/core/api/friends';
 import type { Player } from '@pickup/core/api/players';
 import { z } from 'zod';
-import { FIRST_ID, readCursor, toPage } from '../../db/paging';
+import { FIRST_ID, newestFirstStart, pageByTime, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { type PlayerRow, playerSql, toPlayer } from '../players/rows';
 import { nameMatchesSql, searchPrefix } from './names';
-import { afterCursor, pageByTime } from './newest-first';
 import { isFriendSql, personColumns } from './people';
 
 const SORT_NAME_LENGTH = 40;
@@ -83,7 +82,7 @@ export async function listRequests(
   const whose = [userId, direction];
   const rows = await sql.rows<FriendRequest>(REQUESTS, [
     ...whose,
-    ...afterCursor(cursor),
+    ...newestFirstStart(cursor),
     limit + 1,
   ]);
   const page = pageByTime(rows, limit, (row) => row.createdAt);

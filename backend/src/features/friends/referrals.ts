@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Referral } from '@pickup/core/api/invites';
+import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Db, Sql, Tx } from '../../db/types';
 import { invalid } from '../../refusal';
 import { blockedSql, isBlocked } from '../players/privacy';
 import { ownerOfCode, unknownCode } from './codes';
-import { afterCursor, pageByTime } from './newest-first';
 import { announcePair } from './pair';
 import { refColumns } from './people';
 import { sendRequest } from './requests';
@@ -47,7 +47,7 @@ export async function listReferrals(
      FROM referrals r JOIN users u ON u.id = r.invitee_id
      WHERE r.inviter_id = $1 AND (r.joined_at, r.invitee_id) < ($2, $3) AND u.active AND NOT ${blockedSql('$1', 'u.id')}
      ORDER BY r.joined_at DESC, r.invitee_id DESC LIMIT $4`,
-    [userId, ...afterCursor(cursor), limit + 1],
+    [userId, ...newestFirstStart(cursor), limit + 1],
   );
   return pageByTime(rows, limit, (row) => row.joinedAt);
 }

@@ -1,9 +1,8 @@
 import type { Reply } from '@pickup/core/api/endpoint';
-import { id, instant, type PageQuery } from '@pickup/core/api/fields';
+import type { PageQuery } from '@pickup/core/api/fields';
 import type { getGuests } from '@pickup/core/api/games';
 import { unratedAward } from '@pickup/core/rules/awards';
-import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { lockPlayers } from '../ledger/lock';
 import { resultOf } from '../ledger/results';
@@ -11,26 +10,20 @@ import { credit } from './settle';
 import { accountsOf, lockGame } from './stored';
 
 type Guests = Reply<typeof getGuests>;
-const guestCursor = z.tuple([instant, id]);
 
 export async function listGuests(
   sql: Sql,
   ownerId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Guests> {
-  const before = readCursor(cursor, guestCursor) ?? [new Date('9999'), LAST_ID];
+  const before = newestFirstStart(cursor);
   const rows = await sql.rows<Guests['items'][number]>(
     `SELECT id, name, last_played_at AS "lastPlayedAt" FROM guests
      WHERE owner_id = $1 AND claimed_by IS NULL AND (last_played_at, id) < ($2, $3)
      ORDER BY last_played_at DESC, id DESC LIMIT $4`,
     [ownerId, ...before, limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.lastPlayedAt, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.lastPlayedAt);
 }
 
 /**

@@ -1,16 +1,13 @@
 import type { Parsed, Reply } from '@pickup/core/api/endpoint';
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { findLookAlikes, Game, GameInput, getHistory, getInbox } from '@pickup/core/api/games';
 import { DAY_MS, dayIn } from '@pickup/core/rules/days';
 import { sameResult, taggedIds } from '@pickup/core/rules/sides';
-import { z } from 'zod';
-import { FIRST_ID, LAST_ID, readCursor, toPage } from '../../db/paging';
+import { newestFirstStart, oldestFirstStart, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { requireHistoryAccess } from '../players/privacy';
 import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
 import { LIVE_COURT } from './write';
-
-const gameCursor = z.tuple([instant, id]);
 
 function pageOfGames(rows: GameRow[], viewerId: string, limit: number): Page<Game> {
   return toPage(
@@ -46,12 +43,7 @@ export async function listHistory(
   { limit, cursor, courtId }: Parsed<typeof getHistory>['query'],
 ): Promise<Page<Game>> {
   await requireHistoryAccess(sql, viewerId, userId);
-  const params = [
-    viewerId,
-    userId,
-    ...(readCursor(cursor, gameCursor) ?? [new Date('9999'), LAST_ID]),
-    limit + 1,
-  ];
+  const params = [viewerId, userId, ...newestFirstStart(cursor), limit + 1];
   const rows = courtId
     ? await sql.rows<GameRow>(AT_COURT, [...params, courtId])
     : await sql.rows<GameRow>(viewerId === userId ? OWN : COUNTED, params);
@@ -69,7 +61,7 @@ export async function listInbox(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Reply<typeof getInbox>> {
-  const after = readCursor(cursor, gameCursor) ?? [new Date('1000'), FIRST_ID];
+  const after = oldestFirstStart(cursor);
   const rows = await sql.rows<GameRow & { total: number }>(INBOX, [userId, ...after, limit + 1]);
   const games = rows.map(({ total: _total, ...row }) => row);
   return { ...pageOfGames(games, userId, limit), total: rows[0]?.total ?? 0 };

@@ -1,8 +1,7 @@
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Crown, Throne } from '@pickup/core/api/kings';
 import { nextKingChallenge } from '@pickup/core/rules/crown';
-import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import { newestFirstStart, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import { LIVE_COURT } from '../games/write';
@@ -42,15 +41,13 @@ export async function readThrone(sql: Sql, viewerId: string, courtId: string): P
   };
 }
 
-const crownCursor = z.tuple([instant, id]);
-
 /** Present crowns only: past reigns would say more about where a player was, and when. */
 export async function listCrowns(
   sql: Sql,
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Crown>> {
-  const before = readCursor(cursor, crownCursor) ?? [new Date('9999'), LAST_ID];
+  const before = newestFirstStart(cursor);
   const rows = await sql.rows<Crown>(
     `SELECT id AS "courtId", name AS "courtName", city, king_since AS "kingSince" FROM courts
      WHERE king_user_id = $1 AND (king_since, id) < ($2, $3)

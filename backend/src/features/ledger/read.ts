@@ -1,5 +1,5 @@
 import type { Reply } from '@pickup/core/api/endpoint';
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type {
   getReceipt,
   PlayedCourt,
@@ -8,8 +8,7 @@ import type {
   RepPoint,
   XpEvent,
 } from '@pickup/core/api/ledger';
-import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
+import { lastFirstStart, newestFirstStart, pageByTime, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { requireHistoryAccess } from '../players/privacy';
 import { displayNameSql } from '../players/rows';
@@ -26,14 +25,12 @@ function toEvent({ seq: _seq, detail, ...event }: EventRow): RepEvent {
   return Object.assign(event, detail);
 }
 
-const seqCursor = z.tuple([z.int()]);
-
 export async function listRepEvents(
   sql: Sql,
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<RepEvent>> {
-  const [before] = readCursor(cursor, seqCursor) ?? [Number.MAX_SAFE_INTEGER];
+  const before = lastFirstStart(cursor);
   const text = `${EVENTS} WHERE e.user_id = $1 AND e.seq < $2 ORDER BY e.seq DESC LIMIT $3`;
   return toPage(
     await sql.rows<EventRow>(text, [userId, before, limit + 1]),
@@ -84,8 +81,6 @@ export async function readRepTrail(
   return { points: [...start, ...events.reverse().map(({ at, rep }) => ({ at, rep }))] };
 }
 
-const courtCursor = z.tuple([instant, id]);
-
 export async function listPlayedCourts(
   sql: Sql,
   viewerId: string,
@@ -93,7 +88,7 @@ export async function listPlayedCourts(
   { limit, cursor }: PageQuery,
 ): Promise<Page<PlayedCourt>> {
   await requireHistoryAccess(sql, viewerId, userId);
-  const before = readCursor(cursor, courtCursor) ?? [new Date('9999'), LAST_ID];
+  const before = newestFirstStart(cursor);
   const rows = await sql.rows<PlayedCourt>(
     `SELECT played.*, (SELECT name FROM courts WHERE id = played.id) FROM (
        SELECT court_id AS id, count(*) AS games, count(*) FILTER (WHERE won) AS wins,
@@ -102,10 +97,5 @@ export async function listPlayedCourts(
        HAVING (max(played_at), court_id) < ($2, $3) ORDER BY 5 DESC, 1 DESC LIMIT $4) played`,
     [userId, ...before, limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.lastPlayedAt, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.lastPlayedAt);
 }

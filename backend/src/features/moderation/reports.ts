@@ -2,12 +2,11 @@ import type { Parsed } from '@pickup/core/api/endpoint';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Report, sendReport } from '@pickup/core/api/moderation';
 import type { App } from '../../context';
-import { FIRST_ID, readCursor, toPage } from '../../db/paging';
+import { oldestFirstStart, toPage } from '../../db/paging';
 import type { Tx } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
 import { withPass } from '../media/addresses';
 import { playerRefSql } from '../players/rows';
-import { timeCursor } from '../posts/cursors';
 import { SUBJECTS } from './subjects';
 
 /** The note skips the word filter: only staff read it, and it may have to quote what was said. */
@@ -42,7 +41,7 @@ const QUEUE = `SELECT r.id, r.kind, r.subject_id AS "subjectId", ${playerRefSql(
   WHERE r.verdict IS NULL AND (r.created_at, r.id) > ($1, $2) ORDER BY r.created_at, r.id LIMIT $3`;
 
 export async function listReports(app: App, { limit, cursor }: PageQuery): Promise<Page<Report>> {
-  const after = readCursor(cursor, timeCursor) ?? [new Date(0), FIRST_ID];
+  const after = oldestFirstStart(cursor);
   return toPage(
     await app.db.rows<Report>(QUEUE, [...after, limit + 1]),
     limit,

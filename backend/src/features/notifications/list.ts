@@ -1,13 +1,11 @@
 import type { Reply } from '@pickup/core/api/endpoint';
 import type { PageQuery } from '@pickup/core/api/fields';
 import type { AppNotification, getNotifications } from '@pickup/core/api/notifications';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../db/paging';
+import { lastFirstStart, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { playerRefSql } from '../players/rows';
 
 const MAX_UNREAD = 100;
-const seqCursor = z.tuple([z.int()]);
 
 const PAGE = `SELECT n.seq, n.id, n.kind, n.text, n.link, n.read, n.created_at AS "createdAt",
     (SELECT ${playerRefSql('a')} FROM users a WHERE a.id = n.actor_id) AS actor,
@@ -19,7 +17,7 @@ export async function listNotifications(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Reply<typeof getNotifications>> {
-  const [before] = readCursor(cursor, seqCursor) ?? [Number.MAX_SAFE_INTEGER];
+  const before = lastFirstStart(cursor);
   const rows = await sql.rows<AppNotification & { seq: number; unread: number }>(PAGE, [
     userId,
     before,

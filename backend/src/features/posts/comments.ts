@@ -1,12 +1,11 @@
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Comment } from '@pickup/core/api/posts';
-import { toPage } from '../../db/paging';
+import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
-import { newestAfter } from './cursors';
 import { countActs } from './totals';
 import { requirePost, shownSql } from './view';
 
@@ -24,14 +23,9 @@ export async function listComments(
     `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
      WHERE c.post_id = $2 AND (c.created_at, c.id) < ($3, $4) AND ${shownSql('u')}
      ORDER BY c.created_at DESC, c.id DESC LIMIT (SELECT $5::int)`,
-    [viewerId, postId, ...newestAfter(cursor), limit + 1],
+    [viewerId, postId, ...newestFirstStart(cursor), limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.createdAt);
 }
 
 export async function storeComment(

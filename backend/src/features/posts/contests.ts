@@ -10,13 +10,12 @@ import {
 import { DAY_MS, MINUTE_MS } from '@pickup/core/rules/days';
 import type { App } from '../../context';
 import { lockName } from '../../db/locks';
-import { FIRST_ID, readCursor, toPage } from '../../db/paging';
+import { newestFirstStart, oldestFirstStart, pageByTime } from '../../db/paging';
 import type { Db, Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { conflict, invalid, notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
-import { newestAfter, timeCursor } from './cursors';
 import { type Contender, contendersSql, pageOfRanking, rank } from './ranking';
 import { POSTS, shownSql } from './view';
 
@@ -41,15 +40,9 @@ export async function listContests(
   { status, limit, cursor }: Parsed<typeof getContests>['query'],
 ): Promise<Page<Contest>> {
   const now = new Date();
-  const after =
-    status === 'open' ? (readCursor(cursor, timeCursor) ?? [now, FIRST_ID]) : newestAfter(cursor);
+  const after = status === 'open' ? oldestFirstStart(cursor, now) : newestFirstStart(cursor);
   const rows = await sql.rows<Contest>(LISTS[status], [viewerId, now, ...after, limit + 1]);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.deadline, row.id],
-    (row) => row,
-  );
+  return pageByTime(rows, limit, (row) => row.deadline);
 }
 
 async function findContest(sql: Sql, viewerId: string, contestId: string): Promise<Contest> {

@@ -1,14 +1,5 @@
-import { id, instant, type Page } from '@pickup/core/api/fields';
-import { z } from 'zod';
-import { LAST_ID, readCursor, toPage } from '../../db/paging';
-
-export const END_OF_TIME = '2999-01-01T00:00:00.000Z';
-export const timeCursor = z.tuple([instant, id]);
-
-/** Where a page of a newest-first list starts. */
-export function newestAfter(cursor: string | undefined): [time: string, id: string] {
-  return readCursor(cursor, timeCursor) ?? [END_OF_TIME, LAST_ID];
-}
+import type { Page } from '@pickup/core/api/fields';
+import { toPage } from '../../db/paging';
 
 /** A place in a list. `item` is null where the viewer may not see what is there. */
 export interface Slot<K, T> {

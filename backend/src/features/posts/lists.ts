@@ -1,7 +1,8 @@
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Post } from '@pickup/core/api/posts';
 import type { App } from '../../context';
-import { fillPage, newestAfter } from './cursors';
+import { newestFirstStart } from '../../db/paging';
+import { fillPage } from './fill-page';
 import { type PostRow, postSql, toPost } from './view';
 
 /** `source` selects the `id` and the time `at` of each post that belongs to the player $3. */
@@ -23,7 +24,7 @@ function pageOfPosts(
   [viewerId, playerId]: [string, string],
   { limit, cursor }: PageQuery,
 ): Promise<Page<Post>> {
-  return fillPage<[string, string], Post>(limit, newestAfter(cursor), async (after, count) => {
+  return fillPage<[string, string], Post>(limit, newestFirstStart(cursor), async (after, count) => {
     const rows = await app.db.rows<{ at: string; id: string; post: PostRow | null }>(statement, [
       viewerId,
       new Date(),

@@ -3,8 +3,8 @@ import type { RankedPost } from '@pickup/core/api/posts';
 import { byStanding, type Standing, trendingScore } from '@pickup/core/rules/trending';
 import { z } from 'zod';
 import type { App } from '../../context';
-import { LAST_ID, readCursor } from '../../db/paging';
-import { END_OF_TIME, fillPage } from './cursors';
+import { END_OF_TIME, LAST_ID, readCursor } from '../../db/paging';
+import { fillPage } from './fill-page';
 import { readPosts } from './view';
 
 /** Above every real score. */

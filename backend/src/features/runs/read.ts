@@ -1,10 +1,9 @@
 import type { Parsed } from '@pickup/core/api/endpoint';
-import { id, instant, type Page, type PageQuery } from '@pickup/core/api/fields';
+import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { getNearbyRuns, Run, RunSummary } from '@pickup/core/api/runs';
 import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
 import { LATE_START_MS, runActions, type RunStage, statusOf } from '@pickup/core/rules/runs';
-import { z } from 'zod';
-import { FIRST_ID, readCursor, toPage } from '../../db/paging';
+import { oldestFirstStart, toPage } from '../../db/paging';
 import type { Params, Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import { chordOf, passing } from '../courts/rows';
@@ -55,7 +54,7 @@ async function listRuns(
   where: string,
   params: Params,
 ): Promise<Page<RunSummary>> {
-  const after = readCursor(cursor, z.tuple([instant, id])) ?? [new Date(0), FIRST_ID];
+  const after = oldestFirstStart(cursor);
   const rows = await sql.rows<Stored<RunSummary>>(
     `SELECT ${SUMMARY} FROM runs r JOIN courts c ON c.id = r.court_id
      WHERE r.due_at IS NOT NULL AND (r.starts_at, r.id) > ($2, $3) AND ${where}
