@@ -29,8 +29,8 @@ async function freePort() {
   return port;
 }
 
-/** Starts a throwaway PostgreSQL on loopback that is removed when this process exits. Gives its URL. */
-export async function startPostgres(settings = {}) {
+/** Starts a throwaway PostgreSQL on loopback, which can be stopped and started again. */
+export async function createPostgres(settings = {}) {
   const [bin, port, password] = [binFolder(), await freePort(), randomBytes(16).toString('hex')];
   const folder = mkdtempSync(path.join(tmpdir(), 'pickup-postgres-'));
   const [data, passwordFile] = [path.join(folder, 'data'), path.join(folder, 'password')];
@@ -64,19 +64,20 @@ export async function startPostgres(settings = {}) {
     unix_socket_directories: folder,
     ...settings,
   });
-  run(
-    'pg_ctl',
-    'start',
-    '-w',
-    '-l',
-    path.join(folder, 'log'),
-    '-o',
-    options.map(([name, value]) => `-c ${name}=${value}`).join(' '),
-  );
-  process.on('exit', () => {
-    run('pg_ctl', 'stop', '-m', 'immediate');
+  const flags = options.map(([name, value]) => `-c ${name}=${value}`).join(' ');
+  const start = () => run('pg_ctl', 'start', '-w', '-l', path.join(folder, 'log'), '-o', flags);
+  const stop = (mode) => run('pg_ctl', 'stop', '-m', mode);
+  const remove = () => {
+    if (existsSync(path.join(data, 'postmaster.pid'))) stop('immediate');
     rmSync(folder, { recursive: true, force: true });
-  });
+  };
+  process.on('exit', remove);
+  start();
+  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
+}
+
+/** Starts a throwaway PostgreSQL that is removed when this process exits. Gives its URL. */
+export async function startPostgres(settings) {
   process.on('SIGINT', () => process.exit(130));
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  return (await createPostgres(settings)).url;
 }

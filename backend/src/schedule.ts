@@ -1,5 +1,6 @@
 import type { App, Chore } from './context';
 import { loadFolder } from './load-folder';
+import { Outage } from './outage';
 
 export interface Schedule {
   /** Runs every chore now, and fails if one does. */
@@ -19,9 +20,10 @@ export async function startSchedule(app: App): Promise<Schedule> {
         if (latest === next) latest = undefined;
       });
     };
+    const report = (err: unknown): void =>
+      app.log[err instanceof Outage ? 'debug' : 'error']({ err, chore: name }, 'chore failed');
     const tick = (): void => {
-      if (!latest)
-        run().catch((err: unknown) => app.log.error({ err, chore: name }, 'chore failed'));
+      if (!latest) run().catch(report);
     };
     tick();
     const timer = setInterval(tick, chore.everyMs);

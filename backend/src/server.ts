@@ -3,6 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Config } from './config';
 import type { App } from './context';
+import { mailSettings } from './features/auth/mail';
 import {
   callerByHeader,
   callerBySignIn,
@@ -34,12 +35,7 @@ async function startRealtime(app: App, server: Server): Promise<Hub> {
   );
   const stands = async (signInId: string): Promise<boolean> =>
     Boolean(await callerBySignIn(app.db, signInId));
-  const recheck = (userId: string): void => {
-    hub
-      .recheck(userId, stands)
-      .catch((err: unknown) => app.log.error({ err }, 'socket recheck failed'));
-  };
-  await watchCallers(app, recheck, hub.dropAll);
+  await watchCallers(app, (userId) => void hub.recheck(userId, stands), hub.dropAll);
   return hub;
 }
 
@@ -58,8 +54,9 @@ const stillStarting: RequestListener = (_request, response) => {
 };
 
 export async function startServer(config: Config): Promise<RunningServer> {
-  // Half-set model settings should stop the start, not fail each insight later.
+  // These are first used long after the start, which is too late to learn of a mistake.
   modelFrom(config.env);
+  mailSettings(config.env);
   const app = await openApp(config);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, stillStarting);
   try {

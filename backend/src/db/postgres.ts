@@ -1,6 +1,9 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { SetupError } from '../config';
+import { Outage } from '../outage';
+import { openListener } from './postgres-listener';
+import { openPool, type Pool, type Query } from './postgres-pool';
 import { PARSERS, sqlOver } from './sql';
 import type { Db, Sql, Tx } from './types';
 
@@ -18,85 +21,68 @@ function nameOf(text: string): string {
   return name;
 }
 
-function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+function sqlOn(query: Query): Sql {
   return sqlOver({
     async query(text, values) {
-      const { rows, rowCount } = await client.query({ name: nameOf(text), text, values });
+      const { rows, rowCount } = await query({ name: nameOf(text), text, values });
       return { rows, changed: rowCount ?? 0 };
     },
-    script: (text) => client.query(text),
+    script: query,
   });
 }
 
-export function openPostgres(connectionString: string, log: Logger): Db {
+async function transact<T>(query: Query, work: (tx: Tx) => Promise<T>, log: Logger): Promise<T> {
+  const sql = sqlOn(query);
+  const onLost = (err: unknown): void => log.warn({ err }, 'could not follow up a transaction');
+  // A commit that holds a notice takes a server-wide lock until it is on disk, so they follow it.
+  const notices = new Map<string, string[]>();
+  const notify: Sql['notify'] = async (channel, payloads) =>
+    void notices.set(channel, [...(notices.get(channel) ?? []), ...payloads]);
+  try {
+    await query('BEGIN');
+    const result = await work({ ...sql, notify, inTransaction: true });
+    await query('COMMIT');
+    for (const [channel, payloads] of notices) await sql.notify(channel, payloads).catch(onLost);
+    return result;
+  } catch (error) {
+    await query('ROLLBACK').catch(onLost);
+    throw error;
+  }
+}
+
+async function requireAnswer(pool: Pool): Promise<void> {
+  try {
+    await pool.use((query) => query('SELECT 1'));
+  } catch (error) {
+    if (!(error instanceof Outage)) throw error;
+    // A name with several addresses fails with one error for each, and no message of its own.
+    const cause = error.cause instanceof AggregateError ? error.cause.errors[0] : error.cause;
+    throw new SetupError(`Check DATABASE_URL, and that PostgreSQL is running. ${String(cause)}`);
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Db> {
   const connection = {
     connectionString,
     types,
+    connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system's own delay is two hours, for which a host that vanished would go unnoticed.
+    keepAliveInitialDelayMillis: 5000,
     options: '-c jit=off -c TimeZone=UTC',
   };
-  const pool = new pg.Pool({
-    ...connection,
-    max: 16,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 300_000,
-  });
-  const onLost = (err: Error): void => log.warn({ err }, 'database connection lost');
-  // Without a listener on each client, losing one in mid-transaction would end the process.
-  pool.on('connect', (client) => client.on('error', onLost));
-  pool.on('error', (err) => log.debug({ err }, 'idle connection dropped from the pool'));
-  const listeners = new Set<pg.Client>();
-  let closing = false;
-
-  async function attempt<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
-    const client = await pool.connect();
-    const sql = sqlOn(client);
-    // A commit that holds a notice takes a server-wide lock until it is on disk, so they follow it.
-    const notices = new Map<string, string[]>();
-    const notify: Sql['notify'] = async (channel, payloads) =>
-      void notices.set(channel, [...(notices.get(channel) ?? []), ...payloads]);
-    try {
-      await client.query('BEGIN');
-      const result = await work({ ...sql, notify, inTransaction: true });
-      await client.query('COMMIT');
-      for (const [channel, payloads] of notices) await sql.notify(channel, payloads).catch(onLost);
-      return result;
-    } catch (error) {
-      await client.query('ROLLBACK').catch(onLost);
-      throw error;
-    } finally {
-      client.release();
-    }
-  }
-
-  const listen: Db['listen'] = async (channel, onNotice, onGap) => {
-    const client = new pg.Client(connection).on('error', onLost);
-    await client.connect();
-    await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
-    listeners.add(client);
-    client.on('notification', ({ payload }) => onNotice(payload ?? ''));
-    client.once('end', () => {
-      listeners.delete(client);
-      void listenAgain(channel, onNotice, onGap);
-    });
-  };
-
-  const listenAgain: Db['listen'] = async (channel, onNotice, onGap) => {
-    for (let back = false; !back && !closing;) {
-      await pause(500);
-      if (!closing) await listen(channel, onNotice, onGap).then(() => (back = true), onLost);
-      onGap();
-    }
-  };
+  const pool = openPool(connection, log);
+  await requireAnswer(pool);
+  const listener = openListener(connection, log);
 
   return {
-    ...sqlOn(pool),
+    ...sqlOn((statement) => pool.use((query) => query(statement))),
     embedded: false,
-    listen,
+    listen: listener.listen,
     async transaction(work) {
       for (let tries = 1; ; tries++) {
         try {
-          return await attempt(work);
+          return await pool.use((query) => transact(query, work, log));
         } catch (err) {
           const deadlocked = err instanceof pg.DatabaseError && err.code === DEADLOCK;
           if (!deadlocked || tries === TRIES) throw err;
@@ -104,9 +90,6 @@ export function openPostgres(connectionString: string, log: Logger): Db {
         }
       }
     },
-    async close() {
-      closing = true;
-      await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
-    },
+    close: async () => void (await Promise.all([pool.close(), listener.close()])),
   };
 }

@@ -1,6 +1,11 @@
+import type { Problem } from '@pickup/core/api/problem';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { Outage } from '../outage';
 import { Refusal } from '../refusal';
+
+/** The last is PostgreSQL's code for it. */
+const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 
 const PARSER_FAULTS: Record<string, string> = {
   'entity.parse.failed': 'The request body is not valid JSON.',
@@ -18,19 +23,36 @@ function asRefusal(error: unknown): Refusal | undefined {
   return new Refusal(status, { code: status === 413 ? 'too_large' : 'bad_request', message });
 }
 
+interface Failure {
+  status: number;
+  problem: Problem;
+  extra?: object;
+}
+
+const failure = (status: number, code: string, message: string): Failure => ({
+  status,
+  problem: { code, message },
+});
+
+function asOurFailure(error: unknown): Failure {
+  if (error instanceof Outage)
+    return failure(503, 'unavailable', 'The server is unavailable. Try again in a moment.');
+  if (error instanceof Error && 'code' in error && DISK_FULL.includes(String(error.code)))
+    return failure(507, 'storage_full', 'The server has run out of storage. Try again later.');
+  return failure(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
 export function replyWithError(log: Logger): ErrorRequestHandler {
   return (err: unknown, request, response, next) => {
-    const refusal = asRefusal(err);
-    if (!refusal)
+    const { status, problem, extra } = asRefusal(err) ?? asOurFailure(err);
+    // An outage is logged where it is noticed, not once more for every call that it fails.
+    if (status >= 500 && !(err instanceof Outage))
       log.error({ err, method: request.method, route: request.route?.path }, 'call failed');
     if (response.headersSent) return next(err);
-    const error = refusal?.problem ?? {
-      code: 'server_error',
-      message: 'Something went wrong on our side. Try again.',
-    };
+    if (status === 503) response.setHeader('Retry-After', 2);
     response
-      .status(refusal?.status ?? 500)
+      .status(status)
       .type('json')
-      .json({ error, ...refusal?.extra });
+      .json({ error: problem, ...extra });
   };
 }

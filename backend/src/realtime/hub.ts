@@ -1,4 +1,4 @@
-import type { IncomingMessage, Server } from 'node:http';
+import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import {
   HEARTBEAT_MS,
@@ -8,6 +8,7 @@ import {
 } from '@pickup/core/api/realtime';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { App } from '../context';
+import { Outage } from '../outage';
 import { EVENT_CHANNEL, type Envelope } from './publish';
 
 const MAX_SOCKETS_PER_ACCOUNT = 20;
@@ -27,6 +28,13 @@ export interface Hub {
   /** Clients reconnect and catch up over REST. */
   dropAll(): void;
   close(): void;
+}
+
+function turnAway(stream: Duplex, status: number): void {
+  // Left half open, it would stay until the client hangs up, and hold up a shutdown.
+  stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
+    stream.destroy(),
+  );
 }
 
 export async function startHub({ db, log }: App, server: Server, identify: Identify): Promise<Hub> {
@@ -51,15 +59,15 @@ export async function startHub({ db, log }: App, server: Server, identify: Ident
     const ticket = new URLSearchParams(query).get('ticket');
     const owner =
       path === SOCKET_PATH ? await identify(request.headers.authorization, ticket) : undefined;
-    if (!owner) stream.end('HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n');
+    if (!owner) turnAway(stream, 401);
     else sockets.handleUpgrade(request, stream, head, (socket) => admit(socket, owner));
   }
 
   server.on('upgrade', (request, stream, head) => {
     stream.on('error', (err) => log.debug({ err }, 'handshake failed'));
     upgrade(request, stream, head).catch((err: unknown) => {
-      log.error({ err }, 'socket upgrade failed');
-      stream.destroy();
+      if (!(err instanceof Outage)) log.error({ err }, 'socket upgrade failed');
+      turnAway(stream, err instanceof Outage ? 503 : 500);
     });
   });
 
@@ -86,7 +94,13 @@ export async function startHub({ db, log }: App, server: Server, identify: Ident
   return {
     async recheck(userId, stands) {
       for (const [socket, signInId] of byUser.get(userId) ?? []) {
-        if (!(await stands(signInId))) socket.close(1008, 'Signed out');
+        try {
+          if (!(await stands(signInId))) socket.close(1008, 'Signed out');
+        } catch (err) {
+          // Its sign-in may have ended, and reconnecting checks that.
+          log.warn({ err }, 'dropping a socket that could not be rechecked');
+          socket.terminate();
+        }
       }
     },
     dropAll,

@@ -11,24 +11,16 @@ import {
 } from '@pickup/core/api/auth';
 import { DONE } from '@pickup/core/api/fields';
 import { getSocketTicket } from '@pickup/core/api/realtime';
-import type { Router } from 'express';
-import type { App } from '../context';
 import {
   registerAccount,
   replacePassword,
   signInWithPassword,
 } from '../features/auth/email-accounts';
-import { mailSettings } from '../features/auth/mail';
 import { queueResetMail, resetWithCode } from '../features/auth/password-reset';
 import { providersOf } from '../features/auth/providers/configured';
 import { redeemGrant } from '../features/auth/providers/flow';
 import { endSignIns, issueSocketTicket } from '../features/auth/sign-ins';
 import { type Route, route } from '../middleware/route';
-
-/** Mail settings are first used long after the start, which is too late to learn of a mistake. */
-export function raw(_router: Router, app: App): void {
-  mailSettings(app);
-}
 
 export const routes: Route[] = [
   route(register, ({ app, body }) => registerAccount(app, body)),

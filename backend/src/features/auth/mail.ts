@@ -2,7 +2,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
-import { readSettings } from '../../config';
+import { type Env, readSettings } from '../../config';
 import type { App } from '../../context';
 
 const TIMEOUT_MS = 10_000;
@@ -19,8 +19,8 @@ export interface Mail {
   text: string;
 }
 
-export function mailSettings({ config }: App): z.output<typeof settings> {
-  return readSettings(settings, config.env);
+export function mailSettings(env: Env): z.output<typeof settings> {
+  return readSettings(settings, env);
 }
 
 /** One file per account, so that the folder holds only the latest mail and a deletion can find it. */
@@ -30,7 +30,7 @@ function mailFile({ config }: App, userId: string): string {
 
 /** Sends through the operator's SMTP server, or writes to the mail folder when there is none. */
 export async function sendMail(app: App, { userId, ...mail }: Mail): Promise<void> {
-  const { SMTP_URL: url, MAIL_FROM: from } = mailSettings(app);
+  const { SMTP_URL: url, MAIL_FROM: from } = mailSettings(app.config.env);
   if (url) {
     const patience = {
       connectionTimeout: TIMEOUT_MS,

@@ -33,7 +33,7 @@ function evict(userId?: string): void {
   }
 }
 
-/** Call after changing an account's sign-ins, role, ban or profile status. */
+/** Call after changing an account's role, ban or profile status. */
 export async function forgetCaller(sql: Sql, userId: string): Promise<void> {
   await sql.run('SELECT pg_notify($1, $2)', [CHANNEL, userId]);
   evict(userId);
@@ -68,18 +68,28 @@ export async function startSignIn(app: App, sql: Sql, userId: string): Promise<{
   return { token: jwt.sign({ sid: id }, createSecretKey(app.secret, 'utf8')) };
 }
 
-/** Ends one sign-in, or all of an account's. Their sockets close. */
-export async function endSignIns(sql: Sql, userId: string, signInId?: string): Promise<void> {
-  await sql.run('DELETE FROM sign_ins WHERE user_id = $1 AND id = coalesce($2, id)', [
-    userId,
-    signInId ?? null,
-  ]);
-  await forgetCaller(sql, userId);
+/** One statement, so that no crash can end a sign-in and leave other processes trusting it. */
+async function endWhere(
+  sql: Sql,
+  userId: string,
+  { only, except }: { only?: string; except?: string },
+): Promise<void> {
+  await sql.run(
+    `WITH ended AS (
+       DELETE FROM sign_ins WHERE user_id = $1 AND id = coalesce($2, id) AND id IS DISTINCT FROM $3)
+     SELECT pg_notify($4, $1::text)`,
+    [userId, only ?? null, except ?? null, CHANNEL],
+  );
+  evict(userId);
 }
 
-export async function endOtherSignIns(sql: Sql, { id, signInId }: Caller): Promise<void> {
-  await sql.run('DELETE FROM sign_ins WHERE user_id = $1 AND id <> $2', [id, signInId]);
-  await forgetCaller(sql, id);
+/** Ends one sign-in, or all of an account's. Their sockets close. */
+export function endSignIns(sql: Sql, userId: string, signInId?: string): Promise<void> {
+  return endWhere(sql, userId, { only: signInId });
+}
+
+export function endOtherSignIns(sql: Sql, { id, signInId }: Caller): Promise<void> {
+  return endWhere(sql, id, { except: signInId });
 }
 
 export async function callerBySignIn(sql: Sql, signInId: string): Promise<Caller | undefined> {
