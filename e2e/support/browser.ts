@@ -21,3 +21,4 @@ export const PHONE = {
   reducedMotion: 'reduce',
 } as const;
 export const SMALL_PHONE = { width: 320, height: 568 };
+export const LARGE_PHONE = { width: 430, height: 932 };

@@ -8,7 +8,9 @@ import {
   type Page,
 } from '@playwright/test';
 import { type TestPlayer, World } from '../../backend/test/support/world';
-import { PHONE, SMALL_PHONE } from './browser';
+import { LARGE_PHONE, PHONE, SMALL_PHONE } from './browser';
+import { allowFontScale, setFontScale } from './large-text';
+import { textFaults } from './text-faults';
 
 export { expect };
 
@@ -19,7 +21,7 @@ const NETWORK_NOISE =
 type Open = (
   player: TestPlayer | null,
   route?: string,
-  options?: BrowserContextOptions & { browser?: Browser },
+  options?: BrowserContextOptions & { browser?: Browser; fontScale?: number },
 ) => Promise<Page>;
 
 export const test = base.extend<{ settings: Record<string, string>; world: World; open: Open }>({
@@ -36,7 +38,7 @@ export const test = base.extend<{ settings: Record<string, string>; world: World
   open: async ({ browser: shared, world }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
-    await use(async (player, route = '/', { browser = shared, ...options } = {}) => {
+    await use(async (player, route = '/', { browser = shared, fontScale, ...options } = {}) => {
       const session = player && {
         token: player.token,
         userId: player.id,
@@ -52,6 +54,7 @@ export const test = base.extend<{ settings: Record<string, string>; world: World
         ...options,
       });
       contexts.push(context);
+      if (fontScale || process.env.SCREENSHOTS) await allowFontScale(context, fontScale);
       context.on('weberror', (error) => errors.push(error.error().stack ?? error.error().message));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
@@ -76,15 +79,32 @@ export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Fails on a serious accessibility finding. With SCREENSHOTS set to a folder, it saves both phone sizes. */
+const PICTURES = [
+  [SMALL_PHONE, 2],
+  [SMALL_PHONE, 1],
+  [LARGE_PHONE, 1],
+  [PHONE.viewport, 2],
+  [PHONE.viewport, 1.3],
+  [PHONE.viewport, 1],
+] as const;
+
+/** Saves the screen at each phone and text size, and prints the texts that do not fit. */
+async function photograph(page: Page, path: string) {
+  for (const [size, scale] of PICTURES) {
+    await page.setViewportSize(size);
+    await setFontScale(page, scale);
+    await page.waitForTimeout(400);
+    const file = `${path}-${size.width}${scale === 1 ? '' : `x${scale}`}.png`;
+    await page.screenshot({ path: file });
+    const faults = new Set((await textFaults(page)).map(({ kind, text }) => `${kind} "${text}"`));
+    if (faults.size > 0) console.log(`${file}: ${[...faults].join(', ')}`);
+  }
+}
+
+/** Fails on a serious accessibility finding. With SCREENSHOTS set to a folder, it saves pictures there. */
 export async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  const folder = process.env.SCREENSHOTS;
-  for (const size of folder ? [SMALL_PHONE, PHONE.viewport] : []) {
-    await page.setViewportSize(size);
-    await page.waitForTimeout(400);
-    await page.screenshot({ path: `${folder}/${name}-${size.width}.png` });
-  }
+  if (process.env.SCREENSHOTS) await photograph(page, `${process.env.SCREENSHOTS}/${name}`);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
