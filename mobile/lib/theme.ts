@@ -64,3 +64,20 @@ export const type = {
     textTransform: 'uppercase',
   },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far each type follows the phone's text size. As on both systems, large type grows least. */
+export const maxScale: Record<keyof typeof type, number> = {
+  hero: 1.1,
+  score: 1.2,
+  figure: 1.25,
+  value: 1.35,
+  title: 1.2,
+  heading: 1.35,
+  button: 1.35,
+  strong: 1.5,
+  body: 1.6,
+  smallStrong: 1.5,
+  small: 1.5,
+  detail: 1.5,
+  label: 1.4,
+};

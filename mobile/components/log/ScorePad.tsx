@@ -6,7 +6,7 @@ import { ErrorText, Input } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { type Entry, messageFor } from '@/lib/log/entry';
-import { type } from '@/lib/theme';
+import { maxScale, type } from '@/lib/theme';
 
 interface Props {
   scores: Entry['scores'];
@@ -37,6 +37,7 @@ export function ScorePad({ scores, titles, problems, autoFocus, onChange }: Prop
               submitBehavior={team === 'A' ? 'submit' : 'blurAndSubmit'}
               invalid={errorOf(team) !== undefined}
               autoFocus={autoFocus && team === 'A'}
+              maxFontSizeMultiplier={maxScale.hero}
               inputMode="numeric"
               maxLength={3}
               placeholder="–"

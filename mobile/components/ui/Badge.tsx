@@ -9,7 +9,7 @@ export function Badge({ count }: { count: number }): ReactElement | null {
   if (count <= 0) return null;
   return (
     <View style={styles.badge}>
-      <Text variant="label" tone="onAccent" style={styles.count}>
+      <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -29,7 +29,7 @@ export function Tag({
   return (
     <View style={[styles.tag, { borderColor: color[tone] }]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="label" tone={tone} style={styles.word} numberOfLines={1}>
+      <Text variant="label" tone={tone} style={styles.word}>
         {label}
       </Text>
     </View>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   },
   count: { letterSpacing: 0 },
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -5,6 +5,7 @@ import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Press, type PressProps } from './Press';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 const KINDS = {
   primary: { tone: 'onAccent', backgroundColor: color.accent, borderColor: color.accent },
@@ -36,6 +37,7 @@ export function Button({
   ...rest
 }: Props): ReactElement {
   const { tone, ...look } = KINDS[kind];
+  const { isCramped } = useRoom();
   return (
     <Press
       aria-busy={busy}
@@ -44,7 +46,7 @@ export function Button({
       style={[
         styles.button,
         small && styles.small,
-        grow && styles.grow,
+        grow && (isCramped ? styles.growFromLabel : styles.grow),
         look,
         disabled && styles.disabled,
         style,
@@ -53,7 +55,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={color[tone]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={small ? 16 : 20} tone={tone} />
+        icon && !isCramped && <Icon name={icon} size={small ? 16 : 20} tone={tone} />
       )}
       <Text variant={small ? 'smallStrong' : 'button'} tone={tone} center>
         {label}
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: TAP, minWidth: TAP, gap: 6, borderRadius: radius.row },
   grow: { flex: 1 },
+  growFromLabel: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },
   icon: { width: TAP, height: TAP, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: 2, right: 0 },

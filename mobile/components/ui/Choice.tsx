@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Press } from './Press';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 interface SegmentedProps<T extends string> {
   label: string;
@@ -20,8 +21,9 @@ export function Segmented<T extends string>({
   value,
   onChange,
 }: SegmentedProps<T>): ReactElement {
+  const { isCramped } = useRoom();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, isCramped && styles.wrapped]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -30,7 +32,7 @@ export function Segmented<T extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, !isCramped && styles.atMostHalf, chosen && styles.chosen]}
           >
             <Text variant="smallStrong" tone={chosen ? 'accent' : 'muted'} numberOfLines={1}>
               {option.label}
@@ -107,7 +109,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: TAP,
-    maxWidth: '50%',
     minHeight: TAP,
     alignItems: 'center',
     justifyContent: 'center',
@@ -116,6 +117,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  atMostHalf: { maxWidth: '50%' },
+  wrapped: { flexWrap: 'wrap' },
   chip: {
     minHeight: TAP,
     maxWidth: '100%',

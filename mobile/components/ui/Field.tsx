@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { MAX_SEARCH } from '@pickup/core/api/fields';
-import { color, radius, space } from '@/lib/theme';
+import { color, maxScale, radius, space } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -72,7 +72,7 @@ export function Input({
         placeholderTextColor={color.faint}
         selectionColor={color.accent}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={maxScale.button}
         {...rest}
         onFocus={(event) => {
           setFocused(true);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { color, radius, type Tone } from '@/lib/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 /** A serif figure over its label. A dash stands for no data. */
 export function Stat({
@@ -14,11 +15,13 @@ export function Stat({
   value: string | number | null;
   tone?: Tone;
 }): ReactElement {
+  const { isNarrow } = useRoom();
   return (
     <Column
       gap="none"
       align="center"
-      grow
+      grow={!isNarrow}
+      style={isNarrow && styles.fromWidth}
       accessible
       role="group"
       aria-label={`${label}: ${value ?? 'none yet'}`}
@@ -26,7 +29,7 @@ export function Stat({
       <Text variant="figure" tone={value === null ? 'faint' : tone} numberOfLines={1}>
         {value ?? '–'}
       </Text>
-      <Text variant="label" tone="muted" numberOfLines={1} style={styles.label}>
+      <Text variant="label" tone="muted" center style={styles.label}>
         {label}
       </Text>
     </Column>
@@ -60,6 +63,8 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
+  // A long label takes room from its short neighbours.
+  fromWidth: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
   label: { letterSpacing: 0.8 },
   track: {
     height: 6,

@@ -4,6 +4,7 @@ import { color, radius, space } from '@/lib/theme';
 import { Icon } from './Icon';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -31,15 +32,18 @@ export function Row({
   onPress,
   testID,
 }: Props): ReactElement {
+  const { isCramped } = useRoom();
+  const maxLines = isCramped ? lines + 1 : lines;
+  const main = [styles.main, isCramped && styles.roomy];
   const content = (
     <>
       {leading}
       <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={lines}>
+        <Text variant="strong" numberOfLines={maxLines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={lines}>
+          <Text variant="small" tone="muted" numberOfLines={maxLines}>
             {subtitle}
           </Text>
         ) : null}
@@ -48,20 +52,23 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.row, selected && styles.selected]} testID={testID}>
+    <View
+      style={[styles.row, isCramped && styles.wrapped, selected && styles.selected]}
+      testID={testID}
+    >
       {onPress ? (
         <Pressable
           role="button"
           onPress={onPress}
-          style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+          style={({ pressed }) => [main, pressed && styles.pressed]}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {actions && (
-        <Inline gap="xs" style={styles.actions}>
+        <Inline gap="xs" style={[styles.actions, isCramped && styles.below]}>
           {actions}
         </Inline>
       )}
@@ -89,6 +96,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.row,
   },
+  // With large text, buttons that would squeeze the words go below them.
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  roomy: { minWidth: '62%' },
+  below: { paddingVertical: space.sm },
   pressed: { backgroundColor: color.outline },
   actions: { paddingRight: space.sm },
 });

@@ -9,6 +9,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -25,15 +26,18 @@ interface Props {
 }
 
 function OfflineBanner(): ReactElement {
+  const { isCramped } = useRoom();
   return (
     <Inline justify="center" role="status" style={styles.offline}>
       <Icon name="cloud-offline-outline" size={14} tone="progress" />
       <Text variant="smallStrong" tone="progress">
         Offline
       </Text>
-      <Text variant="small" tone="muted" numberOfLines={1}>
-        Showing what is saved
-      </Text>
+      {!isCramped && (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          Showing what is saved
+        </Text>
+      )}
     </Inline>
   );
 }
@@ -63,7 +67,7 @@ export function Screen({
             variant={root ? 'title' : 'heading'}
             role="heading"
             aria-level={1}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.fill}
           >
             {title}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { color, type Tone, type } from '@/lib/theme';
+import { color, maxScale, type Tone, type } from '@/lib/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof type;
@@ -17,7 +17,7 @@ export function Text({
 }: Props): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxScale[variant]}
       {...rest}
       style={[
         type[variant],
