@@ -8,5 +8,5 @@ export async function openDatabase(config: Config, log: Logger): Promise<Db> {
   await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
   return config.DATABASE_URL
     ? (await import('./postgres')).openPostgres(config.DATABASE_URL, log)
-    : (await import('./embedded')).openEmbedded(config.DATA_DIR);
+    : (await import('./embedded')).openEmbedded(config.DATA_DIR, log);
 }

@@ -5,6 +5,13 @@ import { Outage } from '../outage';
 /** A broken connection, or a server that is shutting down or starting. */
 const SERVER_GONE = /^(08|57P)/;
 
+const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, (text) => text);
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
 export type Query = (query: string | pg.QueryConfig) => Promise<pg.QueryResult>;
 
 export interface Pool {
@@ -13,8 +20,8 @@ export interface Pool {
   close(): Promise<void>;
 }
 
-export function openPool(connection: pg.ClientConfig, log: Logger): Pool {
-  const pool = new pg.Pool({ ...connection, max: 16, idleTimeoutMillis: 300_000 });
+export function openPool(config: pg.PoolConfig, log: Logger): Pool {
+  const pool = new pg.Pool({ ...config, types });
   const broken = new WeakSet<pg.PoolClient>();
   // Without a listener on each client, losing one in mid-transaction would end the process.
   pool.on('connect', (client) => client.on('error', () => broken.add(client)));
