@@ -1,33 +1,46 @@
+import { IncomingMessage, type ServerOptions, ServerResponse } from 'node:http';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import type { Express } from 'express';
 import type { App } from './context';
 import { loadFolder } from './load-folder';
 import { replyWithError } from './middleware/errors';
 import { serveRoutes } from './middleware/mount';
 import type { Route, RouteModule } from './middleware/route';
-import { securityHeaders } from './middleware/security-headers';
+import { pageHeaders } from './middleware/security-headers';
 import { notFound } from './refusal';
 
-async function loadModules(folder: string): Promise<RouteModule[]> {
-  const modules = await loadFolder<RouteModule>(new URL(folder, import.meta.url));
-  return modules.map(([, module]) => module);
+async function loadModules(...folders: string[]): Promise<RouteModule[]> {
+  const loading = folders.map((name) => loadFolder<RouteModule>(new URL(name, import.meta.url)));
+  return (await Promise.all(loading)).flat().map(([, module]) => module);
 }
+
+const routesOf = (modules: RouteModule[]): Route[] => modules.flatMap(({ routes }) => routes ?? []);
 
 export async function allRoutes(): Promise<Route[]> {
-  return (await loadModules('./routes/')).flatMap((module) => module.routes ?? []);
+  return routesOf(await loadModules('./routes/'));
 }
 
-export async function buildHttp(app: App): Promise<Express> {
-  const http = express().set('trust proxy', app.config.TRUSTED_PROXIES);
+/**
+ * Express swaps the prototype of each request and response, which slows every later use of them.
+ * With these options, Node makes them with that prototype in the first place.
+ */
+export function messageClassesFor(http: Express): ServerOptions {
+  class Request extends IncomingMessage {}
+  class Response<R extends IncomingMessage> extends ServerResponse<R> {}
+  http.request = Object.setPrototypeOf(Request.prototype, http.request) as Express['request'];
+  http.response = Object.setPrototypeOf(Response.prototype, http.response) as Express['response'];
+  return { IncomingMessage: Request, ServerResponse: Response };
+}
+
+export async function addRoutes(http: Express, app: App): Promise<void> {
+  const modules = await loadModules('./routes/', './pages/');
+  const routes = routesOf(modules);
+  http.set('trust proxy', app.config.TRUSTED_PROXIES).disable('x-powered-by');
   // Any origin may call: sign-in is by header, so a foreign page has no cookie to ride on.
-  http.use(securityHeaders(app), cors());
-  const routes = await allRoutes();
-  http.use(serveRoutes(app, routes));
-  for (const folder of ['./routes/', './pages/']) {
-    for (const module of await loadModules(folder)) module.raw?.(http, app, routes);
-  }
+  http.use(cors(), serveRoutes(app, routes), pageHeaders(app));
+  for (const module of modules) module.raw?.(http, app, routes);
   http.use(() => {
     throw notFound('address');
   });
-  return http.use(replyWithError(app.log));
+  http.use(replyWithError(app.log));
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import express from 'express';
 import type { Config } from './config';
 import type { App } from './context';
 import { mailSettings } from './features/auth/mail';
@@ -11,7 +12,7 @@ import {
   watchCallers,
 } from './features/auth/sign-ins';
 import { modelFrom } from './features/insights/model';
-import { buildHttp } from './http';
+import { addRoutes, messageClassesFor } from './http';
 import { callsFinished } from './middleware/mount';
 import { localAddress, openApp } from './open-app';
 import { type Hub, startHub } from './realtime/hub';
@@ -58,12 +59,14 @@ export async function startServer(config: Config): Promise<RunningServer> {
   modelFrom(config.env);
   mailSettings(config.env);
   const app = await openApp(config);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, stillStarting);
+  const http = express();
+  const options = { keepAliveTimeout: KEEP_ALIVE_MS, ...messageClassesFor(http) };
+  const server = createServer(options, stillStarting);
   try {
     await once(server.listen(config.PORT, config.HOST), 'listening');
     const url = localAddress(config.HOST, (server.address() as AddressInfo).port);
     if (!config.PUBLIC_URL) app.publicUrl = url;
-    const http = await buildHttp(app);
+    await addRoutes(http, app);
     const hub = await startRealtime(app, server);
     const schedule = await startSchedule(app);
     server.off('request', stillStarting).on('request', http);

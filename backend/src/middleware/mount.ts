@@ -6,6 +6,7 @@ import { accepted, invalid } from '../refusal';
 import { admitCaller } from './access';
 import { limitByAccount, limitByAddress } from './rate-limits';
 import type { Route } from './route';
+import { jsonHeaders } from './security-headers';
 
 function parseQuery(schema: NonNullable<Endpoint['query']>, { query }: Request): unknown {
   const repeated = Object.keys(query).find((name) => Array.isArray(query[name]));
@@ -60,6 +61,7 @@ const subjectOf = (path: string): string | undefined => path.split('/', 2)[1];
 export function serveRoutes(app: App, routes: Route[]): RequestHandler {
   const routers = new Map<string | undefined, Router>();
   const readJson = express.json({ limit: '256kb' });
+  const headers = jsonHeaders(app);
   const byAddress = limitByAddress();
   const byAccount = limitByAccount(app.config.CALLS_PER_MINUTE);
   for (const entry of routes.toSorted(bySpecificity)) {
@@ -73,7 +75,7 @@ export function serveRoutes(app: App, routes: Route[]): RequestHandler {
     const verb = method.toLowerCase() as Lowercase<Endpoint['method']>;
     const router = routers.get(subjectOf(path)) ?? express.Router();
     routers.set(subjectOf(path), router);
-    router[verb](path, ...guards, ...(body ? [readJson] : []), answer(app, entry));
+    router[verb](path, ...headers, ...guards, ...(body ? [readJson] : []), answer(app, entry));
   }
   return (request, response, next) => {
     const router = routers.get(subjectOf(request.path));

@@ -1,12 +1,28 @@
 import type { RequestHandler } from 'express';
-import helmet from 'helmet';
+import helmet, {
+  contentSecurityPolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+} from 'helmet';
 import type { App } from '../context';
 
-export function securityHeaders({ publicUrl, config }: App): RequestHandler {
-  const secure = publicUrl.startsWith('https:');
+const isSecure = ({ publicUrl }: App): boolean => publicUrl.startsWith('https:');
+
+/** JSON loads nothing and opens no window, so it takes a stricter policy in far fewer bytes. */
+export function jsonHeaders(app: App): RequestHandler[] {
+  const directives = { defaultSrc: ["'none'"], frameAncestors: ["'none'"] };
+  return [
+    contentSecurityPolicy({ useDefaults: false, directives }),
+    xContentTypeOptions(),
+    ...(isSecure(app) ? [strictTransportSecurity()] : []),
+  ];
+}
+
+export function pageHeaders(app: App): RequestHandler {
+  const secure = isSecure(app);
   // A tile address holds placeholders such as {s} and {z}, so only its host is kept.
   const tileHost =
-    /^https?:\/\/[^/]+/.exec(config.env.MAP_TILE_URL?.replace('{s}', '*') ?? '') ?? [];
+    /^https?:\/\/[^/]+/.exec(app.config.env.MAP_TILE_URL?.replace('{s}', '*') ?? '') ?? [];
   return helmet({
     strictTransportSecurity: secure,
     // The provider sign-in popup has to be able to report back to the page that opened it.

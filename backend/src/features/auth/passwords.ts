@@ -7,6 +7,8 @@ const workers = new Piscina({
   execArgv: [],
   minThreads: 0,
   maxThreads: 2,
+  // On busy cores, a crowd signing in waits for the players who are already in.
+  niceIncrement: 10,
   idleTimeout: 30_000,
 });
 
