@@ -1,19 +1,15 @@
-FROM node:20-bookworm-slim AS web
-WORKDIR /app
+FROM node:20-bookworm-slim AS pack
+WORKDIR /source
 COPY . .
-RUN npm ci && npm run build:web
+RUN npm pack && mv ./*.tgz /pickup.tgz
 
 FROM node:20-bookworm-slim
-WORKDIR /app
-COPY package.json package-lock.json ./
-COPY core core
-COPY backend backend
-COPY mobile/package.json mobile/
-RUN npm ci --omit=dev --workspace backend --workspace core && install -d -o node /data
-COPY --from=web /app/mobile/dist mobile/dist
+RUN --mount=from=pack,source=/pickup.tgz,target=/pickup.tgz \
+  npm install --global /pickup.tgz && npm cache clean --force && install -d -o node /data
 USER node
+WORKDIR /data
 ENV HOST=0.0.0.0 DATA_DIR=/data
 VOLUME /data
 EXPOSE 3000
-ENTRYPOINT ["node", "--import", "tsx", "backend/src/cli/main.ts"]
+ENTRYPOINT ["pickup"]
 CMD ["serve"]

@@ -9,6 +9,7 @@ export default defineConfig(
     'data',
     '.cache',
     'test-results',
+    '{backend,core}/dist',
     'mobile/{dist*,ios,android,.expo,expo-env.d.ts}',
   ]),
   expo,

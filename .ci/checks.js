@@ -19,6 +19,13 @@ console.log(
 );
 if (entryBytes > MAX_ENTRY_BYTES) process.exit(1);
 
+step('The packed file, installed in an empty folder', 'npm', [
+  'run',
+  '-s',
+  'check:install',
+  'pack',
+]);
+
 // Hermes' compiler ships for x64 only.
 const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
 const platforms = ['--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phones'];

@@ -1,3 +1,3 @@
-import { buildWeb } from './steps.js';
+import { buildWeb } from './build.js';
 
 buildWeb();

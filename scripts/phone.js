@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { EXPO_ENV, install, MOBILE, PICKUP, ROOT, supervise } from './steps.js';
+import { buildServer } from './build.js';
+import { EXPO_ENV, install, MOBILE, ROOT, SERVE, supervise } from './steps.js';
 
 const envFile = path.join(ROOT, '.env');
 if (existsSync(envFile)) process.loadEnvFile(envFile);
@@ -16,8 +17,9 @@ if (!lan && !process.env.PUBLIC_URL) {
 const PUBLIC_URL = process.env.PUBLIC_URL || `http://${lan.address}:${process.env.PORT || 3000}`;
 
 install();
+await buildServer();
 console.log(`\n▸ Serving the API at ${PUBLIC_URL} and starting Expo`);
-supervise(process.execPath, [...PICKUP, 'serve'], { env: { HOST: '0.0.0.0', PUBLIC_URL } });
+supervise(process.execPath, SERVE, { env: { HOST: '0.0.0.0', PUBLIC_URL } });
 const expo = path.join(ROOT, 'node_modules/expo/bin/cli');
 supervise(process.execPath, [expo, 'start', '--lan'], {
   cwd: MOBILE,

@@ -1,6 +1,8 @@
-import { buildWeb, install, PICKUP, supervise } from './steps.js';
+import { buildServer, buildWeb } from './build.js';
+import { install, SERVE, supervise } from './steps.js';
 
 install();
 buildWeb();
+await buildServer();
 console.log('\n▸ Starting the server');
-supervise(process.execPath, [...PICKUP, 'serve']);
+supervise(process.execPath, SERVE);

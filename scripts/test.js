@@ -1,5 +1,6 @@
 import { installChromium } from './browser.js';
-import { buildWeb, install, MOBILE, step } from './steps.js';
+import { buildWeb } from './build.js';
+import { install, MOBILE, step } from './steps.js';
 
 install();
 installChromium();

@@ -4,6 +4,7 @@ import { check } from '@pickup/core/api/problem';
 import { z } from 'zod';
 
 export type Env = Record<string, string | undefined>;
+/** The checkout, or the installed package. An upgrade replaces it, so nothing is stored there. */
 export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
 
 /** A mistake in how the server was set up or called. The command line prints it without a stack. */
@@ -20,7 +21,7 @@ export function readSettings<S extends z.ZodObject>(schema: S, env: Env): z.outp
 const settings = z.object({
   PORT: numeric(z.int().min(0).max(65535)).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default(path.join(PROJECT_ROOT, 'data')),
+  DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.string().optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TOKEN_SECRET: z.string().min(32).optional(),
@@ -34,5 +35,11 @@ export type Config = z.output<typeof settings> & { env: Env };
 
 export function loadConfig(env: Env): Config {
   const config = readSettings(settings, env);
-  return { ...config, DATA_DIR: path.resolve(config.DATA_DIR), env };
+  const DATA_DIR = path.resolve(config.DATA_DIR);
+  if (DATA_DIR.split(path.sep).includes('node_modules')) {
+    throw new SetupError(
+      `${DATA_DIR} is inside node_modules, where an upgrade would delete it. Run pickup from another folder, or set DATA_DIR.`,
+    );
+  }
+  return { ...config, DATA_DIR, env };
 }

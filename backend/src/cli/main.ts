@@ -1,14 +1,16 @@
-import path from 'node:path';
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
-import { PROJECT_ROOT, SetupError } from '../config';
+import { SetupError } from '../config';
 import { loadFolder } from '../load-folder';
 import { Refusal } from '../refusal';
+import { VERSION } from '../version';
 
-loadEnvFile({ path: path.join(PROJECT_ROOT, '.env'), quiet: true });
+loadEnvFile({ quiet: true });
 
 const program = new Command('pickup')
   .description('Run and look after a Pickup server')
+  .version(VERSION)
   .showHelpAfterError();
 const commands = await loadFolder<{ register(program: Command): void }>(
   new URL('./commands/', import.meta.url),

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { loadConfig } from '../../config';
 import { openDatabase } from '../../db/open';
 import { createLog } from '../../log';
+import { typedPath } from '../typed-path';
 
 /** Neither migrates first: a backup before an upgrade must hold the data as it was. */
 async function run(
@@ -13,7 +14,7 @@ async function run(
   const config = loadConfig(process.env);
   const db = await openDatabase(config, createLog(config));
   try {
-    await archive[action](db, config, file);
+    await archive[action](db, config, typedPath(file));
     console.log(`${done} ${file}`);
   } finally {
     await db.close();

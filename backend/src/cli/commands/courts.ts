@@ -11,6 +11,7 @@ import {
   ROLES,
 } from '../../features/court-import/options';
 import { exportCourts } from '../../features/courts/export';
+import { typedPath } from '../typed-path';
 import { withApp } from '../with-app';
 
 const PROGRESS_EVERY_MS = 2000;
@@ -27,8 +28,6 @@ const COLUMN_HELP: Record<Role, string> = {
   access: '"private" or no for a court to skip',
 };
 
-/** `npm run` moves to the project's root, but a path means the folder it was typed in. */
-const fromCaller = (file: string): string => path.resolve(process.env.INIT_CWD ?? '.', file);
 const counted = (count: number): string => count.toLocaleString('en');
 
 async function runImport(
@@ -40,7 +39,7 @@ async function runImport(
   const reasons = new Map<string, number>();
   let shownAt = 0;
   console.error(`Checking ${files.length === 1 ? files[0] : `${files.length} files`}`);
-  const tally = await importCourts(db, files.map(fromCaller), options, {
+  const tally = await importCourts(db, files.map(typedPath), options, {
     onSkip(file, where, reason) {
       reasons.set(reason, (reasons.get(reason) ?? 0) + 1);
       console.error(`Skipped ${path.basename(file)} ${where}: ${reason}`);
@@ -93,7 +92,7 @@ export function register(program: Command): void {
     .argument('[file]', 'where to write, instead of standard output')
     .action((file?: string) =>
       withApp(({ db }) =>
-        pipeline(exportCourts(db), file ? createWriteStream(fromCaller(file)) : process.stdout),
+        pipeline(exportCourts(db), file ? createWriteStream(typedPath(file)) : process.stdout),
       ),
     );
 }
