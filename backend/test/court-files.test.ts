@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 import type { ImportOptions } from '../src/features/court-import/options';
 import { surveyFile } from '../src/features/court-import/survey';
@@ -106,6 +107,12 @@ test.each<[string, unknown, RegExp, ImportOptions?]>([
   ['XML', '<?xml version="1.0"?><osm/>', /XML/],
 ])('refuses %s', async (_, content, message, options) => {
   await expect(read(content, options)).rejects.toThrow(message);
+});
+
+test('refuses a pipe, which cannot be read twice', async () => {
+  const pipe = `${save('')}.pipe`;
+  execFileSync('mkfifo', [pipe]);
+  await expect(surveyFile(world.db, pipe, {})).rejects.toThrow('a pipe');
 });
 
 test('gives the reason for each row that it skips', async () => {

@@ -14,14 +14,14 @@ const GENERIC = new Set(
   boisko koszykowki basketbolnaya ploshchadka lanqiuchang`.split(/\s+/),
 );
 
-export function isRealName(name: string): boolean {
+function isRealName(name: string): boolean {
   if (name.startsWith('Court near ')) return false;
   const words = foldText(name).split(' ');
   return words.some((word) => !GENERIC.has(word) && !/^n?(deg|o)?\d*$/.test(word));
 }
 
 /** "Pastorstraße" from "21., Pastorstraße 29". A number that is the street's own is kept. */
-export function streetOf(address: string): string | undefined {
+function streetOf(address: string): string | undefined {
   const line = address
     .split(',')
     .find((part) => /\p{Letter}{2}/u.test(part))

@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { FileFault, type ImportOptions } from '../options';
 import { readDocument, readSequence, separatorOf } from './json';
 import { rowOfJson } from './json-row';
@@ -21,6 +22,10 @@ async function* rowsOf(records: AsyncIterable<unknown>): AsyncGenerator<Row> {
 }
 
 export async function openFile(file: string, options: ImportOptions): Promise<SourceFile> {
+  // A pipe would be empty by the second reading, and its courts would be lost without a word.
+  if (!(await stat(file)).isFile()) {
+    throw new FileFault('It is a folder or a pipe. Name a file, which can be read twice.');
+  }
   const text = (): AsyncIterable<string> => readText(file, options.encoding);
   const head = await readHead(text());
   const start = head.trimStart();
