@@ -56,7 +56,7 @@ const env = {
 step(
   'The API on PostgreSQL, the native configuration and real courts',
   'npx',
-  ['vitest', 'run', 'backend/', '.ci/'],
+  ['vitest', 'run', '--config', '.ci/vitest.config.ts'],
   { env },
 );
 if (realData)
