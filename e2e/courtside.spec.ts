@@ -1,5 +1,6 @@
 import { confirmGames, getHistory, getInbox } from '@pickup/core/api/games';
-import { addRunGuest, createRun, joinRun, startRun } from '@pickup/core/api/runs';
+import { addRunGuest, createRun, finishRun, joinRun, startRun } from '@pickup/core/api/runs';
+import { HOUR_MS } from '@pickup/core/rules/days';
 import type { Page } from '@playwright/test';
 import { enterScore, pickCourt, row } from './support/log-game';
 import { button, expect, inspect, seen, test } from './support/test';
@@ -179,4 +180,50 @@ test("a run's members need not be friends, and people can leave between games", 
   await button(page, 'Close and clear').click();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
   await expect(row(page, 'See the day')).toHaveCount(0);
+});
+
+test('games played offline after their run has closed are all kept, with nothing to fix', async ({
+  world,
+  open,
+}) => {
+  const [host, friend] = await world.friends(['Sample Host', 'Sample Friend']);
+  const stranger = await world.player({ displayName: 'Sample Stranger' });
+  const startsAt = new Date(Date.now() + 10 * 60_000).toISOString();
+  const body = { courtId: await world.homeCourt(), startsAt, format: '1v1', capacity: 4 } as const;
+  const params = { id: (await host.call(createRun, { body })).id };
+  for (const member of [stranger, friend]) await member.call(joinRun, { params });
+  await host.call(startRun, { params });
+
+  const page = await open(host, `/courtside?runId=${params.id}`);
+  await button(page, 'Pick sides').click();
+  await button(page, 'Fill from line').click();
+  await page.context().setOffline(true);
+  const win = async (number: number) => {
+    await enterScore(page, [11, number]);
+    await button(page, `Save game ${number}`).click();
+    await expect(page.getByTestId('last-game')).toContainText(`Game ${number}:`);
+  };
+  await win(1);
+  await host.call(finishRun, { params });
+  await world.pass(HOUR_MS);
+  await page.clock.setSystemTime(Date.now());
+  for (const number of [2, 3, 4, 5]) await win(number);
+  await button(page, 'Finish').click();
+  await page.context().setOffline(false);
+
+  const logged = async () => (await host.call(getHistory, { params: { id: host.id } })).items;
+  await expect.poll(logged).toHaveLength(5);
+  const games = (await logged()).reverse();
+  const { guestId } = games[2].players[1];
+  const guest = { userId: null, guestId, displayName: 'Sample Stranger' };
+  expect(games.map(({ runId, players }) => [runId, players[1]])).toMatchObject([
+    [params.id, { userId: stranger.id }],
+    [null, { userId: friend.id }],
+    [null, guest],
+    [null, { userId: friend.id }],
+    [null, guest],
+  ]);
+  await expect(page.getByTestId('pending-sync')).toHaveCount(0);
+  await button(page, 'Keep playing').click();
+  await expect(seen(page, /^The run is over/)).toBeVisible();
 });

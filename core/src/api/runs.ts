@@ -6,6 +6,9 @@ import { id, idParams, instant, pageOf, pageQuery } from './fields';
 import { FORMATS, guestName } from './games';
 import { playerRefSchema } from './players';
 
+/** The error code for a game that names a run and was played before or after it. */
+export const OUTSIDE_RUN = 'outside_run';
+
 export const runInputSchema = z.object({
   courtId: id,
   startsAt: instant.refine((value) => Date.parse(value) > Date.now(), {

@@ -15,6 +15,7 @@ import { type Entry, messageFor, problemsOf } from '@/lib/log/entry';
 import { showError } from '@/lib/toast';
 import { LastGame, WhoStays } from './LastGame';
 import { RosterSheet } from './RosterSheet';
+import { RunOver } from './RunOver';
 import { Sides } from './Sides';
 
 function changeCard(changes: Partial<Pick<Entry, 'scores' | 'stats'>>): void {
@@ -65,6 +66,7 @@ export function Playing({ day }: { day: Day }): ReactElement {
         </>
       }
     >
+      {day.runId && <RunOver runId={day.runId} />}
       <LastGame day={day} />
       <ScorePad
         scores={entry.scores}

@@ -11,6 +11,7 @@ import { keyOf, queryClient, refresh } from '../api/cache';
 import { call } from '../api/client';
 import { ApiError } from '../api/error';
 import { currentSession, type Session } from '../session';
+import { outsideRun } from './outside-run';
 import { changeQueue, needsAnswer, type QueuedGame, readQueue, useDelivered } from './store';
 
 const isRefusal = (error: unknown): error is ApiError =>
@@ -53,7 +54,7 @@ async function storeOutcomes(
       remove.push(id);
     } else if (error) {
       // The server answers a resend before it checks anything, so a refusal means it has no copy.
-      put.push({ ...queued, mayHaveLanded: false, rejection: error });
+      put.push(outsideRun(queued, error) ?? { ...queued, mayHaveLanded: false, rejection: error });
     } else throw new Error(`The reply left out game ${id}.`);
   }
   await changeQueue(session.userId, () => ({ put, remove }));

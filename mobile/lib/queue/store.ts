@@ -19,6 +19,8 @@ export interface QueuedGame {
   twin?: Game;
   /** The player said that it is a game of its own. */
   isDistinct?: boolean;
+  /** The run that it was kept for, and turned out to be played outside of. */
+  leftRunId?: string;
 }
 
 interface Change {

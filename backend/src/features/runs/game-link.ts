@@ -1,7 +1,8 @@
 import type { GameInput } from '@pickup/core/api/games';
+import { OUTSIDE_RUN } from '@pickup/core/api/runs';
 import { playedDuring } from '@pickup/core/rules/runs';
 import type { Tx } from '../../db/types';
-import { forbidden, invalid, notFound } from '../../refusal';
+import { forbidden, invalid, notFound, Refusal } from '../../refusal';
 import { LIVE_COURT } from '../games/write';
 import { findRun } from './stored';
 
@@ -23,7 +24,8 @@ export async function taggableInRun(
   if (!isMember && !isEdit) throw forbidden('Join the run to log its games.', 'runId');
   if (courtId !== run.courtId) throw invalid('courtId', 'This run is at a different court.');
   if (!playedDuring(run, game.playedAt)) {
-    throw invalid('playedAt', 'That time is not during the run.');
+    const message = 'That time is not during the run.';
+    throw new Refusal(400, { code: OUTSIDE_RUN, message, field: 'playedAt' });
   }
   return isMember ? run.memberIds : [];
 }
