@@ -11,7 +11,10 @@ import { getNotifications } from '@pickup/core/api/notifications';
 import { getComments } from '@pickup/core/api/posts';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { liftBan } from '../src/features/moderation/bans';
 import { refuseSlurs } from '../src/features/moderation/word-filter';
+import { kingOf, newCourt } from './support/challenges';
+import { pickup } from './support/cli';
 import { upload } from './support/media';
 import { allPages, comment, publish } from './support/posts';
 import { useWorld } from './support/use-world';
@@ -114,6 +117,28 @@ test('a ban ends every sign-in and hides all that the player made', async () => 
 
   await report(friend, 'user', staff.id);
   expect(await decide(staff.id, 'ban')).toBe(403);
+});
+
+test('`pickup unban` brings back the sign-in, the rank and the posts, but not the crown', async () => {
+  const [banned, friend] = await world.friends();
+  const courtId = await newCourt(world);
+  await world.beat(banned, friend, { courtId });
+  const post = await publish(banned);
+  await report(friend, 'user', banned.id);
+  await decide(banned.id, 'ban');
+  await world.restart(async () => {
+    expect((await pickup(world.env, 'unban', `@${banned.handle.toUpperCase()}`)).code).toBe(0);
+  });
+  expect(await liftBan(world.db, friend.email)).toBe(false);
+  const signIn = { email: banned.email, password: PASSWORD };
+  expect((await world.anonymous.send('POST', '/auth/login', signIn)).status).toBe(200);
+  const { body: ladder } = await friend.send('GET', '/ladder?scope=global');
+  expect(ladder.items).toContainEqual(
+    expect.objectContaining({ player: expect.objectContaining({ id: banned.id, rep: 1016 }) }),
+  );
+  expect(await statusOf(post.mediaUrl)).toBe(200);
+  expect(await kingOf(friend, courtId)).toBeNull();
+  expect(await world.ledgerFaults()).toEqual([]);
 });
 
 test('staff can still see a reported story after it ends', async () => {

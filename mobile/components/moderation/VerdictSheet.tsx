@@ -26,9 +26,9 @@ function question({ report: { kind, owner }, verdict }: Ruling): {
       message: 'Its REP and XP are taken back, and its players see your reason.',
     },
     ban: {
-      title: `Ban ${owner.displayName}?`,
+      title: `Ban ${owner.handle ? `@${owner.handle}` : owner.displayName}?`,
       message:
-        'They are signed out for good, lose their crowns, and all that they posted is hidden.',
+        'They are signed out, lose their crowns, and all that they posted is hidden. Only whoever runs the server can lift a ban.',
     },
   }[verdict];
 }

@@ -3,13 +3,11 @@ import { type ReportKind, type resolveReport, verdictsFor } from '@pickup/core/a
 import type { App } from '../../context';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
-import { conflict, forbidden, invalid, notFound } from '../../refusal';
-import { endSignIns } from '../auth/sign-ins';
+import { conflict, invalid, notFound } from '../../refusal';
 import { voidLocked } from '../games/edit';
 import { lockGame } from '../games/stored';
-import { retirePlayer } from '../kings/vacancy';
 import { sweepMedia } from '../media/files';
-import { leaveRuns } from '../runs/spots';
+import { ban } from './bans';
 import { SUBJECTS } from './subjects';
 
 type Decision = Parsed<typeof resolveReport>['body'];
@@ -42,18 +40,6 @@ async function close(
     [reportId, verdict, staffId, new Date()],
   );
   return report;
-}
-
-/** Every read hides what an inactive account made, so nothing needs deleting. */
-async function ban(tx: Tx, userId: string): Promise<void> {
-  const banned = await tx.run(
-    `UPDATE users SET banned_at = coalesce(banned_at, $2) WHERE id = $1 AND role <> 'staff'`,
-    [userId, new Date()],
-  );
-  if (!banned) throw forbidden('Staff cannot be banned.');
-  await retirePlayer(tx, userId);
-  await leaveRuns(tx, userId, 'unfinished');
-  await endSignIns(tx, userId);
 }
 
 export async function decideReport(
