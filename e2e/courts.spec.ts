@@ -170,6 +170,8 @@ test('acceptance check 7: a court leads to a run, which a fifth player finds ful
   await inspect(late, 'run-full');
 
   await button(page, 'Start run').click();
+  await expect(seen(page, 'Start early?')).toBeVisible();
+  await button(page, 'Start now').click();
   await expect(page).toHaveURL(new RegExp(`/courtside\\?runId=${params.id}`));
 });
 

@@ -1,5 +1,6 @@
 import { finishRun, joinRun, leaveRun, type Run, startRun } from '@pickup/core/api/runs';
 import { playedDuring } from '@pickup/core/rules/runs';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -9,26 +10,49 @@ import { useWrite } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
 import { toast } from '@/lib/toast';
 
+function openCourtside({ id, courtId }: Run): void {
+  router.push(`/courtside?runId=${id}&courtId=${courtId}`);
+}
+
+function StartRun({ run }: { run: Run }): ReactElement {
+  const [isAsking, setAsking] = useState(false);
+  const offline = useIsOffline();
+  const start = useWrite(startRun, { onSuccess: openCourtside });
+  const send = (): void => start.mutate({ params: { id: run.id } });
+
+  function begin(): void {
+    if (!playedDuring(run, new Date().toISOString())) setAsking(true);
+    // Once its time has come, a run takes games whether or not the server heard Start.
+    else if (offline) openCourtside(run);
+    else send();
+  }
+
+  return (
+    <>
+      <Button label="Start run" icon="play" busy={start.isPending} onPress={begin} />
+      {isAsking && (
+        <ConfirmSheet
+          title="Start early?"
+          message={`It is not due for another ${formatDistanceToNowStrict(run.startsAt)}. Everyone is told that it has begun, and it can no longer be cancelled.`}
+          action="Start now"
+          busy={start.isPending}
+          onConfirm={send}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 /** The next step for this player in a run that is not over. */
 export function RunActions({ run }: { run: Run }): ReactElement {
   const [finishing, setFinishing] = useState(false);
-  const offline = useIsOffline();
   const input = { params: { id: run.id } };
-  const openCourtside = (): void =>
-    router.push(`/courtside?runId=${run.id}&courtId=${run.courtId}`);
   const join = useWrite(joinRun, { onSuccess: () => toast.success('You are in.') });
   const leave = useWrite(leaveRun);
-  const start = useWrite(startRun, { onSuccess: openCourtside });
   const finish = useWrite(finishRun, { onSuccess: () => setFinishing(false) });
 
-  if (run.can.start) {
-    // Once its time has come, a run takes games whether or not the server heard Start.
-    const begin = (): void =>
-      offline && playedDuring(run, new Date().toISOString())
-        ? openCourtside()
-        : start.mutate(input);
-    return <Button label="Start run" icon="play" busy={start.isPending} onPress={begin} />;
-  }
+  if (run.can.start) return <StartRun run={run} />;
   if (run.can.leave) {
     return (
       <Button
@@ -54,7 +78,7 @@ export function RunActions({ run }: { run: Run }): ReactElement {
       {run.can.finish && (
         <Button label="Finish run" kind="plain" grow onPress={() => setFinishing(true)} />
       )}
-      <Button label="Courtside" grow onPress={openCourtside} />
+      <Button label="Courtside" grow onPress={() => openCourtside(run)} />
       {finishing && (
         <ConfirmSheet
           title="Finish this run?"
