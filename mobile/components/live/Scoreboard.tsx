@@ -2,6 +2,7 @@ import type { Tap } from '@pickup/core/api/watch';
 import { standingTaps, tally } from '@pickup/core/rules/live-game';
 import { useMutation } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -22,6 +23,8 @@ import { ScoreLine } from './ScoreLine';
 export function Scoreboard({ game }: { game: LiveGame }): ReactElement {
   const { entry, taps } = game;
   const myId = useMyId();
+  // A browser may have refused the lock, and would then fail to release it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [isDiscarding, setDiscarding] = useState(false);
   const { scores } = tally(taps);
   const last = standingTaps(taps).at(-1);
