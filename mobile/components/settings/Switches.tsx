@@ -15,7 +15,7 @@ export function PrivacySwitches({ settings }: { settings: Settings }): ReactElem
       />
       <SettingToggle
         label="Court leaderboards"
-        hint="Show me where I have wins. No dates are shown."
+        hint="List me at courts where I have a rated game, with no dates."
         value={settings.onCourtBoards}
         changeTo={(onCourtBoards) => ({ onCourtBoards })}
       />

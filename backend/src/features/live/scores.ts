@@ -5,6 +5,7 @@ import { HOUR_MS } from '@pickup/core/rules/days';
 import { taggedIds } from '@pickup/core/rules/sides';
 import type { Sql, Tx } from '../../db/types';
 import { publish } from '../../realtime/publish';
+import { challengedSql } from '../challenges/game-link';
 import { refuseSlurs } from '../moderation/word-filter';
 import { blockedSql, friendsSql } from '../players/privacy';
 import { displayNameSql } from '../players/rows';
@@ -23,8 +24,7 @@ const AUDIENCE = `WITH run AS (
   SELECT u.id FROM users u
   WHERE u.id = ANY ($2::uuid[] || ARRAY(SELECT user_id FROM run)) AND u.id <> $1 AND u.active
     AND NOT ${blockedSql('$1', 'u.id')}
-    AND (u.id IN (SELECT user_id FROM run) OR ${friendsSql('$1', 'u.id')} OR EXISTS (
-      SELECT FROM challenges WHERE status = 'accepted' AND (from_id, to_id) IN (($1, u.id), (u.id, $1))))`;
+    AND (u.id IN (SELECT user_id FROM run) OR ${friendsSql('$1', 'u.id')} OR ${challengedSql('$1', 'u.id')})`;
 
 export async function shareScore(
   tx: Tx,

@@ -80,7 +80,7 @@ export function CourtLeaderboard({ court: { id } }: { court: Court }): ReactElem
 }
 
 export function MyGamesHere({ court }: { court: Court }): ReactElement {
-  const id = useMyId() ?? '';
+  const id = useMyId();
   return (
     <ShortList
       title="My games here"
