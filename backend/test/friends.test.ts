@@ -198,7 +198,7 @@ describe('player search', () => {
 });
 
 describe('blocking', () => {
-  test('ends the friendship and refuses requests, tags, search and Compare both ways', async () => {
+  test('ends the friendship and refuses requests, tags and search both ways', async () => {
     const [a, b] = await world.friends();
     const pending = await world.log(b, await world.game([b], [a]));
     const { code } = await a.call(getInvite);
@@ -214,7 +214,6 @@ describe('blocking', () => {
     ]) {
       expect((await from.call(getFriends)).items).toEqual([]);
       expect(await search(from, to.handle)).not.toContain(to.handle);
-      expect((await from.attempt(getComparison, { params: { id: to.id } })).status).toBe(404);
       const { results } = await from.call(logGames, {
         body: { games: [await world.game([from], [to])] },
       });
@@ -233,6 +232,16 @@ describe('blocking', () => {
       'unknown_code',
     );
     expect((await world.confirm(a, pending)).status).toBe('confirmed');
+  });
+
+  test('does not show in Compare, which reads as it does for any stranger', async () => {
+    const [blocker, blocked] = await world.friends();
+    const stranger = await world.player();
+    await blocker.call(blockPlayer, { params: { id: blocked.id } });
+    const params = { id: blocker.id };
+    const { me: _me, ...seen } = await stranger.call(getComparison, { params });
+    expect(await blocked.call(getComparison, { params })).toMatchObject(seen);
+    expect((await blocker.attempt(getComparison, { params: { id: blocked.id } })).status).toBe(404);
   });
 
   test('only the blocker can lift it, and the friendship does not come back', async () => {

@@ -4,7 +4,6 @@ import { stakes } from '@pickup/core/rules/rep';
 import type { Sql } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
 import { readCard } from '../players/card';
-import { isBlocked } from '../players/privacy';
 
 const LAST_MEETINGS = 5;
 const SHARED_COURTS = 5;
@@ -56,12 +55,12 @@ type Histories = Omit<Comparison, 'me' | 'them' | 'stakes'>;
 
 export async function compare(sql: Sql, userId: string, otherId: string): Promise<Comparison> {
   if (userId === otherId) throw invalid('id', 'Pick another player to compare with.');
-  const [me, them, blocked] = await Promise.all([
+  const [me, them] = await Promise.all([
     readCard(sql, userId, userId),
     readCard(sql, userId, otherId),
-    isBlocked(sql, userId, otherId),
   ]);
-  if (blocked) throw notFound('player');
+  // Someone who was blocked gets what any stranger does, or the refusal would tell them.
+  if (them.relation === 'blocked') throw notFound('player');
   const shorterFirst = me.games <= them.games ? [userId, otherId] : [otherId, userId];
   const { meetings, formats, ...rest } = await sql.one<Histories>(HISTORIES, [
     userId,
