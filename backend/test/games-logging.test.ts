@@ -9,6 +9,7 @@ import {
 } from '@pickup/core/api/games';
 import { getPlayedCourts, getRepTrail } from '@pickup/core/api/ledger';
 import { getPlayer, reportTimeZone } from '@pickup/core/api/players';
+import { createRun, joinRun } from '@pickup/core/api/runs';
 import { DAY_MS, HOUR_MS } from '@pickup/core/rules/days';
 import { expect, test } from 'vitest';
 import { clock } from './support/clock';
@@ -100,6 +101,28 @@ test('a scorekeeper who sat out is asked too, unless a player in it is a strange
   ]);
   expect((await keeper.call(getGame, { params: first })).status).toBe('pending');
   expect((await friendOfA.call(findLookAlikes, { body })).matches).toEqual([]);
+});
+
+test("a run's scorekeeper is asked about strangers, but only for games at that run", async () => {
+  const [a, b] = await world.friends();
+  const [host, outsider] = [await world.player(), await world.player()];
+  const startsAt = new Date(Date.now() + 60_000).toISOString();
+  const run = await host.call(createRun, {
+    body: { courtId: await world.homeCourt(), startsAt, format: '1v1', capacity: 4 },
+  });
+  for (const member of [a, b]) await member.call(joinRun, { params: run });
+  const copiesFor = async (keeper, changes) => {
+    const games = [await world.game([a], [b], { ...changes, runId: run.id })];
+    return (await keeper.call(findLookAlikes, { body: { games } })).matches;
+  };
+
+  const during = { playedAt: startsAt };
+  const first = await world.log(a, await world.game([a], [b], during));
+  expect(await copiesFor(host, during)).toMatchObject([{ game: { id: first.id } }]);
+  expect(await copiesFor(outsider, during)).toEqual([]);
+  const earlier = ago(3 * DAY_MS);
+  await world.log(a, await world.game([a], [b], earlier));
+  expect(await copiesFor(host, earlier)).toEqual([]);
 });
 
 test('history pages newest first, with each game once', async () => {

@@ -71,5 +71,8 @@ test("a workout is its owner's alone", async () => {
   await a.call(saveWorkout, { params, body: { heartRate: 151.4 } });
   expect(await a.call(getWorkout, { params })).toEqual({ workout: { heartRate: 151.4 } });
   expect(await b.call(getWorkout, { params })).toEqual({ workout: null });
-  expect((await b.attempt(saveWorkout, { params, body: { energy: 1 } })).status).toBe(404);
+  await b.call(saveWorkout, { params, body: { energy: 90 } });
+  expect(await b.call(getWorkout, { params })).toEqual({ workout: { energy: 90 } });
+  const stranger = await world.player();
+  expect((await stranger.attempt(saveWorkout, { params, body: { energy: 1 } })).status).toBe(404);
 });

@@ -56,9 +56,9 @@ async function boot(session?) {
   };
 }
 
-async function startGame(phone) {
+async function startGame(phone, opponent?) {
   const { newEntry } = require('@/lib/log/entry');
-  const rival = await phone.newPlayer('Sample Blaze');
+  const rival = opponent ?? (await phone.newPlayer('Sample Blaze'));
   await phone.befriend(phone.player, rival);
   const person = ({ userId }, displayName) => [{ id: userId, displayName, isGuest: false }];
   const sides = { A: person(phone.player, 'Sample Ace'), B: person(rival, 'Sample Blaze') };
@@ -145,6 +145,34 @@ if (Platform.OS === 'ios') {
     await submitDraft(await savedDraft.read(), () => undefined);
     await phone.until(async () =>
       expect(await phone.call(getWorkout, { params: { id: gameId } })).toEqual({ workout }),
+    );
+    await phone.quit();
+  });
+
+  test('a workout moves to the copy of the game that the opponent logged first', async () => {
+    const phone = await boot();
+    const { savedLive, recordsWorkouts } = phone.live;
+    const { acceptTwin, enqueue } = require('@/lib/queue/actions');
+    const { readQueue } = require('@/lib/queue/store');
+    const { logGames } = require('@pickup/core/api/games');
+    const { getWorkout } = require('@pickup/core/api/live');
+    await recordsWorkouts.update(() => true);
+    const rival = await phone.newPlayer('Sample Blaze');
+    const gameId = await startGame(phone, rival);
+    const [game] = (await savedLive.read()).games;
+    const mine = { ...game.entry, scores: { A: '11', B: '9' }, playedAt: '2024-06-01T12:00:00Z' };
+    const theirs = require('@/lib/log/entry').validInput({ ...mine, id: crypto.randomUUID() });
+    await phone.call(logGames, { body: { games: [theirs] } }, { token: rival.token });
+    await require('@/lib/live/finish').finishLive(game, mine, (entry) => enqueue([entry]));
+
+    const workout = { heartRate: 140 };
+    mockWatch.listeners.get('user-info')!([{ gameId, taps: [], workout }]);
+    const queued = async () => (await readQueue(phone.player.userId))[0];
+    await phone.until(async () => expect((await queued()).twin).toBeDefined());
+    const { input, twin } = await queued();
+    await acceptTwin(input, twin);
+    await phone.until(async () =>
+      expect(await phone.call(getWorkout, { params: { id: theirs.id } })).toEqual({ workout }),
     );
     await phone.quit();
   });

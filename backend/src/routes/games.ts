@@ -4,8 +4,9 @@ import type { Caller } from '../features/auth/sign-ins';
 import { confirm, confirmAll, dispute } from '../features/games/answer';
 import { edit, voidAs } from '../features/games/edit';
 import { listGuests } from '../features/games/guests';
-import { listHistory, listInbox, matchLookAlikes } from '../features/games/lists';
+import { listHistory, listInbox } from '../features/games/lists';
 import { logBatch } from '../features/games/log';
+import { matchLookAlikes } from '../features/games/look-alikes';
 import { readGame } from '../features/games/view';
 import { type Route, route } from '../middleware/route';
 

@@ -50,7 +50,7 @@ export const getLiveScores = endpoint({
 export const saveWorkout = endpoint({
   method: 'PUT',
   path: '/games/:id/workout',
-  summary: 'Keep my heart rate and energy for a game that I logged',
+  summary: 'Keep my heart rate and energy for a game that I played or logged',
   topics: ['games'],
   params: idParams,
   body: workoutSchema,

@@ -1,5 +1,6 @@
 import type { Game } from '@pickup/core/api/games';
 import { getWorkout } from '@pickup/core/api/live';
+import { teamOf } from '@pickup/core/rules/sides';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Stat } from '@/components/ui/Figures';
@@ -10,9 +11,10 @@ import { useMyId } from '@/lib/session';
 
 const whole = (value?: number): number | null => (value === undefined ? null : Math.round(value));
 
-export function GameFitness({ game: { id, loggedBy } }: { game: Game }): ReactElement | null {
-  const workout = useRead(getWorkout, { params: { id } }, { enabled: loggedBy === useMyId() }).data
-    ?.workout;
+export function GameFitness({ game }: { game: Game }): ReactElement | null {
+  const myId = useMyId();
+  const enabled = game.loggedBy === myId || teamOf(game, myId) !== undefined;
+  const workout = useRead(getWorkout, { params: { id: game.id } }, { enabled }).data?.workout;
   if (!workout) return null;
   return (
     <Section title="Workout · only you see this">

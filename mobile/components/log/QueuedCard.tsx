@@ -38,7 +38,7 @@ export function QueuedCard({ game }: { game: QueuedGame }): ReactElement {
       testID="queued-game"
     >
       {rejection && <Notice isFault>{describeRejection(game)}</Notice>}
-      {twin && <SameGame id={entry.id} twin={twin} />}
+      {twin && <SameGame input={game.input} twin={twin} />}
       {mayHaveLanded && !rejection && hasFailed && (
         <Notice>It may have arrived already, so it can be changed only after it syncs.</Notice>
       )}

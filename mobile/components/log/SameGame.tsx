@@ -1,4 +1,4 @@
-import type { Game } from '@pickup/core/api/games';
+import type { Game, GameInput } from '@pickup/core/api/games';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -17,8 +17,8 @@ function standingOf({ status, can, repAtStake }: Game): string {
 }
 
 /** Asks about a game of mine that another player seems to have logged first. */
-export function SameGame({ id, twin }: { id: string; twin: Game }): ReactElement {
-  const accept = useMutation({ mutationFn: () => acceptTwin(id, twin), onError: showError });
+export function SameGame({ input, twin }: { input: GameInput; twin: Game }): ReactElement {
+  const accept = useMutation({ mutationFn: () => acceptTwin(input, twin), onError: showError });
   return (
     <Column gap="sm">
       <Text variant="heading" role="heading" aria-level={2}>
@@ -40,7 +40,7 @@ export function SameGame({ id, twin }: { id: string; twin: Game }): ReactElement
         kind="plain"
         small
         disabled={accept.isPending}
-        onPress={() => void keepBoth(id).catch(showError)}
+        onPress={() => void keepBoth(input.id).catch(showError)}
       />
     </Column>
   );

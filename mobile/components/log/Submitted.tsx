@@ -22,7 +22,10 @@ export function Submitted({ ids, onMore }: { ids: string[]; onMore(): void }): R
   if (only && ids.length === 1) return <Redirect href={`/game/${only.id}`} />;
   const stuck = queued.filter(needsAnswer).length;
   const count = arrived.length + queued.length;
-  const saved = `${plural(count, 'game')} ${queued.length > 0 ? 'saved' : 'logged'}`;
+  const saved =
+    count === 0
+      ? 'Nothing left to send'
+      : `${plural(count, 'game')} ${queued.length > 0 ? 'saved' : 'logged'}`;
   return (
     <Screen
       title="Log Game"

@@ -2,6 +2,7 @@ import { watchMessageSchema } from '@pickup/core/api/watch';
 import { finishOf } from '@pickup/core/rules/live-game';
 import { checkEntry } from '../log/entry';
 import { enqueue } from '../queue/actions';
+import { takeTurns } from '../take-turns';
 import { toast } from '../toast';
 import { finishLive } from './finish';
 import { addTaps, recordsWorkouts, savedLive, scoredEntry, stamp } from './store';
@@ -34,11 +35,9 @@ async function take(userId: string, payload: unknown): Promise<void> {
   }
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** Messages take turns, so that two copies of a finished game cannot both log it. */
 export function receiveFromWatch(userId: string, payload: unknown): Promise<void> {
-  const done = turn.then(() => take(userId, payload));
-  turn = Promise.allSettled([done]);
-  return done;
+  return inTurn(() => take(userId, payload));
 }

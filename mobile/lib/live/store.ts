@@ -19,6 +19,8 @@ interface Live {
   closed: string[];
   /** By game id, until the server has them. */
   workouts: Record<string, Workout>;
+  /** For a game that was dropped for another player's copy, the id of that copy. */
+  keptAs?: Record<string, string>;
 }
 
 const CLOSED_KEPT = 50;
@@ -27,13 +29,13 @@ export const savedLive = savedValue<Live>('live', { games: [], closed: [], worko
 export const recordsWorkouts = savedValue('record-workouts', false);
 
 export function startLive(entry: Entry, origin: LiveGame['origin']): Promise<void> {
-  return savedLive.update(({ games, closed, workouts }) => {
+  return savedLive.update(({ games, closed, ...rest }) => {
     const taps = games.find((game) => game.entry.id === entry.id)?.taps ?? [];
     const others = games.filter((game) => game.entry.id !== entry.id);
     return {
+      ...rest,
       games: [{ entry, origin, taps }, ...others],
       closed: closed.filter((id) => id !== entry.id),
-      workouts,
     };
   });
 }
@@ -57,6 +59,16 @@ export function closeLive(gameId: string): Promise<void> {
     games: live.games.filter(({ entry }) => entry.id !== gameId),
     closed: [gameId, ...live.closed].slice(0, CLOSED_KEPT),
   }));
+}
+
+/** Sends a game's workout to the copy that took its place, even if the watch hands it over later. */
+export function moveWorkout(gameId: string, copyId: string): Promise<void> {
+  return savedLive.update((live) => {
+    const keptAs = Object.entries({ ...live.keptAs, [gameId]: copyId }).filter(
+      ([id]) => live.closed.includes(id) || id in live.workouts,
+    );
+    return { ...live, keptAs: Object.fromEntries(keptAs) };
+  });
 }
 
 export function teamIn({ sides }: Entry, userId: string): Team | undefined {

@@ -34,8 +34,9 @@ export function useScoreSharing(): void {
 }
 
 async function upload(id: string, workout: Workout): Promise<void> {
+  const gameId = (await savedLive.read()).keptAs?.[id] ?? id;
   try {
-    await call(saveWorkout, { params: { id }, body: workout });
+    await call(saveWorkout, { params: { id: gameId }, body: workout });
     void refresh(saveWorkout.topics);
   } catch (error) {
     // A refusal means that its game was discarded, so there is nothing to keep it for.

@@ -1,8 +1,17 @@
-import { confirmGame, type Game, GAME_TOPICS, getGame } from '@pickup/core/api/games';
+import {
+  confirmGame,
+  findLookAlikes,
+  type Game,
+  GAME_TOPICS,
+  type GameInput,
+  getGame,
+} from '@pickup/core/api/games';
+import { teamOf } from '@pickup/core/rules/sides';
 import { randomUUID } from 'expo-crypto';
 import { refresh } from '../api/cache';
 import { call } from '../api/client';
 import { ApiError } from '../api/error';
+import { moveWorkout } from '../live/store';
 import { type Entry, peopleOf, validInput } from '../log/entry';
 import { rememberGuests } from '../log/people';
 import { currentSession, type Session } from '../session';
@@ -83,21 +92,35 @@ export const sendAgain = (id: string): Promise<void> => amend(id, { rejection: u
 export const keepBoth = (id: string): Promise<void> =>
   amend(id, { twin: undefined, isDistinct: true });
 
+/** A scorekeeper may have no right to open the other copy, so they ask for the match again. */
+async function rereadTwin(
+  { userId, token }: Session,
+  input: GameInput,
+  seen: Game,
+): Promise<Game | undefined> {
+  if (teamOf(seen, userId)) return call(getGame, { params: { id: seen.id } }, { token });
+  const { matches } = await call(findLookAlikes, { body: { games: [input] } }, { token });
+  return matches[0]?.game;
+}
+
 /** Drops my copy for the one logged first, and confirms that one if it waits for me. */
-export async function acceptTwin(id: string, seen: Game): Promise<void> {
+export async function acceptTwin(input: GameInput, seen: Game): Promise<void> {
   const session = signedIn();
-  const { token } = session;
-  const params = { id: seen.id };
-  const current = await call(getGame, { params }, { token });
-  if (current.status === 'void' || current.revision !== seen.revision) {
+  const { userId, token } = session;
+  const { id } = input;
+  const current = await rereadTwin(session, input, seen);
+  if (!current || current.status === 'void' || current.revision !== seen.revision) {
     await amend(id, { twin: undefined });
     const message = 'The other game has changed, so yours is being checked again.';
     throw new ApiError({ code: 'stale', message }, 409);
   }
-  const body = { revision: seen.revision };
-  const game = current.can.confirm ? await call(confirmGame, { params, body }, { token }) : current;
-  noteDelivered(session, id, game);
-  await changeQueue(session.userId, () => ({ remove: [id] }));
+  const answer = { params: { id: current.id }, body: { revision: current.revision } };
+  const game = current.can.confirm ? await call(confirmGame, answer, { token }) : current;
+  if (teamOf(game, userId)) {
+    await moveWorkout(id, game.id);
+    noteDelivered(session, id, game);
+  }
+  await changeQueue(userId, () => ({ remove: [id] }));
   void refresh(GAME_TOPICS);
 }
 

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { Entry } from '../log/entry';
 import { useMyId } from '../session';
+import { takeTurns } from '../take-turns';
 
 export interface QueuedGame {
   /** Exactly what is sent, every time. */
@@ -67,7 +68,7 @@ function byPlayedAt(a: QueuedGame, b: QueuedGame): number {
   return Date.parse(a.input.playedAt) - Date.parse(b.input.playedAt);
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /**
  * Decides and stores one change to an account's queue. Changes take turns, so a game cannot be
@@ -77,9 +78,7 @@ export function changeQueue<C extends Change>(
   userId: string,
   decide: (games: QueuedGame[]) => C,
 ): Promise<C> {
-  const done = turn.then(() => apply(userId, decide));
-  turn = Promise.allSettled([done]);
-  return done;
+  return inTurn(() => apply(userId, decide));
 }
 
 /** Oldest played first. */

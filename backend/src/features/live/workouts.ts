@@ -9,7 +9,8 @@ export async function storeWorkout(
   { heartRate, energy }: Workout,
 ): Promise<void> {
   const stored = await sql.run(
-    `INSERT INTO workouts SELECT $1, id, $3, $4 FROM games WHERE id = $2 AND logged_by = $1
+    `INSERT INTO workouts SELECT $1, id, $3, $4 FROM games WHERE id = $2
+       AND (logged_by = $1 OR EXISTS (SELECT FROM game_players WHERE game_id = $2 AND user_id = $1))
      ON CONFLICT (user_id, game_id) DO UPDATE SET heart_rate = $3, energy = $4`,
     [userId, gameId, heartRate ?? null, energy ?? null],
   );

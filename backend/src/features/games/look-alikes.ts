@@ -1,0 +1,66 @@
+import type { Reply } from '@pickup/core/api/endpoint';
+import type { findLookAlikes, Game, GameInput } from '@pickup/core/api/games';
+import { DAY_MS, dayIn } from '@pickup/core/rules/days';
+import { playedDuring } from '@pickup/core/rules/runs';
+import { sameResult, taggedIds } from '@pickup/core/rules/sides';
+import type { Sql } from '../../db/types';
+import { findRun, type StoredRun } from '../runs/stored';
+import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
+import { LIVE_COURT } from './write';
+
+const NEAR_IN_TIME = `${SELECT_GAMES} WHERE g.court_id = ${LIVE_COURT('$2')} AND g.logged_by <> $1 AND g.status <> 'void'
+  AND g.id = ANY (ARRAY(SELECT game_id FROM game_players WHERE user_id = $5 AND played_at BETWEEN $3 AND $4))`;
+
+/** Whoever keeps score at a run may tag its members, friends or not, so may learn what they logged there. */
+function seenAtRun(row: GameRow, run: StoredRun | undefined, userId: string): GameRow {
+  if (!row.visible || !run?.memberIds.includes(userId)) return row;
+  const isThere = row.courtId === run.courtId && playedDuring(run, row.playedAt);
+  return isThere ? { ...row, visible: [...row.visible, ...run.memberIds] } : row;
+}
+
+/** What others logged with this input's court, accounts, score and day, nearest in time first. */
+async function copiesOf(
+  sql: Sql,
+  userId: string,
+  zone: string,
+  input: GameInput,
+): Promise<GameRow[]> {
+  const at = Date.parse(input.playedAt);
+  const rows = await sql.rows<GameRow>(NEAR_IN_TIME, [
+    userId,
+    input.courtId,
+    new Date(at - 2 * DAY_MS),
+    new Date(at + 2 * DAY_MS),
+    // Any account in it will do, which also serves a scorekeeper who sat it out.
+    taggedIds(input)[0] ?? userId,
+  ]);
+  const day = dayIn(zone, new Date(at));
+  const copies = rows.filter(
+    (row) => dayIn(zone, new Date(row.playedAt)) === day && sameResult(input, row),
+  );
+  const run = input.runId && copies.length > 0 ? await findRun(sql, input.runId) : undefined;
+  const gap = (row: GameRow): number => Math.abs(Date.parse(row.playedAt) - at);
+  return copies
+    .map((row) => seenAtRun(row, run, userId))
+    .filter(seesWhole)
+    .sort((a, b) => gap(a) - gap(b));
+}
+
+/** Pairs each input with at most one game, and each game with at most one input: rematches are real. */
+export async function matchLookAlikes(
+  sql: Sql,
+  userId: string,
+  inputs: GameInput[],
+): Promise<Reply<typeof findLookAlikes>> {
+  const { zone } = await sql.one<{ zone: string }>(
+    'SELECT time_zone AS zone FROM users WHERE id = $1',
+    [userId],
+  );
+  const matches: { id: string; game: Game }[] = [];
+  for (const input of inputs) {
+    const copies = await copiesOf(sql, userId, zone, input);
+    const match = copies.find((row) => !matches.some(({ game }) => game.id === row.id));
+    if (match) matches.push({ id: input.id, game: toGame(match, userId) });
+  }
+  return { matches };
+}
