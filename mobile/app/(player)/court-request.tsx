@@ -1,8 +1,8 @@
 import { duplicatesSchema, requestCourt } from '@pickup/core/api/court-review';
 import type { Court } from '@pickup/core/api/courts';
 import { SAME_SITE_M } from '@pickup/core/rules/geo';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { CourtRow } from '@/components/courts/CourtRow';
 import { CourtFields } from '@/components/courts/request/CourtFields';
 import { Button } from '@/components/ui/Button';
@@ -14,13 +14,16 @@ import { ApiError } from '@/lib/api/error';
 import { useWrite } from '@/lib/api/hooks';
 import { readCoordinates } from '@/lib/courts/coordinates';
 import { distanceLabel } from '@/lib/courts/distance';
+import { closeRequest } from '@/lib/courts/links';
 import { useCourtForm } from '@/lib/courts/use-court-form';
 import { toast } from '@/lib/toast';
 
-export default function RequestCourtScreen(): ReactElement {
-  const params = useLocalSearchParams<{ name?: string; pin?: string; around?: string }>();
+export default function RequestCourtScreen(): ReactElement | null {
+  const params =
+    useLocalSearchParams<Partial<Record<'name' | 'pin' | 'around' | 'asked', string>>>();
   const form = useCourtForm({ name: params.name, pin: readCoordinates(params.pin) });
   const [duplicates, setDuplicates] = useState<Court[]>();
+  const [existing, setExisting] = useState<Court>();
   const request = useWrite(requestCourt, {
     onSuccess: () => toast.success('Request sent. You will be told when it is reviewed.'),
     onError(error) {
@@ -36,7 +39,14 @@ export default function RequestCourtScreen(): ReactElement {
     if (body) request.mutate({ body });
   }
 
-  if (request.data) return <Redirect href={`/court/${request.data.id}`} />;
+  // It leaves a render later, once the guard below has let go.
+  const chosen = request.data ?? existing;
+  const wasAsked = Boolean(params.asked);
+  useEffect(() => {
+    if (chosen) closeRequest(chosen, wasAsked);
+  }, [chosen, wasAsked]);
+
+  if (chosen) return null;
   return (
     <Screen
       title="Request Court"
@@ -64,6 +74,7 @@ export default function RequestCourtScreen(): ReactElement {
               court={court}
               selected
               onOpen={() => setDuplicates(undefined)}
+              onPick={wasAsked ? setExisting : undefined}
             />
           ))}
           <Button

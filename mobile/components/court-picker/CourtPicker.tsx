@@ -41,10 +41,7 @@ function CourtRows({
           subtitle={court.address}
           selected={court.id === selectedId}
           trailing={court.id === selectedId ? <Icon name="checkmark" tone="accent" /> : undefined}
-          onPress={() => {
-            rememberCourt(court).catch(showError);
-            onPick(court);
-          }}
+          onPress={() => onPick(court)}
         />
       ))}
     </Column>
@@ -92,7 +89,7 @@ function Results({
         label="Request Court"
         kind="secondary"
         small
-        onPress={() => openRequest({ name: q })}
+        onPress={() => openRequest({ name: q }, (court) => rows.onPick(courtRef(court)))}
       />
     </Empty>
   );
@@ -149,11 +146,18 @@ function Suggestions({ near, ...rows }: CourtPickerProps & { near?: string }): R
 }
 
 /** The court under the player's feet, recent and nearby ones, and a search. It does not scroll itself. */
-export function CourtPicker(props: CourtPickerProps): ReactElement {
+export function CourtPicker({ selectedId, onPick }: CourtPickerProps): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const { position } = usePosition();
   const near = position && nearOf(position);
+  const props = {
+    selectedId,
+    onPick(court: CourtRef): void {
+      rememberCourt(court).catch(showError);
+      onPick(court);
+    },
+  };
   return (
     <Column>
       <SearchField label="Search courts" value={typed} onChangeText={setTyped} />

@@ -18,10 +18,18 @@ interface Props {
   actions?: ReactNode;
   /** Runs before the court opens. */
   onOpen?(): void;
+  /** Given, a press chooses the court instead of opening it. */
+  onPick?(court: Court): void;
   testID?: string;
 }
 
-export function CourtRow({ court, onOpen, testID = 'court-row', ...row }: Props): ReactElement {
+export function CourtRow({
+  court,
+  onOpen,
+  onPick,
+  testID = 'court-row',
+  ...row
+}: Props): ReactElement {
   const details = [court.surface === 'indoor' && 'Indoor', addressLine(court)];
   return (
     <Row
@@ -46,6 +54,7 @@ export function CourtRow({ court, onOpen, testID = 'court-row', ...row }: Props)
         </Column>
       }
       onPress={() => {
+        if (onPick) return onPick(court);
         onOpen?.();
         router.push(`/court/${court.id}`);
       }}
