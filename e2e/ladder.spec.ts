@@ -1,4 +1,4 @@
-import { expect, inspect, seen, test } from './support/test';
+import { button, expect, inspect, seen, test } from './support/test';
 
 test('the ladder moves live, pins my rank, and stays readable offline', async ({ world, open }) => {
   const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
@@ -21,6 +21,26 @@ test('the ladder moves live, pins my rank, and stays readable offline', async ({
   await expect(seen(page, 'Not saved on this phone yet')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByTestId('ladder-row')).toHaveCount(2);
+});
+
+test('a confirmed game shows my rank on its result, on Home and on my card', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  const game = await world.log(a, await world.game([a], [b]));
+  const page = await open(b, '/profile');
+  await expect(seen(page, 'Not on the ladder yet')).toBeVisible();
+  await page.goto(`/app/game/${game.id}`);
+  await button(page, 'Confirm').click();
+  await expect(seen(page, '#2 in the world')).toBeVisible();
+  await seen(page, '#2 in New York City').click();
+  await expect(page.getByTestId('my-rank')).toHaveText(/^II.*984/);
+
+  await page.goto('/app');
+  await expect(page.getByTestId('home-rank')).toHaveText('#2 in New York City');
+  await world.beat(b, a);
+  await expect(page.getByTestId('home-rank')).toHaveText('#1 in New York City');
 });
 
 test('a link opened signed out leads to Sign in, and is kept for afterwards', async ({

@@ -6,6 +6,7 @@ import { ChallengeButton } from '@/components/challenges/ChallengeButton';
 import { PlayerPosts } from '@/components/feed/PlayerPosts';
 import { RelationButton } from '@/components/friends/RelationButton';
 import { Crowns } from '@/components/king/Crowns';
+import { MyStanding } from '@/components/ladder/MyStanding';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stat } from '@/components/ui/Figures';
@@ -36,6 +37,7 @@ export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement
   return (
     <>
       <PlayerHero player={player} />
+      {isMe && <MyStanding />}
       {isMe && <RelationButton person={player} />}
       {!isMe && player.relation !== 'blocked' && (
         <Inline>
