@@ -1,4 +1,4 @@
-import { getFriendRequests, requestFriend } from '@pickup/core/api/friends';
+import { getFriends, getFriendRequests, requestFriend } from '@pickup/core/api/friends';
 import { getInvite } from '@pickup/core/api/invites';
 import { getNotifications } from '@pickup/core/api/notifications';
 import { spacedCode } from '@pickup/core/rules/friend-code';
@@ -83,6 +83,20 @@ test('with the camera denied a code is typed, and with no signal it is kept acro
   await page.goto('/app/friends');
   await expect(button(page, 'Cancel request to Sample Blaze')).toBeVisible();
   await expect(seen(page, 'Waiting to send')).toHaveCount(0);
+});
+
+test('with no signal, a search finds a friend beyond the first page', async ({ world, open }) => {
+  const me = await world.player();
+  const { limit } = getFriends.query.parse({});
+  for (let count = 0; count < limit; count++) await world.befriend(me, await world.player());
+  await world.befriend(me, await world.player({ displayName: 'Zed Sample' }));
+  const page = await open(me, '/friends');
+  await page.waitForFunction((id) => localStorage.getItem(`${id}:people-friends`), me.id);
+  const search = page.getByRole('textbox', { name: 'Search by name or @handle' });
+  await expect(search).toBeVisible();
+  await page.context().setOffline(true);
+  await search.fill('zed');
+  await expect(page.getByTestId('friend-row')).toHaveText([/Zed Sample/]);
 });
 
 test('requests are answered in the row, and players are found, unfriended and blocked', async ({
