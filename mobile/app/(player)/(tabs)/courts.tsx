@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AskWhere } from '@/components/courts/browse/AskWhere';
 import { FilterBar } from '@/components/courts/browse/FilterBar';
 import { Nearby } from '@/components/courts/browse/Nearby';
@@ -17,6 +16,7 @@ import { rememberSearch } from '@/lib/courts/recent-searches';
 import type { Filters } from '@/lib/courts/use-nearby';
 import { canDrawMap } from '@/lib/map/can-draw';
 import { GUTTER } from '@/lib/theme';
+import { useBackKey } from '@/lib/use-back-key';
 import { useDebounced } from '@/lib/use-debounced';
 
 /** While typing, the map gives its room to the keyboard. It returns, with the results, on Search. */
@@ -33,26 +33,20 @@ export default function CourtsScreen(): ReactElement {
   const { origin } = where;
   const showsMap = wantsMap && canDrawMap() && mode !== 'typing';
 
-  const endSearch = useCallback(() => {
+  function endSearch(): void {
     Keyboard.dismiss();
     setTyped('');
     setMode('browsing');
-    return true;
-  }, []);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || mode === 'browsing') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', endSearch);
-      return () => listener.remove();
-    }, [mode, endSearch]),
-  );
+  }
+  useBackKey(endSearch, mode !== 'browsing');
+
   function jump(to: Origin): void {
     setEnteringCity(false);
     endSearch();
     where.goTo(to);
   }
   function submit(): void {
-    if (typed.trim() === '') return void endSearch();
+    if (typed.trim() === '') return endSearch();
     rememberSearch(typed.trim());
     setMode('searched');
   }
