@@ -7,16 +7,18 @@ import { Segmented } from '@/components/ui/Choice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
+import { useRoom } from '@/components/ui/use-room';
 import { usePages } from '@/lib/api/hooks';
 import { useMe } from '@/lib/use-me';
 
 export default function LadderScreen(): ReactElement {
   const [scope, setScope] = useState<LadderScope>('global');
   const me = useMe().data;
+  const { isCramped } = useRoom();
   const ladder = usePages(getLadder, { query: { scope } });
   const scopes = [
     { value: 'global', label: 'Global' },
-    { value: 'city', label: me?.city ?? 'City' },
+    { value: 'city', label: (!isCramped && me?.city) || 'City' },
     { value: 'friends', label: 'Friends' },
   ] as const;
   return (

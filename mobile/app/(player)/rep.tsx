@@ -17,7 +17,7 @@ function EventCard({ event }: { event: RepEvent }): ReactElement {
   return (
     <Card testID="rep-event" onPress={gameId ? () => router.push(`/game/${gameId}`) : undefined}>
       <RepEntry event={event} />
-      <Text variant="detail" tone="faint" numberOfLines={1}>
+      <Text variant="detail" tone="faint">
         {[dayAndTime(createdAt), format && formatLabel(format), courtName]
           .filter(Boolean)
           .join(' · ')}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { recordLabel } from '@/lib/friends/wording';
 import type { Tone } from '@/lib/theme';
 import { SIDE_TONES } from './MirrorRows';
@@ -30,22 +31,29 @@ export function FaceOff({
   comparison: Comparison;
 }): ReactElement {
   const record = recordLabel(headToHead);
+  const { isCramped } = useRoom();
+  const tally = (
+    <Column
+      gap="none"
+      align="center"
+      accessible
+      role="group"
+      aria-label={`Head to head: ${record === '–' ? 'no games' : record}`}
+    >
+      <Text variant={record.length > 4 ? 'figure' : 'score'}>{record}</Text>
+      <Text variant="detail" tone="muted">
+        Head to head
+      </Text>
+    </Column>
+  );
   return (
-    <Inline gap="xs" align="flex-start">
-      <Corner player={me} tone={SIDE_TONES.me} />
-      <Column
-        gap="none"
-        align="center"
-        accessible
-        role="group"
-        aria-label={`Head to head: ${record === '–' ? 'no games' : record}`}
-      >
-        <Text variant={record.length > 4 ? 'figure' : 'score'}>{record}</Text>
-        <Text variant="detail" tone="muted">
-          Head to head
-        </Text>
-      </Column>
-      <Corner player={them} tone={SIDE_TONES.them} />
-    </Inline>
+    <Column gap="sm">
+      <Inline gap="xs" align="flex-start">
+        <Corner player={me} tone={SIDE_TONES.me} />
+        {!isCramped && tally}
+        <Corner player={them} tone={SIDE_TONES.them} />
+      </Inline>
+      {isCramped && tally}
+    </Column>
   );
 }

@@ -14,9 +14,10 @@ type PlayerRowProps = { player: PlayerRef } & Omit<ComponentProps<typeof Row>, '
 
 /** A row that opens a player's card. */
 export function PlayerRow({ player, ...row }: PlayerRowProps): ReactElement {
+  const { isCramped } = useRoom();
   return (
     <Row
-      leading={<Avatar player={player} size={36} />}
+      leading={!isCramped && <Avatar player={player} size={36} />}
       title={player.displayName}
       subtitle={byline(player)}
       onPress={() => router.push(`/player/${player.id}`)}

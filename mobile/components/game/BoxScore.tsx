@@ -2,12 +2,13 @@ import type { Game, Line, Team } from '@pickup/core/api/games';
 import { otherTeam, pointsOf, scoreOf, sideOf, winnerOf } from '@pickup/core/rules/sides';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Press } from '@/components/ui/Press';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { signed } from '@/lib/format';
 import { viewpoint } from '@/lib/game/describe';
 import { useMyId } from '@/lib/session';
@@ -27,7 +28,12 @@ function noteOn(game: Game, line: Line): string {
   return [rep, xp].filter(Boolean).join(' · ');
 }
 
+function useCell(): StyleProp<TextStyle> {
+  return [styles.cell, useRoom().isCramped && styles.wideCell];
+}
+
 function PlayerLine({ game, line }: { game: Game; line: Line }): ReactElement {
+  const cell = useCell();
   const isMe = line.userId === useMyId();
   const stats = [pointsOf(game, line), line.assists, line.rebounds];
   const note = noteOn(game, line);
@@ -38,7 +44,7 @@ function PlayerLine({ game, line }: { game: Game; line: Line }): ReactElement {
   const cells = (
     <>
       <Column gap="none" grow>
-        <Text variant="strong" tone={isMe ? 'highlight' : 'text'} numberOfLines={1}>
+        <Text variant="strong" tone={isMe ? 'highlight' : 'text'} numberOfLines={2}>
           {line.displayName}
         </Text>
         {note !== '' && (
@@ -48,12 +54,7 @@ function PlayerLine({ game, line }: { game: Game; line: Line }): ReactElement {
         )}
       </Column>
       {stats.map((value, index) => (
-        <Text
-          key={index}
-          variant="value"
-          tone={value === null ? 'faint' : 'text'}
-          style={styles.cell}
-        >
+        <Text key={index} variant="value" tone={value === null ? 'faint' : 'text'} style={cell}>
           {value ?? '–'}
         </Text>
       ))}
@@ -75,6 +76,7 @@ function PlayerLine({ game, line }: { game: Game; line: Line }): ReactElement {
 }
 
 function SideTable({ game, team }: { game: Game; team: Team }): ReactElement {
+  const cell = useCell();
   const won = team === winnerOf(game);
   return (
     <View>
@@ -85,14 +87,7 @@ function SideTable({ game, team }: { game: Game; team: Team }): ReactElement {
           </Text>
         </Column>
         {COLUMNS.map((name) => (
-          <Text
-            key={name}
-            aria-hidden
-            variant="label"
-            tone="faint"
-            numberOfLines={1}
-            style={styles.cell}
-          >
+          <Text key={name} aria-hidden variant="label" tone="faint" numberOfLines={1} style={cell}>
             {name}
           </Text>
         ))}
@@ -123,6 +118,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: color.outline,
   },
-  line: { minHeight: TAP, flexDirection: 'row', alignItems: 'center' },
+  line: { minHeight: TAP, paddingVertical: 2, flexDirection: 'row', alignItems: 'center' },
   cell: { width: '15%', textAlign: 'right', letterSpacing: 0 },
+  wideCell: { width: '18%' },
 });

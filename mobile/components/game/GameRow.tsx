@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { signed, toneOfChange } from '@/lib/format';
 import { statusOf, viewpoint, whenAndWhere } from '@/lib/game/describe';
 import { color, radius, space } from '@/lib/theme';
@@ -36,6 +37,7 @@ export function OutcomeMark({
 /** A game in a list, told from the side of `userId`. */
 export function GameRow({ game, userId }: { game: Game; userId: string }): ReactElement {
   const { won, score, matchup } = viewpoint(game, userId);
+  const { isCramped } = useRoom();
   const status = statusOf(game);
   const counts = game.status === 'confirmed';
   const repDelta = game.rated
@@ -45,10 +47,10 @@ export function GameRow({ game, userId }: { game: Game; userId: string }): React
     <Card testID="game-row" style={styles.row} onPress={() => router.push(`/game/${game.id}`)}>
       <OutcomeMark won={won} counts={counts} />
       <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={isCramped ? 2 : 1}>
           {matchup}
         </Text>
-        <Text variant="small" tone="muted" numberOfLines={1}>
+        <Text variant="small" tone="muted" numberOfLines={isCramped ? 2 : 1}>
           {whenAndWhere(game)}
         </Text>
         {!(counts && game.rated && game.confirmedHow !== 'auto') && (

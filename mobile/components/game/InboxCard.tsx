@@ -50,10 +50,10 @@ export function InboxCard({ game, urgent, onDispute }: Props): ReactElement {
             <Stake game={game} />
           </Inline>
           <Column gap="none">
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {matchup}
             </Text>
-            <Text variant="small" tone="muted" numberOfLines={1}>
+            <Text variant="small" tone="muted" numberOfLines={2}>
               {whenAndWhere(game)}
             </Text>
           </Column>

@@ -1,9 +1,11 @@
 import type { RepEvent } from '@pickup/core/api/ledger';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { signed, toneOfChange } from '@/lib/format';
 import { repTitle, repWorking } from '@/lib/game/receipt';
+import { space } from '@/lib/theme';
 
 interface Props {
   title: string;
@@ -17,18 +19,16 @@ export function ReceiptEntry({ title, delta, unit, note, children }: Props): Rea
   return (
     <Column gap="xs">
       <Inline justify="space-between">
-        <Column gap="none" grow>
-          <Text variant="strong">{title}</Text>
-          {note ? (
-            <Text variant="small" tone="muted">
-              {note}
-            </Text>
-          ) : null}
-        </Column>
-        <Text variant="value" tone={toneOfChange(delta)}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="value" tone={toneOfChange(delta)} style={styles.whole}>
           {signed(delta)} {unit}
         </Text>
       </Inline>
+      {note ? (
+        <Text variant="small" tone="muted">
+          {note}
+        </Text>
+      ) : null}
       {children}
     </Column>
   );
@@ -36,11 +36,11 @@ export function ReceiptEntry({ title, delta, unit, note, children }: Props): Rea
 
 export function ReceiptLine({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Inline justify="space-between" accessible>
-      <Text variant="small" tone="muted" style={{ flexShrink: 0, maxWidth: '75%' }}>
+    <Inline gap="none" wrap accessible>
+      <Text variant="small" tone="muted" style={styles.label}>
         {label}
       </Text>
-      <Text variant="smallStrong" numberOfLines={1}>
+      <Text variant="smallStrong" style={styles.value}>
         {value}
       </Text>
     </Inline>
@@ -57,3 +57,9 @@ export function RepEntry({ event }: { event: RepEvent }): ReactElement {
     </ReceiptEntry>
   );
 }
+
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+  label: { marginRight: space.sm },
+  value: { flexGrow: 1, textAlign: 'right' },
+});

@@ -12,21 +12,22 @@ import { useMyId } from '@/lib/session';
 import { space } from '@/lib/theme';
 
 const MAX_FACES = 3;
+const FACE = 44;
+const TEAM_FACE = 36;
 
 function Side({ game, team }: { game: Game; team: Team }): ReactElement {
   const myId = useMyId();
   const won = team === winnerOf(game);
+  const faces = sideOf(game, team).slice(0, MAX_FACES);
   const isVoid = game.status === 'void';
   return (
     <Column gap="xs" align="center" grow>
-      <Inline gap="none">
-        {sideOf(game, team)
-          .slice(0, MAX_FACES)
-          .map((line, index) => (
-            <View key={index} style={index > 0 && styles.tucked}>
-              <Avatar player={line} size={44} />
-            </View>
-          ))}
+      <Inline gap="none" style={styles.faces}>
+        {faces.map((line, index) => (
+          <View key={index} style={index > 0 && styles.tucked}>
+            <Avatar player={line} size={faces.length > 1 ? TEAM_FACE : FACE} />
+          </View>
+        ))}
       </Inline>
       <Text
         variant="hero"
@@ -65,7 +66,8 @@ export function Scoreboard({ game, children }: { game: Game; children?: ReactNod
 }
 
 const styles = StyleSheet.create({
-  tucked: { marginLeft: -space.lg },
+  faces: { height: FACE },
+  tucked: { marginLeft: -space.sm },
   format: { marginTop: 66, letterSpacing: 0.4, textTransform: 'none' },
   name: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { space } from '@/lib/theme';
 
 const SHORTCUTS = [
@@ -15,12 +16,18 @@ const SHORTCUTS = [
 ] as const;
 
 export function Shortcuts(): ReactElement {
+  const { isCramped } = useRoom();
   return (
-    <Inline>
+    <Inline wrap={isCramped}>
       {SHORTCUTS.map(({ label, icon, href }) => (
-        <Card key={href} label={label} style={styles.tile} onPress={() => router.push(href)}>
+        <Card
+          key={href}
+          label={label}
+          style={[styles.tile, isCramped && styles.half]}
+          onPress={() => router.push(href)}
+        >
           <Icon name={icon} size={22} tone="accent" />
-          <Text variant="detail" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="detail" numberOfLines={1}>
             {label}
           </Text>
         </Card>
@@ -31,10 +38,12 @@ export function Shortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 0,
     paddingVertical: space.md,
   },
+  half: { flexBasis: '40%' },
 });

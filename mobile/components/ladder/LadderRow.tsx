@@ -11,7 +11,7 @@ import { useMyId } from '@/lib/session';
 const PODIUM = ['I', 'II', 'III'];
 
 export function LadderRow({ rank, player, testID }: Standing & { testID: string }): ReactElement {
-  const { isNarrow } = useRoom();
+  const { isNarrow, isCramped } = useRoom();
   const numeral = rank === null ? undefined : PODIUM[rank - 1];
   const record = `${player.wins}–${player.losses}`;
   const mark = player.ranked ? player.provisional && 'Provisional' : 'Unranked';
@@ -35,13 +35,13 @@ export function LadderRow({ rank, player, testID }: Standing & { testID: string 
         </Inline>
       }
       title={player.displayName}
-      subtitle={[record, player.city].filter(Boolean).join(' · ')}
+      subtitle={[record, isCramped ? mark : player.city].filter(Boolean).join(' · ')}
       trailing={
         <Column gap="none" align="flex-end">
           <Text variant="value" tone="accent">
             {player.rep}
           </Text>
-          {mark && (
+          {mark && !isCramped && (
             <Text variant="detail" tone="muted">
               {mark}
             </Text>

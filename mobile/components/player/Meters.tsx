@@ -12,7 +12,7 @@ function Meter({
 }: ComponentProps<typeof ProgressBar> & { title: string; note: string }): ReactElement {
   return (
     <Column gap="xs">
-      <Inline justify="space-between">
+      <Inline justify="space-between" gap="xs" wrap>
         <Text variant="label" tone={bar.tone}>
           {title}
         </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { color, radius } from '@/lib/theme';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 export function Section({
   title,
@@ -13,9 +14,10 @@ export function Section({
   action?: ReactNode;
   children?: ReactNode;
 }): ReactElement {
+  const { isCramped } = useRoom();
   return (
     <Column gap="sm">
-      <Inline justify="space-between">
+      <Inline justify="space-between" gap="none" wrap={isCramped}>
         <Inline style={styles.title}>
           <View style={styles.ring} />
           <Text variant="label" tone="muted" role="heading" aria-level={2}>

@@ -2,14 +2,15 @@ import type { Game, Team } from '@pickup/core/api/games';
 import { HOUR_MS, MINUTE_MS } from '@pickup/core/rules/days';
 import { otherTeam, scoreOf, sideOf, teamOf, winnerOf } from '@pickup/core/rules/sides';
 import { dayLabel, formatLabel, plural } from '../format';
+import { namesLabel } from '../log/entry';
 import type { Tone } from '../theme';
 
 /** "Sample Ace", or "Sample Ace +2" for a side of three. `leadId` is named if they are on it. */
 export function sideName(game: Game, team: Team, leadId?: string): string {
   const side = sideOf(game, team);
-  const lead = side.find(({ userId }) => userId === leadId) ?? side[0];
-  const name = lead?.displayName ?? `Side ${team}`;
-  return side.length > 1 ? `${name} +${side.length - 1}` : name;
+  const lead = side.filter(({ userId }) => userId === leadId);
+  const names = [...new Set([...lead, ...side])].map(({ displayName }) => displayName);
+  return namesLabel(names, team);
 }
 
 export function scoreline(game: Pick<Game, 'teamAScore' | 'teamBScore'>, first: Team): string {
