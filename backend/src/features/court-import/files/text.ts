@@ -10,7 +10,7 @@ export async function* readText(file: string, encoding = 'utf-8'): AsyncGenerato
   } catch (error) {
     if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
     throw new FileFault(
-      `It is not ${encoding} text. Save it as UTF-8, or name its encoding, such as --encoding windows-1252 or --encoding utf-16le.`,
+      `It is not ${encoding} text. Save it as UTF-8, or name its encoding, such as --encoding windows-1252 or --encoding utf-16le. A .gz, .zip or .pbf file must first be unpacked or converted: see docs/courts-data.md.`,
     );
   }
 }
