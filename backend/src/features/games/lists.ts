@@ -1,12 +1,10 @@
 import type { Parsed, Reply } from '@pickup/core/api/endpoint';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
-import type { findLookAlikes, Game, GameInput, getHistory, getInbox } from '@pickup/core/api/games';
-import { DAY_MS, dayIn } from '@pickup/core/rules/days';
-import { sameResult, taggedIds } from '@pickup/core/rules/sides';
+import type { Game, getHistory, getInbox } from '@pickup/core/api/games';
 import { newestFirstStart, oldestFirstStart, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { requireHistoryAccess } from '../players/privacy';
-import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
+import { type GameRow, SELECT_GAMES, toGame } from './view';
 import { LIVE_COURT } from './write';
 
 function pageOfGames(rows: GameRow[], viewerId: string, limit: number): Page<Game> {
@@ -65,43 +63,4 @@ export async function listInbox(
   const rows = await sql.rows<GameRow & { total: number }>(INBOX, [userId, ...after, limit + 1]);
   const games = rows.map(({ total: _total, ...row }) => row);
   return { ...pageOfGames(games, userId, limit), total: rows[0]?.total ?? 0 };
-}
-
-const NEAR_IN_TIME = `${SELECT_GAMES} WHERE g.court_id = ${LIVE_COURT('$2')} AND g.logged_by <> $1 AND g.status <> 'void'
-  AND g.id = ANY (ARRAY(SELECT game_id FROM game_players WHERE user_id = $5 AND played_at BETWEEN $3 AND $4))`;
-
-/** Pairs each input with at most one game, and each game with at most one input: rematches are real. */
-export async function matchLookAlikes(
-  sql: Sql,
-  userId: string,
-  inputs: GameInput[],
-): Promise<Reply<typeof findLookAlikes>> {
-  const { zone } = await sql.one<{ zone: string }>(
-    'SELECT time_zone AS zone FROM users WHERE id = $1',
-    [userId],
-  );
-  const matches: { id: string; game: Game }[] = [];
-  for (const input of inputs) {
-    const at = Date.parse(input.playedAt);
-    const gap = (row: GameRow): number => Math.abs(Date.parse(row.playedAt) - at);
-    const rows = await sql.rows<GameRow>(NEAR_IN_TIME, [
-      userId,
-      input.courtId,
-      new Date(at - 2 * DAY_MS),
-      new Date(at + 2 * DAY_MS),
-      // Any account in it will do, which also serves a scorekeeper who sat it out.
-      taggedIds(input)[0] ?? userId,
-    ]);
-    const [match] = rows
-      .filter(seesWhole)
-      .filter(
-        (row) =>
-          dayIn(zone, new Date(row.playedAt)) === dayIn(zone, new Date(at)) &&
-          sameResult(input, row),
-      )
-      .filter((row) => !matches.some(({ game }) => game.id === row.id))
-      .sort((a, b) => gap(a) - gap(b));
-    if (match) matches.push({ id: input.id, game: toGame(match, userId) });
-  }
-  return { matches };
 }
