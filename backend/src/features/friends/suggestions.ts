@@ -14,10 +14,14 @@ function someFriends(userId: string, limit: number): string {
   return `SELECT other_id FROM friendships WHERE user_id = ${userId} AND status = 'accepted' LIMIT ${limit}`;
 }
 
-const SUGGESTIONS = `SELECT chosen.*, 'none' AS relation,
+// `IS TRUE` has the viewer's friends put in a hash table once, not looked up one at a time.
+const isFriend = (userId: string): string =>
+  `((${userId} IN (SELECT other_id FROM circle)) IS TRUE)`;
+
+const SUGGESTIONS = `WITH circle AS (SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted')
+  SELECT chosen.*, 'none' AS relation,
     (SELECT count(*) FROM friendships theirs WHERE theirs.user_id = chosen.id AND theirs.status = 'accepted'
-       AND (SELECT status FROM friendships WHERE user_id = $1 AND other_id = theirs.other_id) = 'accepted'
-    ) AS "mutualFriends"
+       AND ${isFriend('theirs.other_id')}) AS "mutualFriends"
   FROM (
     SELECT ${personColumns('u')}, ranked.met IS NOT NULL AS "playedTogether" FROM (
       SELECT id, max(met) AS met, count(*) AS ties FROM (
@@ -27,7 +31,8 @@ const SUGGESTIONS = `SELECT chosen.*, 'none' AS relation,
         UNION ALL
         SELECT theirs.other_id, NULL FROM (${someFriends('$1', SAMPLED_FRIENDS)}) mine,
           LATERAL (${someFriends('mine.other_id', SAMPLED_EACH)}) theirs
-      ) seen WHERE id <> $1 GROUP BY id ORDER BY 2 DESC NULLS LAST, 3 DESC, 1) ranked,
+      ) seen WHERE id <> $1 AND NOT ${isFriend('id')}
+      GROUP BY id ORDER BY 2 DESC NULLS LAST, 3 DESC, 1) ranked,
       LATERAL (SELECT * FROM users WHERE id = ranked.id AND active
         AND NOT EXISTS (SELECT FROM friendships WHERE user_id = $1 AND other_id = ranked.id)
         AND NOT ${blockedSql('$1', 'ranked.id')} OFFSET 0) u
