@@ -1,4 +1,5 @@
 import { type Metric, METRICS, newlyEarned } from '@pickup/core/rules/achievements';
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { lockPlayers } from '../ledger/lock';
@@ -11,8 +12,7 @@ interface Standing {
   held: string[];
 }
 
-// A subquery hides the list's length from the planner, which then plans once instead of on every call.
-const PLAYERS = 'ANY((SELECT $1::uuid[])::uuid[])';
+const PLAYERS = anyId('$1');
 
 function standingsSql(metrics: readonly Metric[]): string {
   return `SELECT u.id, ${countsSql(metrics)} AS counts,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { GameInput } from '@pickup/core/api/games';
 import { pointsOf, taggedIds } from '@pickup/core/rules/sides';
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 import { forbidden, notFound } from '../../refusal';
 import { challengedSql, linkGame } from '../challenges/game-link';
@@ -11,8 +12,8 @@ import { accountsOf, type GameContent, type StoredGame, type StoredSeat } from '
 import { holdCourtSql } from './write';
 
 const CHECK = `SELECT ${holdCourtSql('$2')} AS "courtId",
-  ARRAY(SELECT u.id::text FROM users u WHERE u.id = ANY($3) AND u.active AND NOT ${blockedSql('$1', 'u.id')}
-        AND (u.id = ANY($4) OR ${friendsSql('$1', 'u.id')} OR ${challengedSql('$1', 'u.id')})) AS taggable`;
+  ARRAY(SELECT u.id::text FROM users u WHERE u.id = ${anyId('$3')} AND u.active AND NOT ${blockedSql('$1', 'u.id')}
+        AND (u.id = ${anyId('$4')} OR ${friendsSql('$1', 'u.id')} OR ${challengedSql('$1', 'u.id')})) AS taggable`;
 
 /** Resolves the court, and refuses a tag that the logger has no right to make. */
 async function checkReferences(

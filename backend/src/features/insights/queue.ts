@@ -1,3 +1,4 @@
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 
 // Lets games confirmed together land first. Each retry waits longer, for a model that is loading.
@@ -15,7 +16,7 @@ export async function queueInsights(
 ): Promise<void> {
   await tx.run(
     `INSERT INTO insights (game_id, revision, user_id, created_at, due_at)
-     SELECT $1, $2, id, $4, $5 FROM users WHERE id = ANY($3) AND active`,
+     SELECT $1, $2, id, $4, $5 FROM users WHERE id = ${anyId('$3')} AND active`,
     [game.id, game.revision, userIds, new Date(), dueTime(1)],
   );
 }

@@ -1,3 +1,4 @@
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 
 export interface LockedPlayer {
@@ -14,7 +15,7 @@ export interface Locked {
 /** Locks in id order, so that two games between the same players cannot deadlock. */
 export async function lockPlayers(tx: Tx, userIds: readonly string[]): Promise<Locked> {
   const players = await tx.rows<LockedPlayer>(
-    'SELECT id, rep, time_zone AS "timeZone" FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    `SELECT id, rep, time_zone AS "timeZone" FROM users WHERE id = ${anyId('$1')} ORDER BY id FOR NO KEY UPDATE`,
     [userIds],
   );
   return {

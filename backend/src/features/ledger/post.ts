@@ -1,5 +1,6 @@
 import type { RepDetail, RepEvent, XpEvent } from '@pickup/core/api/ledger';
 import { appliedChange } from '@pickup/core/rules/rep';
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 import type { Locked } from './lock';
 
@@ -31,7 +32,8 @@ export async function postRep(
        INSERT INTO rep_events (user_id, game_id, reason, delta, rep_after, detail, created_at)
        SELECT user_id, $2, reason, delta, rep_after, detail, $3
        FROM json_populate_recordset(NULL::rep_events, $1::text::json) RETURNING user_id, delta)
-     UPDATE users u SET rep = rep + (SELECT sum(delta) FROM posted WHERE user_id = u.id) WHERE id = ANY($4)`,
+     UPDATE users u SET rep = rep + (SELECT sum(delta) FROM posted WHERE user_id = u.id)
+     WHERE id = ${anyId('$4')}`,
     [JSON.stringify(events), gameId, new Date(), entries.map(({ userId }) => userId)],
   );
 }
@@ -55,7 +57,8 @@ export async function postXp(
        INSERT INTO xp_events (user_id, game_id, reason, delta, note, created_at)
        SELECT user_id, $2, reason, delta, note, $3
        FROM json_populate_recordset(NULL::xp_events, $1::text::json) RETURNING user_id, delta)
-     UPDATE users u SET xp = xp + (SELECT sum(delta) FROM posted WHERE user_id = u.id) WHERE id = ANY($4)`,
+     UPDATE users u SET xp = xp + (SELECT sum(delta) FROM posted WHERE user_id = u.id)
+     WHERE id = ${anyId('$4')}`,
     [JSON.stringify(events), gameId, new Date(), entries.map(({ userId }) => userId)],
   );
 }

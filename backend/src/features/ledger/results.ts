@@ -2,6 +2,7 @@ import type { Format } from '@pickup/core/api/games';
 import type { Award } from '@pickup/core/rules/awards';
 import { dayIn } from '@pickup/core/rules/days';
 import { latestRun } from '@pickup/core/rules/streak';
+import { anyId } from '../../db/one-plan';
 import type { Tx } from '../../db/types';
 import type { Locked } from './lock';
 
@@ -56,14 +57,14 @@ function applyMoved(sign: 1 | -1): string {
 async function recountStreaks(tx: Tx, userIds: string[]): Promise<void> {
   const players = await tx.rows<{ id: string; days: string[] }>(
     `SELECT id, ARRAY(SELECT DISTINCT day::text FROM results WHERE user_id = id AND won IS NOT NULL) AS days
-     FROM unnest($1::uuid[]) id`,
+     FROM unnest((SELECT $1::uuid[])) id`,
     [userIds],
   );
   const runs = players.map(({ days }) => latestRun(days));
   await tx.run(
-    `UPDATE users SET streak_length = ($2::int[])[array_position($1, id)],
-       last_game_date = ($3::text[])[array_position($1, id)]::date
-     WHERE id = ANY($1::uuid[])`,
+    `UPDATE users SET streak_length = ($2::int[])[array_position($1::uuid[], id)],
+       last_game_date = ($3::text[])[array_position($1::uuid[], id)]::date
+     WHERE id = ${anyId('$1')}`,
     [players.map(({ id }) => id), runs.map((run) => run.length), runs.map((run) => run.lastDay)],
   );
 }
