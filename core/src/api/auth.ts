@@ -16,7 +16,7 @@ export function fitsPasswordHash(password: string): boolean {
   return new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES;
 }
 
-export const newPassword = z
+const newPassword = z
   .string()
   .min(8)
   .refine(fitsPasswordHash, { params: { fault: `must be at most ${MAX_PASSWORD_BYTES} bytes` } });
@@ -24,7 +24,7 @@ export const newPassword = z
 /** A password to be checked. Whatever its length, a wrong one is simply wrong. */
 export const typedPassword = z.string().min(1, 'Enter your password.');
 
-export const tokenReply = z.object({ token: z.string() });
+const tokenReply = z.object({ token: z.string() });
 
 export const register = endpoint({
   method: 'POST',

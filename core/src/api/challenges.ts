@@ -4,7 +4,7 @@ import { id, idParams, instant, pageOf, pageQuery, text } from './fields';
 import { FORMATS, gameSchema } from './games';
 import { playerRefSchema } from './players';
 
-export const CHALLENGE_KINDS = ['player', 'court_king'] as const;
+const CHALLENGE_KINDS = ['player', 'court_king'] as const;
 export const MAX_MESSAGE = 500;
 
 /** The shape of a challenge. `checkChallenge` in `rules/challenge` adds the rules that span fields. */

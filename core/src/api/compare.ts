@@ -7,7 +7,7 @@ import { playerCardSchema } from './players';
 const recordSchema = z.object({ wins: z.number(), losses: z.number() });
 export type WinLoss = z.infer<typeof recordSchema>;
 
-export const meetingSchema = z.object({
+const meetingSchema = z.object({
   gameId: id,
   playedAt: z.string(),
   format: z.enum(FORMATS),
@@ -15,7 +15,6 @@ export const meetingSchema = z.object({
   myScore: z.number(),
   theirScore: z.number(),
 });
-export type Meeting = z.infer<typeof meetingSchema>;
 
 export const comparisonSchema = z.object({
   me: playerCardSchema,

@@ -13,7 +13,7 @@ export const handle = z
   .trim()
   .overwrite((value) => value.replace(/^@/, ''))
   .regex(/^\w{3,20}$/, 'A handle is 3 to 20 letters, digits or underscores.');
-export const timeZone = text(64).refine(isTimeZone, {
+const timeZone = text(64).refine(isTimeZone, {
   params: { fault: 'must be a zone name, like America/New_York' },
 });
 

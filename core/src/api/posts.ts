@@ -11,7 +11,7 @@ export const STORY_LIFE_MS = DAY_MS;
 export const MAX_CAPTION = 500;
 export const MAX_COMMENT = 500;
 export const MAX_TEAM_TAG = 40;
-export const MAX_TAGGED = 20;
+const MAX_TAGGED = 20;
 export const MAX_CONTEST_TITLE = 60;
 export const MAX_CONTEST_DAYS = 7;
 

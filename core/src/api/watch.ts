@@ -52,4 +52,3 @@ export const watchMessageSchema = z.object({
   // A wild sensor reading must not cost the game that it came with.
   workout: workoutSchema.optional().catch(undefined),
 });
-export type WatchMessage = z.infer<typeof watchMessageSchema>;

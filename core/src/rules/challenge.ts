@@ -4,9 +4,9 @@ import { DAY_MS, HOUR_MS } from './days';
 import { type Scoresheet, taggedIds } from './sides';
 import { CLOCK_SKEW_MS } from './valid-game';
 
-export const MAX_DEADLINE_DAYS = 90;
+const MAX_DEADLINE_DAYS = 90;
 /** A game played in time may reach the server late, from a court with no signal. */
-export const LATE_LOG_MS = 48 * HOUR_MS;
+const LATE_LOG_MS = 48 * HOUR_MS;
 
 function fault(field: string, message: string): Problem {
   return { code: 'invalid', field, message };

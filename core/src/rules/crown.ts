@@ -3,7 +3,7 @@ import { isRated, type Scoresheet, taggedIds, winnerOf } from './sides';
 
 export const CASCADE_KINGS = 3;
 export const CASCADE_PERCENT = 10;
-export const KING_CHALLENGE_GAP_MS = 24 * HOUR_MS;
+const KING_CHALLENGE_GAP_MS = 24 * HOUR_MS;
 export const IDLE_KING_DAYS = 90;
 
 /** The account that a game could crown: the winner of a rated 1v1. */

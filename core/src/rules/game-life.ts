@@ -13,9 +13,9 @@ import {
 } from './sides';
 
 export const REMIND_AFTER_MS = 24 * HOUR_MS;
-export const AUTO_CONFIRM_AFTER_MS = 48 * HOUR_MS;
-export const CORRECTION_WINDOW_MS = 7 * DAY_MS;
-export const VOID_DISPUTE_AFTER_MS = 14 * DAY_MS;
+const AUTO_CONFIRM_AFTER_MS = 48 * HOUR_MS;
+const CORRECTION_WINDOW_MS = 7 * DAY_MS;
+const VOID_DISPUTE_AFTER_MS = 14 * DAY_MS;
 
 export interface GameState extends Scoresheet<Seat & { confirmed: boolean }> {
   loggedBy: string;
@@ -38,7 +38,7 @@ export function confirmsAtOnce(game: Scoresheet, loggedBy: string): boolean {
 }
 
 /** An edit of a confirmed rated game that no opponent has accepted yet. */
-export function isCorrection(game: Pick<GameState, 'status' | 'confirmedAt'>): boolean {
+function isCorrection(game: Pick<GameState, 'status' | 'confirmedAt'>): boolean {
   return game.status === 'pending' && game.confirmedAt !== null;
 }
 

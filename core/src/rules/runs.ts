@@ -7,7 +7,7 @@ export const RUN_LASTS_MS = 8 * HOUR_MS;
 /** A run that its host has not started stays listed this long past its time. */
 export const LATE_START_MS = 2 * HOUR_MS;
 /** Phones' clocks differ, and the last game is often logged just after Finish. */
-export const RUN_GRACE_MS = 15 * MINUTE_MS;
+const RUN_GRACE_MS = 15 * MINUTE_MS;
 
 /** What is stored. "Full" is worked out from the spots. */
 export type RunStage = 'open' | 'live' | 'done' | 'cancelled';

@@ -3,7 +3,7 @@ import type { Frame, Viewport } from '@/components/map/types';
 
 export const DEGREE_M = (EARTH_RADIUS_M * Math.PI) / 180;
 /** Close enough to tell one court from the next. */
-export const STREET_SPAN_M = 600;
+const STREET_SPAN_M = 600;
 export const CITY_SPAN_M = 12_000;
 const MAP_EDGE_LAT = 85;
 

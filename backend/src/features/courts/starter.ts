@@ -4,7 +4,7 @@ import type { Sql } from '../../db/types';
 import { addCourts, type NewCourt } from './write';
 
 const FILE = new URL('../../../data/starter-courts.csv', import.meta.url);
-export const STARTER_CREDIT = 'Pickup starter list (model-compiled, approximate)';
+const STARTER_CREDIT = 'Pickup starter list (model-compiled, approximate)';
 
 type Row = Record<'name' | 'otherNames' | 'address' | 'city' | 'country' | 'lat' | 'lng', string>;
 
