@@ -193,6 +193,7 @@ test("a merge moves all that happened at a court, keeps the target's king, and o
     { status: 'merged', courtId: target },
   ]);
   expect(await notices(a, 'court_merged')).toHaveLength(1);
+  expect(await notices(a, 'dethroned')).toMatchObject([{ link: `/court/${target}` }]);
 });
 
 test('games logged and confirmed during a merge all end up at the target', async () => {
@@ -207,6 +208,23 @@ test('games logged and confirmed during a merge all end up at the target', async
   await Promise.all([play(), play(), play(), world.beat(a, b, { courtId: court.id }).then(merge)]);
   const history = await a.call(getHistory, { ...byId(a), query: { courtId: intoId } });
   expect(history.items.map(({ courtId }) => courtId)).toEqual(Array(10).fill(intoId));
+});
+
+test('challenges and runs made during a merge all end up at the target', async () => {
+  const [a, b] = await world.friends();
+  const staff = await world.staff();
+  const court = await a.call(requestCourt, request(newSite()));
+  const intoId = await insertCourt(world.db, { name: 'Planned Target', ...newSite() });
+  const terms = { toId: b.id, kind: 'player', format: '1v1', deadline: tomorrow() } as const;
+  const challenge = () => a.call(sendChallenge, { body: { ...terms, courtId: court.id } });
+  const [, challenges, runs] = await Promise.all([
+    staff.call(mergeCourt, { ...byId(court), body: { intoId } }),
+    Promise.all([1, 2, 3].map(challenge)),
+    Promise.all([1, 2, 3].map(() => hostRun(b, court.id))),
+  ]);
+  for (const made of challenges)
+    expect((await a.call(getChallenge, byId(made))).courtId).toBe(intoId);
+  for (const made of runs) expect((await b.call(getRun, byId(made))).courtId).toBe(intoId);
 });
 
 test('a corrected court is found by its new name, and its runs follow the pin', async () => {

@@ -5,26 +5,12 @@ import { nextKingChallenge } from '@pickup/core/rules/crown';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { accepted, conflict, forbidden, invalid, notFound } from '../../refusal';
-import { LIVE_COURT } from '../games/write';
+import { holdListedCourt, type ListedCourt } from '../courts/listed';
 import { lastKingChallengeSql } from '../kings/read';
 import { lockThrone } from '../kings/throne';
 import { lockPlayers } from '../ledger/lock';
 import { blockedSql } from '../players/privacy';
 import { refreshChallenges } from './end';
-
-interface Court {
-  id: string;
-  name: string;
-}
-
-async function requireCourt(tx: Tx, courtId: string): Promise<Court> {
-  const court = await tx.maybeOne<Court>(
-    `SELECT id, name FROM courts WHERE id = ${LIVE_COURT('$1')} AND status <> 'rejected'`,
-    [courtId],
-  );
-  if (!court) throw notFound('court', 'courtId');
-  return court;
-}
 
 async function requireOpponent(tx: Tx, fromId: string, toId: string): Promise<void> {
   const opponent = await tx.maybeOne<{ blocked: boolean }>(
@@ -36,7 +22,12 @@ async function requireOpponent(tx: Tx, fromId: string, toId: string): Promise<vo
 }
 
 /** The reign that a court-king challenge puts at stake. */
-async function reignAtStake(tx: Tx, fromId: string, toId: string, court: Court): Promise<number> {
+async function reignAtStake(
+  tx: Tx,
+  fromId: string,
+  toId: string,
+  court: ListedCourt,
+): Promise<number> {
   const reign = await lockThrone(tx, court.id);
   if (reign?.userId !== toId)
     throw conflict('not_king', `This player is not the king of ${court.name}.`, 'toId');
@@ -70,7 +61,7 @@ export async function send(tx: Tx, fromId: string, input: ChallengeInput): Promi
   if (input.id && (await isResend(tx, fromId, input))) return id;
   accepted(checkChallenge(input, new Date()));
   await requireOpponent(tx, fromId, toId);
-  const court = courtId ? await requireCourt(tx, courtId) : undefined;
+  const court = courtId ? await holdListedCourt(tx, courtId, 'courtId') : undefined;
   const forCrown = kind === 'court_king' ? court : undefined;
   const reignId = forCrown ? await reignAtStake(tx, fromId, toId, forCrown) : null;
   const inserted = await tx.run(

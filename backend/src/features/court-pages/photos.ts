@@ -4,6 +4,7 @@ import { newestFirstStart, toPage } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { conflict, forbidden, notFound } from '../../refusal';
 import type { Caller } from '../auth/sign-ins';
+import { holdListedCourt } from '../courts/listed';
 import { LIVE_COURT } from '../games/write';
 import { lockPlayers } from '../ledger/lock';
 import { claimMedia, releaseMedia } from '../media/uses';
@@ -40,13 +41,12 @@ export async function addPhoto(
   url: string,
 ): Promise<{ id: string }> {
   await lockPlayers(tx, [userId]);
-  const court = await tx.maybeOne<{ id: string; mine: number }>(
-    `SELECT id, (SELECT count(*) FROM court_photos WHERE court_id = c.id AND user_id = $2) AS mine
-     FROM courts c WHERE id = ${LIVE_COURT('$1')} AND status <> 'rejected' FOR SHARE`,
-    [courtId, userId],
+  const court = await holdListedCourt(tx, courtId);
+  const { mine } = await tx.one<{ mine: number }>(
+    'SELECT count(*) AS mine FROM court_photos WHERE court_id = $1 AND user_id = $2',
+    [court.id, userId],
   );
-  if (!court) throw notFound('court');
-  if (court.mine >= MAX_PHOTOS_PER_PLAYER) {
+  if (mine >= MAX_PHOTOS_PER_PLAYER) {
     const message = `You have ${MAX_PHOTOS_PER_PLAYER} photos here already. Remove one first.`;
     throw conflict('too_many_photos', message);
   }

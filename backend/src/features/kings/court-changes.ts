@@ -1,4 +1,5 @@
 import type { Tx } from '../../db/types';
+import { notify } from '../../realtime/push';
 import { beginReign, endReign, lockThrone } from './throne';
 
 // While the edit of a confirmed game waits, its result is kept in `fallback`.
@@ -22,6 +23,14 @@ export async function crownApprovedCourt(tx: Tx, courtId: string): Promise<void>
 
 /** The target keeps its own king and line of kings. Challenges follow the games to it. */
 export async function mergeCrowns(tx: Tx, sourceId: string, targetId: string): Promise<void> {
-  if (await lockThrone(tx, sourceId)) await endReign(tx, sourceId);
+  const reign = await lockThrone(tx, sourceId);
+  if (reign) {
+    const { name } = await endReign(tx, sourceId);
+    await notify(tx, reign.userId, {
+      kind: 'dethroned',
+      text: `Your crown at ${name} has ended: staff merged that court into another.`,
+      link: `/court/${targetId}`,
+    });
+  }
   await tx.run('UPDATE challenges SET court_id = $2 WHERE court_id = $1', [sourceId, targetId]);
 }

@@ -7,7 +7,8 @@ import {
   MAX_CONTEST_DAYS,
   type openContest,
 } from '@pickup/core/api/posts';
-import { DAY_MS, MINUTE_MS } from '@pickup/core/rules/days';
+import { DAY_MS } from '@pickup/core/rules/days';
+import { CLOCK_SKEW_MS } from '@pickup/core/rules/valid-game';
 import type { App } from '../../context';
 import { lockName } from '../../db/locks';
 import { newestFirstStart, oldestFirstStart, pageByTime } from '../../db/paging';
@@ -20,7 +21,6 @@ import { type Contender, contendersSql, pageOfRanking, rank } from './ranking';
 import { POSTS, shownSql } from './view';
 
 const MAX_OPEN = 3;
-const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 const CONTESTS = `SELECT c.id, c.title, ${playerRefSql('h')} AS host, c.deadline,
     CASE WHEN c.deadline > $2 THEN 'open' ELSE 'ended' END AS status,

@@ -3,23 +3,13 @@ import { type createPost, STORY_LIFE_MS } from '@pickup/core/api/posts';
 import type { Tx } from '../../db/types';
 import { conflict, invalid, notFound } from '../../refusal';
 import { notify } from '../../realtime/push';
-import { LIVE_COURT } from '../games/write';
+import { holdListedCourt } from '../courts/listed';
 import { claimMedia } from '../media/uses';
 import { refuseSlurs } from '../moderation/word-filter';
 import { friendsSql } from '../players/privacy';
 import { shownSql } from './view';
 
 type PostInput = Parsed<typeof createPost>['body'];
-
-/** A merged court's id gives the court it became. The lock makes a merge wait for this post. */
-async function admitCourt(tx: Tx, courtId: string): Promise<string> {
-  const court = await tx.maybeOne<{ id: string }>(
-    `SELECT id FROM courts WHERE id = ${LIVE_COURT('$1')} AND status <> 'rejected' FOR SHARE`,
-    [courtId],
-  );
-  if (!court) throw notFound('court', 'courtId');
-  return court.id;
-}
 
 // A block ends the friendship, so a blocked player gets the same answer as any stranger.
 async function admitTags(tx: Tx, authorId: string, userIds: string[]): Promise<void> {
@@ -65,7 +55,7 @@ export async function publishPost(tx: Tx, authorId: string, input: PostInput): P
   if (tagged.length > 0) await admitTags(tx, authorId, tagged);
   if (gameId) await admitGame(tx, authorId, gameId);
   if (challengeId) await admitEntry(tx, authorId, input);
-  const courtId = input.courtId ? await admitCourt(tx, input.courtId) : null;
+  const courtId = input.courtId ? (await holdListedCourt(tx, input.courtId, 'courtId')).id : null;
   const now = new Date();
   const expiresAt = type === 'story' ? new Date(now.getTime() + STORY_LIFE_MS) : null;
   const media = await claimMedia(tx, {

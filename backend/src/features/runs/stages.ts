@@ -4,9 +4,9 @@ import type { createRun } from '@pickup/core/api/runs';
 import { RUN_LASTS_MS, type RunStage } from '@pickup/core/rules/runs';
 import type { Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
-import { conflict, forbidden, notFound } from '../../refusal';
+import { conflict, forbidden } from '../../refusal';
 import { reviewTournament } from '../achievements/checks';
-import { LIVE_COURT } from '../games/write';
+import { holdListedCourt } from '../courts/listed';
 import { lockRun, refreshMembers, type StoredRun } from './stored';
 
 const STAGE_WORDS: Record<RunStage, string> = {
@@ -34,13 +34,12 @@ export async function host(
 ): Promise<string> {
   const id = randomUUID();
   const dueAt = new Date(Date.parse(startsAt) + RUN_LASTS_MS);
-  const made = await tx.run(
+  const court = await holdListedCourt(tx, courtId, 'courtId');
+  await tx.run(
     `INSERT INTO runs (id, host_id, court_id, point, starts_at, due_at, format, capacity, tournament)
-     SELECT $1, $2, id, point, $4, $5, $6, $7, $8 FROM courts
-     WHERE id = ${LIVE_COURT('$3')} AND status <> 'rejected' FOR SHARE`,
-    [id, hostId, courtId, startsAt, dueAt, format, capacity, tournament],
+     SELECT $1, $2, id, point, $4, $5, $6, $7, $8 FROM courts WHERE id = $3`,
+    [id, hostId, court.id, startsAt, dueAt, format, capacity, tournament],
   );
-  if (made === 0) throw notFound('court', 'courtId');
   await tx.run('INSERT INTO run_members (run_id, user_id, joined_at) VALUES ($1, $2, $3)', [
     id,
     hostId,
