@@ -100,7 +100,7 @@ test('a Saturday of ten games for fourteen people is kept offline, at a tap a ga
   await page.goto('/app/');
   await expect(page.getByTestId('pending-sync')).toContainText('10 games');
   await row(page, 'Resume courtside').click();
-  await button(page, 'Finish').click();
+  await button(page, 'End day').click();
   await expect(page.getByTestId('day-row')).toHaveCount(14);
   for (const [name, record] of records)
     await expect(page.getByTestId('day-row').filter({ hasText: name })).toContainText(
@@ -115,7 +115,7 @@ test('a Saturday of ten games for fourteen people is kept offline, at a tap a ga
   await expect(page.getByTestId('pending-sync')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /^Send card to Guest/ })).toHaveCount(7);
   await inspect(page, 'courtside-table');
-  await button(page, 'Share confirm link').click();
+  await button(page, 'Share link').click();
   await expect(seen(page, /^Copied/)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     `${world.url}/app/inbox`,
@@ -169,10 +169,12 @@ test("a run's members need not be friends, and people can leave between games", 
   await button(page, 'Done').click();
   await expect.poll(() => sides(page)).toEqual([['Sample Host'], ['Sample Member']]);
 
-  // With signal the last game still waits, so that it can be undone, until the day is finished.
+  // With signal the last game still waits, so that it can be undone, until the day ends.
   await expect(button(page, 'Undo')).toBeVisible();
   expect((await member.call(getInbox)).items).toEqual([]);
-  await button(page, 'Finish').click();
+  await enterScore(page, [11, 9]);
+  await button(page, 'End day').click();
+  await expect(seen(page, /^Game 2 is not saved/)).toBeVisible();
   await expect
     .poll(async () => (await member.call(getInbox)).items)
     .toMatchObject([{ runId: params.id, teamBScore: 11 }]);
@@ -208,7 +210,7 @@ test('games played offline after their run has closed are all kept, with nothing
   await world.pass(HOUR_MS);
   await page.clock.setSystemTime(Date.now());
   for (const number of [2, 3, 4, 5]) await win(number);
-  await button(page, 'Finish').click();
+  await button(page, 'End day').click();
   await page.context().setOffline(false);
 
   const logged = async () => (await host.call(getHistory, { params: { id: host.id } })).items;

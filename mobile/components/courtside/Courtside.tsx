@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type Day, isUnderWay } from '@/lib/courtside/day';
+import { type Day, isUnderWay, unsavedWarning } from '@/lib/courtside/day';
 import { savedDay } from '@/lib/courtside/store';
 import { plural } from '@/lib/format';
 import { showError } from '@/lib/toast';
@@ -46,7 +46,7 @@ export function Courtside({ day, fresh }: { day: Day | null; fresh: Day }): Reac
         <Text tone="muted">
           It has {plural(day.games.length, 'game')}
           {day.court && ` at ${day.court.name}`}. Closing it clears its table and its line. Saved
-          games are kept.
+          games are kept. {unsavedWarning(day)}
         </Text>
       </Screen>
     );

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { type Day, tableOf } from '@/lib/courtside/day';
 import { plural, signed, toneOfChange } from '@/lib/format';
 import { space } from '@/lib/theme';
 
 /** Everyone's record. Only views and text, since it is also the picture that is shared. */
 export function DayTable({ day }: { day: Day }): ReactElement {
+  const { isCramped } = useRoom();
   const rows = tableOf(day);
   const began = day.games[0]?.playedAt;
   const placeOf = (row: (typeof rows)[number]): number =>
@@ -20,9 +22,7 @@ export function DayTable({ day }: { day: Day }): ReactElement {
   return (
     <Column gap="sm">
       <Column gap="none">
-        <Text variant="heading" numberOfLines={2}>
-          {day.court?.name}
-        </Text>
+        <Text variant="heading">{day.court?.name}</Text>
         <Text variant="small" tone="muted">
           {began && `${format(began, 'EEEE, MMM d')} · `}
           {plural(day.games.length, 'game')}
@@ -32,9 +32,11 @@ export function DayTable({ day }: { day: Day }): ReactElement {
         <Text variant="label" tone="muted" style={styles.figure}>
           W–L
         </Text>
-        <Text variant="label" tone="muted" style={styles.figure}>
-          +/−
-        </Text>
+        {!isCramped && (
+          <Text variant="label" tone="muted" style={styles.figure}>
+            +/−
+          </Text>
+        )}
       </Inline>
       {rows.map((row) => {
         const place = placeOf(row);
@@ -44,15 +46,17 @@ export function DayTable({ day }: { day: Day }): ReactElement {
             <Text variant="value" tone={place === 1 ? tone : 'muted'} style={styles.place}>
               {place}
             </Text>
-            <Text variant="strong" tone={tone} numberOfLines={1} style={styles.name}>
+            <Text variant="strong" tone={tone} numberOfLines={2} style={styles.name}>
               {row.person.displayName}
             </Text>
             <Text variant="value" tone={tone} style={styles.figure}>
               {row.wins}–{row.losses}
             </Text>
-            <Text variant="smallStrong" tone={toneOfChange(row.margin)} style={styles.figure}>
-              {signed(row.margin)}
-            </Text>
+            {!isCramped && (
+              <Text variant="smallStrong" tone={toneOfChange(row.margin)} style={styles.figure}>
+                {signed(row.margin)}
+              </Text>
+            )}
           </Inline>
         );
       })}

@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Empty } from '@/components/ui/States';
-import { type Day, tableOf } from '@/lib/courtside/day';
+import { type Day, tableOf, unsavedWarning } from '@/lib/courtside/day';
 import { changeDay, savedDay } from '@/lib/courtside/store';
 import { shareInboxLink } from '@/lib/game/share-inbox';
 import { newGuests } from '@/lib/log/people';
@@ -55,23 +55,20 @@ export function Over({ day }: { day: Day }): ReactElement {
   const [sheet, setSheet] = useState<'share' | 'close'>();
   const hide = (): void => setSheet(undefined);
   const hasGames = day.games.length > 0;
+  const unsaved = unsavedWarning(day);
   return (
     <Screen
       title="The day’s table"
       footer={
         hasGames && (
           <Inline>
-            <Button
-              label="Confirm link"
-              aria-label="Share confirm link"
-              kind="plain"
-              onPress={shareInboxLink}
-            />
+            <Button label="Share link" kind="plain" onPress={shareInboxLink} />
             <Button label="Share as image" grow onPress={() => setSheet('share')} />
           </Inline>
         )
       }
     >
+      {unsaved && <Notice isFault>{`${unsaved} To save it, tap Keep playing.`}</Notice>}
       <PendingSync />
       {hasGames ? (
         <>
@@ -79,8 +76,8 @@ export function Over({ day }: { day: Day }): ReactElement {
             <DayTable day={day} />
           </Card>
           <Notice>
-            These are the scores as you kept them. A game moves REP once it is confirmed, so post
-            the link in the group chat.
+            These are the scores as you kept them. They move REP once confirmed, and Share link asks
+            the group chat to do that.
           </Notice>
           <GuestLinks day={day} />
         </>
@@ -104,7 +101,7 @@ export function Over({ day }: { day: Day }): ReactElement {
       {sheet === 'close' && (
         <ConfirmSheet
           title="Close the day?"
-          message="The table and the line are cleared. Every saved game is kept, and sent if it has not been yet."
+          message={`The table and the line are cleared. Every saved game is kept, and sent if it has not been yet. ${unsaved ?? ''}`}
           action="Close and clear"
           onConfirm={closeDay}
           onClose={hide}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import type { Person } from '@/lib/log/people';
 import { color, radius, space, TAP } from '@/lib/theme';
 
@@ -14,18 +15,19 @@ interface Props {
 
 /** A name that is large and bright enough to find in the sun. A tap moves it on or off court. */
 export function PlayerChip({ person: { displayName }, place, onPress }: Props): ReactElement {
+  const { isCramped } = useRoom();
   return (
     <Press
       aria-label={place ? `Bring on ${displayName}, number ${place} in line` : `Sit ${displayName}`}
       onPress={onPress}
-      style={[styles.chip, !place && styles.playing]}
+      style={[styles.chip, !place && styles.playing, isCramped && styles.tight]}
     >
       {place && (
         <Text variant="value" tone="highlight" style={styles.place}>
           {place}
         </Text>
       )}
-      <Text variant="strong" numberOfLines={1}>
+      <Text variant="strong" numberOfLines={isCramped ? 2 : 1}>
         {displayName}
       </Text>
     </Press>
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     borderColor: color.control,
   },
   playing: { borderColor: color.accentLine, backgroundColor: color.raised },
+  tight: { paddingHorizontal: space.sm },
   place: { flexShrink: 0 },
 });

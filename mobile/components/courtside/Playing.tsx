@@ -57,7 +57,7 @@ export function Playing({ day }: { day: Day }): ReactElement {
           {messageFor(problems, 'players') && <ErrorText>Put players on both sides.</ErrorText>}
           <Inline>
             <Button
-              label="Finish"
+              label="End day"
               kind="plain"
               onPress={() => void finishDay(day).catch(showError)}
             />

@@ -62,6 +62,9 @@ export function Sides({ day }: { day: Day }): ReactElement {
         )}
       </Inline>
       <Section title="Got next">
+        <Text variant="small" tone="muted">
+          {lineup.line.length === 0 && 'Nobody is waiting. '}Tap a name to move it on or off court.
+        </Text>
         <Inline wrap role="group" aria-label="Got next">
           {peopleAt(day, lineup.line).map((person, index) => (
             <PlayerChip
@@ -72,9 +75,6 @@ export function Sides({ day }: { day: Day }): ReactElement {
             />
           ))}
         </Inline>
-        <Text variant="small" tone="muted">
-          {lineup.line.length === 0 && 'Nobody is waiting. '}Tap a name to move it on or off court.
-        </Text>
       </Section>
     </>
   );

@@ -3,7 +3,7 @@ import { STARTING_REP } from '@pickup/core/rules/rep';
 import * as rules from '@pickup/core/rules/rotation';
 import { randomUUID } from 'expo-crypto';
 import type { CourtRef } from '../log/courts';
-import { type Entry, newEntry } from '../log/entry';
+import { type Entry, hasNumbers, newEntry } from '../log/entry';
 import { distinct } from '../log/matches';
 import type { Person } from '../log/people';
 
@@ -46,6 +46,11 @@ export function currentEntry(day: Day): Entry {
   const { court, runId, lineup, card } = day;
   const sides = { A: peopleAt(day, lineup.A), B: peopleAt(day, lineup.B) };
   return newEntry({ ...card, format: rules.formatOf(lineup), court, runId, sides });
+}
+
+/** For the game on court, if numbers were typed that closing the day would lose. */
+export function unsavedWarning(day: Day): string | undefined {
+  return hasNumbers(currentEntry(day)) ? `Game ${day.games.length + 1} is not saved.` : undefined;
 }
 
 /** Marks someone as having come, or left. Whoever has next takes the spot of a player who leaves. */
