@@ -56,7 +56,7 @@ export function Counters({
       </Inline>
       {myTeam && entry.format !== '1v1' && (
         <Chip
-          label={`Next basket is mine · ${points} so far`}
+          label={`My basket next · ${points} pts`}
           icon="person"
           selected={nextIsMine}
           onPress={() => setNextIsMine(!nextIsMine)}

@@ -8,7 +8,7 @@ export function FitnessSetting(): ReactElement {
   return (
     <Toggle
       label="Record workouts"
-      hint="Heart rate and energy while you score on Apple Watch, which asks for Health access. Only you see them."
+      hint="Heart rate and energy from Apple Watch, with Health access. Only you see them."
       value={recordsWorkouts.useValue() ?? false}
       onChange={(value) => void recordsWorkouts.update(() => value).catch(showError)}
     />

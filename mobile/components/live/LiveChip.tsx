@@ -10,9 +10,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
-
 import { savedLive } from '@/lib/live/store';
-import { matchupLabel, namesLabel } from '@/lib/log/entry';
+import { matchupLabel } from '@/lib/log/entry';
 import { ScoreLine } from './ScoreLine';
 
 /** On Home: games that I am scoring, and those of mine that someone else is. */
@@ -39,14 +38,11 @@ export function LiveChip(): ReactElement {
         <Card key={id} label="Live game">
           <Inline>
             <Tag label="Live" tone="progress" />
-            <Text variant="small" tone="muted" numberOfLines={1}>
+            <Text variant="small" tone="muted" numberOfLines={2}>
               {keeperName} is keeping score
             </Text>
           </Inline>
-          <ScoreLine
-            scores={{ A: teamAScore, B: teamBScore }}
-            labelOf={(team) => namesLabel(sides[team], team)}
-          />
+          <ScoreLine scores={{ A: teamAScore, B: teamBScore }} namesOf={(team) => sides[team]} />
         </Card>
       ))}
     </>

@@ -10,8 +10,8 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { useRoom } from '@/components/ui/use-room';
 import { dropLive, finishLive } from '@/lib/live/finish';
-import { sideLabel } from '@/lib/log/entry';
 import { addTaps, type LiveGame, scoredEntry, stamp } from '@/lib/live/store';
 import { reviewEntry } from '@/lib/log/draft';
 import { goBack } from '@/lib/navigation';
@@ -23,6 +23,7 @@ import { ScoreLine } from './ScoreLine';
 export function Scoreboard({ game }: { game: LiveGame }): ReactElement {
   const { entry, taps } = game;
   const myId = useMyId();
+  const { isShort } = useRoom();
   // A browser may have refused the lock, and would then fail to release it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [isDiscarding, setDiscarding] = useState(false);
@@ -41,7 +42,7 @@ export function Scoreboard({ game }: { game: LiveGame }): ReactElement {
 
   return (
     <Screen
-      title={entry.court?.name ?? 'Live game'}
+      title="Live game"
       actions={
         <IconButton
           icon="trash-outline"
@@ -73,7 +74,11 @@ export function Scoreboard({ game }: { game: LiveGame }): ReactElement {
       }
     >
       <Card kind="hero">
-        <ScoreLine scores={scores} labelOf={(team) => sideLabel(entry, team)} />
+        <ScoreLine
+          scores={scores}
+          namesOf={(team) => entry.sides[team].map(({ displayName }) => displayName)}
+          large={!isShort}
+        />
       </Card>
       <Counters game={game} onTap={tap} />
       {isDiscarding && (
