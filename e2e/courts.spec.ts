@@ -196,6 +196,9 @@ test('staff correct, approve, merge and reject, and the requester follows along'
   await inspect(page, 'staff-courts');
 
   await review('Sampel Yard');
+  await page.getByLabel('Pin', { exact: true }).fill('1, 1');
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Approve')).toBeVisible();
   await page.getByLabel('Name', { exact: true }).fill('Sample Yard');
   await button(page, 'Save changes').click();
   await expect(button(page, 'Approve')).toBeVisible();

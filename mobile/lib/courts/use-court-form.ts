@@ -20,6 +20,7 @@ export interface CourtForm {
   changed: boolean;
   errors: FormErrors;
   set(changes: Partial<Values>): void;
+  undo(): void;
   /** What to check against the call's schema. */
   body: object;
 }
@@ -61,6 +62,7 @@ export function useCourtForm(start: {
     changed: gist(current) !== gist(initial),
     errors: useFormErrors(['name', 'lat', 'lng', 'address']),
     set: (more) => setChanges((earlier) => ({ ...earlier, ...more })),
+    undo: () => setChanges({}),
     body: { name, surface, address: values.address, lat: pin?.lat, lng: pin?.lng },
   };
 }

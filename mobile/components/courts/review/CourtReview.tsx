@@ -2,6 +2,7 @@ import { editCourt, type getCourtReview } from '@pickup/core/api/court-review';
 import type { Reply } from '@pickup/core/api/endpoint';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Layout';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -35,7 +36,10 @@ export function CourtReview({ court, games, nearby }: Reply<typeof getCourtRevie
       title="Review court"
       footer={
         form.changed ? (
-          <Button label="Save changes" busy={save.isPending} onPress={submit} />
+          <Inline>
+            <Button label="Undo" kind="plain" onPress={form.undo} />
+            <Button label="Save changes" grow busy={save.isPending} onPress={submit} />
+          </Inline>
         ) : (
           court.status !== 'rejected' && <Decisions court={court} nearby={nearby} />
         )
