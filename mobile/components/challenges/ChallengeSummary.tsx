@@ -5,6 +5,7 @@ import { Tag } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { useMyId } from '@/lib/session';
 import { awaitsMe, opponentIn, progressOf, STATES, termsOf } from './wording';
 
@@ -15,6 +16,7 @@ interface Props {
 
 export function ChallengeSummary({ challenge, onPress }: Props): ReactElement {
   const myId = useMyId();
+  const { isCramped } = useRoom();
   const opponent = opponentIn(challenge, myId);
   const waiting = awaitsMe(challenge, myId);
   const state = waiting
@@ -23,16 +25,18 @@ export function ChallengeSummary({ challenge, onPress }: Props): ReactElement {
   return (
     <Card kind={waiting ? 'urgent' : 'plain'} onPress={onPress} testID="challenge">
       <Inline gap="md">
-        <Avatar player={opponent} />
+        {!isCramped && <Avatar player={opponent} />}
         <Column gap="none" grow>
-          <Text variant="detail" tone="muted" numberOfLines={1}>
-            {challenge.fromId === myId ? 'You challenged' : 'Challenge from'}
-          </Text>
+          <Inline gap="xs" justify="space-between" wrap>
+            <Text variant="detail" tone="muted">
+              {challenge.fromId === myId ? 'You challenged' : 'Challenge from'}
+            </Text>
+            <Tag {...state} />
+          </Inline>
           <Text variant="strong" numberOfLines={2}>
             {opponent.displayName}
           </Text>
         </Column>
-        <Tag {...state} />
       </Inline>
       <Column gap="none">
         <Text variant="smallStrong" tone={challenge.kind === 'court_king' ? 'honour' : 'text'}>

@@ -6,6 +6,7 @@ import { MediaView } from '@/components/posts/MediaView';
 import { Tag } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { plural, timeAgo } from '@/lib/format';
@@ -37,12 +38,15 @@ export function ReportCard({ report, onVerdict }: Props): ReactElement {
       )}
       <Column gap="xs">
         {report.complaints.map(({ reason, note }, index) => (
-          <Text key={index} variant="small" tone="muted">
-            {[REASON_NAMES[reason], note].filter(Boolean).join(': ')}
-          </Text>
+          <Inline key={index}>
+            <Icon name="flag" size={14} tone="loss" />
+            <Text variant="small" tone="muted">
+              {[REASON_NAMES[reason], note].filter(Boolean).join(': ')}
+            </Text>
+          </Inline>
         ))}
       </Column>
-      <Inline>
+      <Inline wrap>
         {verdictsFor(kind).map((verdict) => (
           <Button
             key={verdict}

@@ -42,7 +42,11 @@ export function ReportSheet({ kind, id, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={`Report this ${KIND_NAMES[kind]}`} onClose={onClose}>
+    <Sheet
+      title={`Report this ${KIND_NAMES[kind]}`}
+      onClose={onClose}
+      footer={<Button label="Send report" busy={report.isPending} onPress={submit} />}
+    >
       <Labelled label="Reason" error={reason ? undefined : errors.of('reason')}>
         <Inline wrap>
           {REPORT_REASONS.map((value) => (
@@ -63,7 +67,6 @@ export function ReportSheet({ kind, id, onClose }: Props): ReactElement {
         maxLength={MAX_REPORT_NOTE}
         error={errors.of('note')}
       />
-      <Button label="Send report" busy={report.isPending} onPress={submit} />
     </Sheet>
   );
 }

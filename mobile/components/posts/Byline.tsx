@@ -24,7 +24,7 @@ export function Byline({ player, detail, trailing }: Props): ReactElement {
           <Text variant="strong" numberOfLines={1}>
             {player.displayName}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={1}>
+          <Text variant="detail" tone="muted" numberOfLines={2}>
             {detail}
           </Text>
         </Column>

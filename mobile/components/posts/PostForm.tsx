@@ -31,7 +31,7 @@ const TYPES = [
 const AUDIENCES: Record<PostType, string> = {
   post: 'Any player can see it, on your card and in Explore.',
   highlight: 'Your best play. Any player can see it, on your card and in Explore.',
-  story: 'On your card and at the top of your friends’ feeds for 24 hours.',
+  story: 'Any player can see it on your card for 24 hours, and it tops your friends’ feeds.',
 };
 const FIELDS = ['caption', 'teamTag', 'courtId', 'taggedUserIds', 'challengeId'];
 

@@ -21,15 +21,15 @@ export function RunDetail({ run }: { run: Run }): ReactElement {
   return (
     <>
       <Card kind="hero" testID="run-summary">
-        <Inline>
+        <Inline wrap>
           <RunStatus run={run} />
           {run.tournament && <Tag label="Tournament" tone="honour" icon="trophy" />}
         </Inline>
-        <Text variant="figure">{dayAndTime(run.startsAt)}</Text>
+        <Text variant="figure">{dayAndTime(run.startedAt ?? run.startsAt)}</Text>
         <Inline>
           <Stat label="Format" value={formatLabel(run.format)} />
           <Stat label="Players" value={`${run.taken}/${run.capacity}`} />
-          <Stat label="Spots left" value={run.capacity - run.taken} />
+          {run.closedAt === null && <Stat label="Spots left" value={run.capacity - run.taken} />}
         </Inline>
         <ProgressBar label="Spots taken" value={run.taken} max={run.capacity} />
       </Card>
@@ -37,6 +37,7 @@ export function RunDetail({ run }: { run: Run }): ReactElement {
         leading={<Icon name="location-outline" tone="accent" />}
         title={run.courtName}
         subtitle="Court and directions"
+        lines={2}
         onPress={() => router.push(`/court/${run.courtId}`)}
       />
       <RunRoster run={run} />

@@ -9,7 +9,7 @@ export function PrivacySwitches({ settings }: { settings: Settings }): ReactElem
     <>
       <SettingToggle
         label="Public game history"
-        hint="Off, only friends see where and when you play."
+        hint="When off, only friends see where and when you play."
         value={settings.historyPublic}
         changeTo={(historyPublic) => ({ historyPublic })}
       />
@@ -30,7 +30,10 @@ export function PrivacySwitches({ settings }: { settings: Settings }): ReactElem
 }
 
 const GROUP_WORDS: Record<NotificationGroup, { label: string; hint: string }> = {
-  games: { label: 'Games', hint: 'Off, a game still waits on Home and confirms after 48 hours.' },
+  games: {
+    label: 'Games',
+    hint: 'When off, a game still waits on Home and confirms after 48 hours.',
+  },
   friends: { label: 'Friends', hint: 'Requests, and invites that were taken up.' },
   challenges: { label: 'Challenges', hint: 'Challenges, trash talk and crowns.' },
   runs: { label: 'Runs', hint: 'Players joining, starts and cancellations.' },

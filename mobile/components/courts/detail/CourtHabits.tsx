@@ -3,7 +3,7 @@ import type { Court } from '@pickup/core/api/courts';
 import { busiestSlot, DAY_PARTS } from '@pickup/core/rules/court-activity';
 import { tierFor } from '@pickup/core/rules/tiers';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Stat } from '@/components/ui/Figures';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -11,11 +11,14 @@ import { Divider, Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/lib/api/hooks';
 import { formatLabel, plural } from '@/lib/format';
-import { color, radius } from '@/lib/theme';
+import { color, maxScale, radius } from '@/lib/theme';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const LABEL_WIDTH = 64;
 
 function WeekGrid({ week }: Pick<CourtActivity, 'week'>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const width = LABEL_WIDTH * Math.min(fontScale, maxScale.detail);
   const most = Math.max(...week.flat());
   const inWords = week.flatMap((day, weekday) =>
     day.flatMap((games, part) =>
@@ -26,7 +29,7 @@ function WeekGrid({ week }: Pick<CourtActivity, 'week'>): ReactElement {
     <Column gap="xs" accessible role="img" aria-label={inWords.join('. ')}>
       {DAY_PARTS.map((name, part) => (
         <Inline key={name} gap="xs">
-          <Text variant="detail" tone="muted" numberOfLines={1} style={styles.part}>
+          <Text variant="detail" tone="muted" numberOfLines={1} style={[styles.part, { width }]}>
             {name}
           </Text>
           {week.map((day, weekday) => {
@@ -37,7 +40,7 @@ function WeekGrid({ week }: Pick<CourtActivity, 'week'>): ReactElement {
         </Inline>
       ))}
       <Inline gap="xs">
-        <View style={styles.part} />
+        <View style={{ width }} />
         {WEEKDAYS.map((name) => (
           <Text key={name} variant="detail" tone="muted" center style={styles.day}>
             {name[0]}
@@ -76,7 +79,7 @@ export function CourtHabits({ court: { id } }: { court: Court }): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  part: { width: 64, textTransform: 'capitalize' },
+  part: { textTransform: 'capitalize' },
   cell: { flex: 1, height: 20, borderRadius: radius.tag, backgroundColor: color.raised },
   day: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/use-room';
 import { usePages } from '@/lib/api/hooks';
 import { plural } from '@/lib/format';
 import { useMyId } from '@/lib/session';
@@ -39,6 +40,7 @@ export function CourtRuns({ court: { id } }: { court: Court }): ReactElement {
 }
 
 function StandingRow({ rank, player, rep, wins }: CourtStanding): ReactElement {
+  const { isNarrow } = useRoom();
   return (
     <Row
       testID="court-standing"
@@ -52,7 +54,7 @@ function StandingRow({ rank, player, rep, wins }: CourtStanding): ReactElement {
           >
             {rank}
           </Text>
-          <Avatar player={player} size={36} />
+          {!isNarrow && <Avatar player={player} size={36} />}
         </Inline>
       }
       title={player.displayName}
@@ -85,7 +87,7 @@ export function MyGamesHere({ court }: { court: Court }): ReactElement {
     <ShortList
       title="My games here"
       pages={usePages(getHistory, { params: { id }, query: { ...FIRST_ROWS, courtId: court.id } })}
-      empty="Your confirmed games at this court will show here."
+      empty="Your games at this court will show here."
     >
       {(games) => games.map((game) => <GameRow key={game.id} game={game} userId={id} />)}
     </ShortList>
