@@ -30,7 +30,7 @@ function scaleTexts() {
     sheet.replaceSync('');
     const scale = globalThis.fontScale ?? 1;
     if (scale === 1) return;
-    const texts = document.querySelectorAll<HTMLElement>('body [dir], input, textarea');
+    const texts = document.querySelectorAll<HTMLElement>('body [dir], [dir=auto] span');
     const rules = [...texts].map((text, index) => {
       const by = Math.min(scale, capOf(text));
       const { fontSize, lineHeight } = getComputedStyle(text);

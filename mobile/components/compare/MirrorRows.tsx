@@ -40,7 +40,7 @@ function MirrorRow({ row, theirName }: { row: CompareRow; theirName: string }): 
     >
       <Inline gap="xs">
         {figure('me')}
-        <Text variant="label" tone="muted" center numberOfLines={2} style={styles.label}>
+        <Text variant="label" tone="muted" center numberOfLines={3} style={styles.label}>
           {row.label}
         </Text>
         {figure('them')}

@@ -10,6 +10,7 @@ export function CodeFigure({ code }: { code: string }): ReactElement {
       tone="highlight"
       center
       selectable
+      allowFontScaling={false}
       accessibilityLabel={`Code ${[...code].join(' ')}`}
     >
       {spacedCode(code)}

@@ -34,12 +34,12 @@ export function EntryCard({ entry, status, urgent, children, testID }: Props): R
   return (
     <Card kind={urgent ? 'urgent' : 'plain'} testID={testID}>
       {status && <Inline>{status}</Inline>}
-      <Column gap="xs">
+      <Column gap="sm">
         {TEAMS.map((team) => {
           const won = parseFloat(scores[team]) > parseFloat(scores[otherTeam(team)]);
           return (
             <Inline key={team} gap="md" justify="space-between">
-              <Text variant="strong" tone={won ? 'text' : 'muted'} numberOfLines={3}>
+              <Text variant="strong" tone={won ? 'text' : 'muted'}>
                 {namesOf(sides[team]) || `Side ${team}`}
               </Text>
               <Inline>

@@ -21,7 +21,7 @@ export function Stat({
       gap="none"
       align="center"
       grow={!isNarrow}
-      style={isNarrow && styles.fromWidth}
+      style={isNarrow && [styles.fromWidth, label.includes(' ') && styles.wraps]}
       accessible
       role="group"
       aria-label={`${label}: ${value ?? 'none yet'}`}
@@ -63,8 +63,9 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
-  // A long label takes room from its short neighbours.
-  fromWidth: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  // A long figure takes room from its neighbours, and a label of several words gives it.
+  fromWidth: { flexGrow: 1, alignSelf: 'flex-start' },
+  wraps: { flexShrink: 1 },
   label: { letterSpacing: 0.8 },
   track: {
     height: 6,

@@ -43,7 +43,12 @@ export default function FriendsScreen(): ReactElement {
       footer={!searching && <QrButtons />}
     >
       <View style={styles.search}>
-        <SearchField label="Search by name or @handle" value={typed} onChangeText={setTyped} />
+        <SearchField
+          label="Search by name or @handle"
+          placeholder="Name or @handle"
+          value={typed}
+          onChangeText={setTyped}
+        />
       </View>
       {searching ? <PlayerSearch typed={typed.trim()} /> : <FriendList />}
     </Screen>

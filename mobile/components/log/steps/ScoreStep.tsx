@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { hasNumbers } from '@/lib/log/entry';
-import { namesOf } from '@/lib/log/people';
+import { hasNumbers, sideLabel } from '@/lib/log/entry';
 import { ScorePad } from '../ScorePad';
 import { StatsGrid } from '../StatsGrid';
 import type { StepProps } from './props';
@@ -16,7 +15,7 @@ export function ScoreStep({
     <>
       <ScorePad
         scores={entry.scores}
-        titles={{ A: namesOf(entry.sides.A), B: namesOf(entry.sides.B) }}
+        titles={{ A: sideLabel(entry, 'A'), B: sideLabel(entry, 'B') }}
         problems={problems}
         autoFocus={!hasNumbers(entry)}
         onChange={(scores) =>
