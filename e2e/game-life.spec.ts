@@ -44,7 +44,7 @@ test('a game is disputed, corrected, confirmed and edited again, with a receipt 
   await button(page, 'Dispute').click();
   await page.getByRole('checkbox', { name: 'Wrong score' }).click();
   await button(page, 'Send dispute').click();
-  await expect(receipt).toContainText(/Correction.*−16 REP.*confirmed result came back.*\+16 REP/);
+  await expect(receipt).toContainText(/Correction.*−16 REP.*\+16 REP.*confirmed result came back/);
   await expect(page.getByTestId('revisions')).toContainText(/15–21.*21–15.*15–21/);
   await receipt.scrollIntoViewIfNeeded();
   await inspect(page, 'game-receipt');
