@@ -1,5 +1,3 @@
-import { existsSync, readdirSync } from 'node:fs';
-import path from 'node:path';
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES } from '@pickup/core/api/media';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
@@ -8,14 +6,12 @@ import { describe, expect, test } from 'vitest';
 import { sweepMedia } from '../src/features/media/files';
 import { claimMedia, releaseMedia } from '../src/features/media/uses';
 import { blankPhoto, fixture, sendFile, upload } from './support/media';
+import { allMedia } from './support/stored';
 import { useWorld } from './support/use-world';
 
 const world = useWorld();
 
-const storedFiles = () =>
-  ['media', 'incoming']
-    .map((name) => path.join(world.env.DATA_DIR, name))
-    .flatMap((folder) => (existsSync(folder) ? readdirSync(folder) : []));
+const storedFiles = () => Object.keys(allMedia(world.env.DATA_DIR));
 const download = (url: string, headers = {}) => fetch(world.url + url, { headers });
 const bytesAt = async (url: string) => Buffer.from(await (await download(url)).arrayBuffer());
 const padded = (start: Buffer, size: number) => Buffer.concat([start], size);

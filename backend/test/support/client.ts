@@ -11,6 +11,7 @@ export class Client {
     method: string,
     path: string,
     body?: unknown,
+    headers?: Record<string, string>,
   ): Promise<{ status: number; body: any; headers: Headers }> {
     const isForm = body instanceof FormData;
     const response = await fetch(this.url() + path, {
@@ -19,6 +20,7 @@ export class Client {
       headers: {
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && !isForm && { 'Content-Type': 'application/json' }),
+        ...headers,
       },
       body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
     });

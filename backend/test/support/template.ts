@@ -68,22 +68,21 @@ export default async function buildTemplate() {
   }
 }
 
-/** Settings for a throwaway database and data folder. */
-export async function scratchStorage({ empty = false } = {}) {
+/** Settings for a throwaway database and data folder. On PostgreSQL, an `embedded` one must be `empty`. */
+export async function scratchStorage({ empty = false, embedded = !POSTGRES_URL } = {}) {
   const name = freshName();
   const env: Record<string, string> = {
     DATA_DIR: scratchFolder(),
-    DATABASE_URL: POSTGRES_URL ? urlOf(name) : '',
+    DATABASE_URL: embedded ? '' : urlOf(name),
   };
-  if (POSTGRES_URL)
-    await administer(`CREATE DATABASE ${name} ${empty ? '' : `TEMPLATE ${TEMPLATE}`}`);
+  if (!embedded) await administer(`CREATE DATABASE ${name} ${empty ? '' : `TEMPLATE ${TEMPLATE}`}`);
   else if (!empty) cpSync(TEMPLATE_DIR, env.DATA_DIR, { recursive: true });
   return {
     name,
     env,
     async remove() {
       rmSync(env.DATA_DIR, { recursive: true, force: true });
-      if (POSTGRES_URL) await administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+      if (!embedded) await administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
     },
   };
 }

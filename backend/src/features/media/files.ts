@@ -2,16 +2,26 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS } from '@pickup/core/rules/days';
 import type { App } from '../../context';
+import { lockName, tryShareName } from '../../db/locks';
+import type { Tx } from '../../db/types';
+
+export const INCOMING = 'incoming';
+const FILES_LOCK = 'media-files';
 
 export function mediaFolder({ config }: Pick<App, 'config'>): string {
   return path.join(config.DATA_DIR, 'media');
 }
 
-/** Holds uploads until they are checked. It shares a disk with the media, so a move is atomic. */
-export async function incomingFolder({ config }: App): Promise<string> {
-  const folder = path.join(config.DATA_DIR, 'incoming');
+/** Holds uploads until they are checked. Inside the media folder, which may be a disk of its own. */
+export async function incomingFolder(app: App): Promise<string> {
+  const folder = path.join(mediaFolder(app), INCOMING);
   await mkdir(folder, { recursive: true });
   return folder;
+}
+
+/** No process removes a media file until this transaction ends. A later sweep catches up. */
+export function holdMediaFiles(tx: Tx): Promise<void> {
+  return lockName(tx, FILES_LOCK);
 }
 
 /** Removes released and long-unused files. Call it after, never in, the transaction that released them. */
@@ -23,8 +33,11 @@ export async function sweepMedia(app: App): Promise<void> {
   );
   if (due.length === 0) return;
   const files = due.map(({ file }) => file);
-  for (const file of files) await rm(path.join(mediaFolder(app), file), { force: true });
-  await app.db.run('DELETE FROM media WHERE file = ANY($1)', [files]);
+  await app.db.transaction(async (tx) => {
+    if (!(await tryShareName(tx, FILES_LOCK))) return;
+    for (const file of files) await rm(path.join(mediaFolder(app), file), { force: true });
+    await tx.run('DELETE FROM media WHERE file = ANY($1)', [files]);
+  });
 }
 
 /** Removes what a killed process left half received. Each name starts with its time of arrival. */

@@ -18,7 +18,7 @@ export async function cleanPhoto(source: string, target: string): Promise<Omit<U
       .flatten()
       .jpeg({ quality: 82 })
       .toBuffer({ resolveWithObject: true });
-    await writeFile(target, data, { flush: true });
+    await writeFile(target, data);
     return { kind: 'photo', width: info.width, height: info.height, seconds: null };
   } catch (error) {
     throw blameFile(error, 'That photo is damaged and cannot be read.');

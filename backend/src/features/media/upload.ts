@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { FILE_TOO_LARGE, MAX_PHOTO_BYTES, type Upload } from '@pickup/core/api/media';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { fileTypeFromFile } from 'file-type';
 import type { App } from '../../context';
+import { moveDurably } from '../../move-durably';
 import { tooMany } from '../../refusal';
 import { addressOf } from './addresses';
 import { blameFile, tooLarge, unsupported } from './faults';
@@ -56,8 +57,7 @@ export async function storeUpload(
       // prettier-ignore
       [file, url, ownerId, facts.kind, facts.width, facts.height, facts.seconds, new Date(), new Date(Date.now() + DAY_MS)],
     );
-    await mkdir(mediaFolder(app), { recursive: true });
-    await rename(cleaned, path.join(mediaFolder(app), file));
+    await moveDurably(cleaned, path.join(mediaFolder(app), file));
     return { url, ...facts };
   } finally {
     await Promise.all([sent, cleaned].map((file) => rm(file, { force: true })));

@@ -1,10 +1,23 @@
+import { type FileHandle, open } from 'node:fs/promises';
 import { isVideoTooLong, type Upload, VIDEO_TOO_LONG } from '@pickup/core/api/media';
+import type { StreamTargetChunk } from 'mediabunny';
 import { invalid } from '../../refusal';
 import { blameFile, unsupported } from './faults';
+
+/** The library's own file target takes a short write for a whole one, and so cuts a video on a full disk. */
+function writerTo(file: FileHandle): WritableStream<StreamTargetChunk> {
+  return new WritableStream({
+    async write({ data, position }) {
+      for (let done = 0; done < data.length;)
+        done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
+    },
+  });
+}
 
 /** Copies the picture and sound into a new MP4, leaving behind tags and data tracks, which hold the location. */
 export async function cleanVideo(source: string, target: string): Promise<Omit<Upload, 'url'>> {
   const bunny = await import('mediabunny');
+  const file = await open(target, 'w');
   const input = new bunny.Input({
     source: new bunny.FilePathSource(source),
     formats: [bunny.MP4, bunny.QTFF],
@@ -12,7 +25,7 @@ export async function cleanVideo(source: string, target: string): Promise<Omit<U
   // With its index at the front, the file starts playing before it has all arrived.
   const output = new bunny.Output({
     format: new bunny.Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new bunny.FilePathTarget(target),
+    target: new bunny.StreamTarget(writerTo(file), { chunked: true }),
   });
   try {
     const picture = await input.getPrimaryVideoTrack();
@@ -36,5 +49,6 @@ export async function cleanVideo(source: string, target: string): Promise<Omit<U
     throw blameFile(error, 'That video is damaged and cannot be read.');
   } finally {
     input.dispose();
+    await file.close();
   }
 }

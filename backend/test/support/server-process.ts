@@ -1,0 +1,65 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { PROJECT_ROOT } from '../../src/config';
+import { PICKUP } from './cli';
+import { Client } from './client';
+import { Shortcuts } from './shortcuts';
+
+/** `pickup serve` as a process of its own. Its players follow it to each new port. */
+export class ServerProcess extends Shortcuts {
+  private child?: ChildProcess;
+  private exit?: Promise<unknown[]>;
+  private address = '';
+  private court?: Promise<string>;
+
+  /** `launcher` is the command that runs Node, which may be wrapped or given flags. */
+  constructor(
+    readonly env: Record<string, string>,
+    private readonly launcher = [process.execPath],
+  ) {
+    super();
+  }
+
+  get url() {
+    return this.address;
+  }
+
+  get pid() {
+    return this.child!.pid!;
+  }
+
+  async start() {
+    const [command, ...flags] = this.launcher;
+    const env = { ...process.env, PORT: '0', LOG_LEVEL: 'error', ...this.env };
+    const child = spawn(command, [...flags, ...PICKUP, 'serve'], { cwd: PROJECT_ROOT, env });
+    const log = text(child.stderr);
+    [this.child, this.exit] = [child, once(child, 'exit')];
+    const [greeting] = await Promise.race([once(child.stdout, 'data'), this.exit]);
+    const address = /http\S+/.exec(String(greeting))?.[0];
+    if (!address) throw new Error(`The server did not start: ${await log}`);
+    this.address = address;
+    return this;
+  }
+
+  /** Resolves to the exit code. */
+  async stop(signal: NodeJS.Signals = 'SIGTERM') {
+    this.child?.kill(signal);
+    return (await this.exit)?.[0];
+  }
+
+  async kill() {
+    await this.stop('SIGKILL');
+  }
+
+  /** The same sign-in, calling this process. */
+  as({ token }: Client) {
+    return new Client(() => this.url, token);
+  }
+
+  homeCourt() {
+    return (this.court ??= this.account()
+      .then((account) => account.send('GET', '/courts?near=41.88,-87.63'))
+      .then(({ body }) => body.items[0].id));
+  }
+}
