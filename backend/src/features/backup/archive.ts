@@ -1,11 +1,12 @@
-import { cp, mkdir, mkdtemp, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as tar from 'tar';
 import { z } from 'zod';
 import { type Config, SetupError } from '../../config';
 import { migrate, schemaVersion } from '../../db/migrate';
 import type { Db } from '../../db/types';
-import { mediaFolder } from '../media/files';
+import { moveDurably } from '../../move-durably';
+import { holdMediaFiles, INCOMING, mediaFolder } from '../media/files';
 import { loadPlaces } from '../places/load';
 import { dumpTable, listTables, loadTable, withoutForeignKeys } from './tables';
 
@@ -21,29 +22,36 @@ async function inStaging(config: Config, work: (folder: string) => Promise<void>
   }
 }
 
-/** Writes the database, as of one instant, and the media folder into one gzipped tar file. */
+async function pack(folder: string, file: string): Promise<void> {
+  // Under another name until it is whole, so that a failure cannot spoil an earlier backup.
+  const draft = `${file}.part`;
+  const filter = (entry: string): boolean => entry !== `media/${INCOMING}`;
+  try {
+    const options = { file: draft, cwd: folder, gzip: true, follow: true, mode: 0o600, filter };
+    await tar.create(options, [MANIFEST, 'tables', 'media']);
+    await moveDurably(draft, file);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+/** Writes the database and its media, as of one instant, into one gzipped tar file. */
 export function writeBackup(db: Db, config: Config, file: string): Promise<void> {
   return inStaging(config, async (folder) => {
     await mkdir(path.join(folder, 'tables'));
+    await mkdir(mediaFolder({ config }), { recursive: true });
+    await symlink(mediaFolder({ config }), path.join(folder, 'media'), 'junction');
     await db.transaction(async (tx) => {
       await tx.script('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
+      await holdMediaFiles(tx);
       const version = await schemaVersion(tx);
       if (version === 0)
         throw new SetupError('This database is empty, so there is nothing to back up.');
       await writeFile(path.join(folder, MANIFEST), JSON.stringify({ schemaVersion: version }));
       for (const table of await listTables(tx))
         await dumpTable(tx, table, path.join(folder, 'tables', table.name));
+      await pack(folder, file);
     });
-    await mkdir(mediaFolder({ config }), { recursive: true });
-    await symlink(mediaFolder({ config }), path.join(folder, 'media'), 'junction');
-    // Under another name until it is whole, so that a failure cannot spoil an earlier backup.
-    const draft = `${file}.part`;
-    await tar.create({ file: draft, cwd: folder, gzip: true, follow: true, mode: 0o600 }, [
-      MANIFEST,
-      'tables',
-      'media',
-    ]);
-    await rename(draft, file);
   });
 }
 

@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { VERSION_TABLE } from '../../db/migrate';
 import type { Tx } from '../../db/types';
@@ -44,6 +45,16 @@ export async function dumpTable(tx: Tx, { name, columns }: Table, path: string):
   await tx.script('CLOSE dumped');
 }
 
+/** Not `readLines`: later releases of Node also end a line at U+2028, which JSON leaves bare. */
+async function* linesOf(path: string): AsyncGenerator<string> {
+  let rest = '';
+  for await (const chunk of createReadStream(path, 'utf8')) {
+    const lines = `${rest}${chunk}`.split('\n');
+    rest = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
 /** Triggers stay off: what they would derive is in the backup too. */
 export async function loadTable(tx: Tx, { name, columns }: Table, path: string): Promise<void> {
   const insert = `INSERT INTO ${name} (${columns.map((column) => column.name).join(', ')}) OVERRIDING SYSTEM VALUE
@@ -51,7 +62,7 @@ export async function loadTable(tx: Tx, { name, columns }: Table, path: string):
     FROM jsonb_array_elements($1::text::jsonb) line`;
   await tx.script(`ALTER TABLE ${name} DISABLE TRIGGER USER; DELETE FROM ${name}`);
   let lines: string[] = [];
-  for await (const line of (await open(path)).readLines()) {
+  for await (const line of linesOf(path)) {
     if (lines.push(line) < BATCH) continue;
     await tx.run(insert, [`[${lines.join()}]`]);
     lines = [];
