@@ -1,9 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
@@ -39,25 +40,15 @@ export async function createPostgres(settings = {}) {
   const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
   if (user) for (const file of [folder, passwordFile]) chownSync(file, user.uid, user.gid);
-  const run = (tool, ...args) =>
-    execFileSync(path.join(bin, tool), ['-D', data, ...args], {
-      ...user,
-      cwd: folder,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
+  const command = (tool, ...args) => [
+    path.join(bin, tool),
+    ['-D', data, ...args],
+    { ...user, cwd: folder },
+  ];
+  const run = (...words) => promisify(execFile)(...command(...words));
 
-  run(
-    'initdb',
-    '-U',
-    'postgres',
-    '-A',
-    'scram-sha-256',
-    '--pwfile',
-    passwordFile,
-    '-E',
-    'UTF8',
-    '--no-sync',
-  );
+  const login = ['-U', 'postgres', '-A', 'scram-sha-256', '--pwfile', passwordFile];
+  await run('initdb', ...login, '-E', 'UTF8', '--no-sync');
   const options = Object.entries({
     port,
     listen_addresses: '127.0.0.1',
@@ -68,11 +59,12 @@ export async function createPostgres(settings = {}) {
   const start = () => run('pg_ctl', 'start', '-w', '-l', path.join(folder, 'log'), '-o', flags);
   const stop = (mode) => run('pg_ctl', 'stop', '-m', mode);
   const remove = () => {
-    if (existsSync(path.join(data, 'postmaster.pid'))) stop('immediate');
+    if (existsSync(path.join(data, 'postmaster.pid')))
+      execFileSync(...command('pg_ctl', 'stop', '-m', 'immediate'));
     rmSync(folder, { recursive: true, force: true });
   };
   process.on('exit', remove);
-  start();
+  await start();
   return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
 }
 
