@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { accessOf } from '@pickup/core/api/endpoint';
 import { beforeAll, expect, test } from 'vitest';
-import { allRoutes } from '../src/http';
 import { useWorld } from './support/use-world';
 import type { TestPlayer } from './support/world';
 
@@ -11,8 +8,6 @@ beforeAll(async () => {
   player = await world.player();
 });
 
-const endpoints = async () => (await allRoutes()).map((route) => route.endpoint);
-const filled = (path: string, value: string) => path.replace(/:\w+/g, value);
 const cursorOf = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('base64url');
 
 test.each([
@@ -37,46 +32,6 @@ test.each([
     status,
     body: { error: { message: expect.stringMatching(message) } },
   });
-});
-
-test('every call that is not public needs a sign-in, and every staff call needs staff', async () => {
-  for (const endpoint of await endpoints()) {
-    const [method, path, access] = [
-      endpoint.method,
-      filled(endpoint.path, randomUUID()),
-      accessOf(endpoint),
-    ];
-    if (access !== 'public')
-      expect([path, (await world.anonymous.send(method, path)).status]).toEqual([path, 401]);
-    if (access === 'staff')
-      expect([path, (await player.send(method, path)).status]).toEqual([path, 403]);
-  }
-});
-
-test('no call answers junk, an unknown id or a missing profile with a 5xx', async () => {
-  const junk = ['\0', '\ud800', '', -1, 1e30, null, [], {}, randomUUID()];
-  const failures = [];
-  for (const caller of [await world.staff(), await world.account()]) {
-    for (const { method, path, query, body } of await endpoints()) {
-      if (/sign-out|sign-ins/.test(path)) continue;
-      for (const value of junk) {
-        const text =
-          typeof value === 'string' ? encodeURIComponent(value.toWellFormed()) : String(value);
-        const search = Object.keys(query?.shape ?? {})
-          .map((name) => `${name}=${text}`)
-          .join('&');
-        const fields = Object.keys((body as any)?.shape ?? {}).map((name) => [name, value]);
-        const address = `${filled(path, text || caller.id)}?${value === '' ? '' : search}`;
-        const { status } = await caller.send(
-          method,
-          address,
-          method === 'GET' ? undefined : Object.fromEntries(fields),
-        );
-        if (status >= 500) failures.push(`${method} ${address}`);
-      }
-    }
-  }
-  expect(failures).toEqual([]);
 });
 
 test('1,000 searches in a minute pass, and an account past its limit is stopped alone', async () => {

@@ -39,6 +39,8 @@ export class ServerProcess extends Shortcuts {
     const address = /http\S+/.exec(String(greeting))?.[0];
     if (!address) throw new Error(`The server did not start: ${await log}`);
     this.address = address;
+    // Only once it answers is it also listening for signals.
+    await this.anonymous.send('GET', '/health');
     return this;
   }
 
