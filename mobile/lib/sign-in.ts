@@ -2,6 +2,8 @@ import { deleteAccount } from '@pickup/core/api/account';
 import { logout, logoutEverywhere } from '@pickup/core/api/auth';
 import { getMe } from '@pickup/core/api/players';
 import { call } from './api/client';
+import { ApiError } from './api/error';
+import { tokenStore } from './device/token-store';
 import { eraseAccountData, savedValue } from './saved-value';
 import { currentSession, setSession } from './session';
 import { reportUnexpected } from './toast';
@@ -16,11 +18,40 @@ export async function adoptToken(token: string): Promise<void> {
   await hasSignedIn.update(() => true);
 }
 
-/** Needs no signal: the phone forgets its token first. One that the server never hears of lapses. */
+/** Tokens that were signed out here, and that the server has yet to hear of. */
+async function readSignedOut(): Promise<string[]> {
+  return JSON.parse((await tokenStore.read('signed-out')) ?? '[]') as string[];
+}
+
+async function changeSignedOut(change: (tokens: string[]) => string[]): Promise<void> {
+  await tokenStore.write(JSON.stringify(change(await readSignedOut())), 'signed-out');
+}
+
+async function endOnServer(token: string): Promise<void> {
+  try {
+    await call(logout, {}, { token });
+  } catch (error) {
+    const hadEnded = error instanceof ApiError && error.problem.code === 'signed_out';
+    if (!hadEnded) throw error;
+  }
+  await changeSignedOut((tokens) => tokens.filter((other) => other !== token));
+}
+
+/** Tells the server of each sign-out that it has missed. One that fails waits for the next call. */
+export function sendSignOuts(): void {
+  readSignedOut()
+    .then(async (tokens) => {
+      for (const token of tokens) await endOnServer(token);
+    })
+    .catch(reportUnexpected);
+}
+
+/** Needs no signal: the phone signs out at once, and the server is told when it can be reached. */
 export async function signOut(): Promise<void> {
   const token = currentSession()?.token;
+  if (token) await changeSignedOut((tokens) => [...tokens, token]);
   await setSession(null);
-  call(logout, {}, { token }).catch(reportUnexpected);
+  sendSignOuts();
 }
 
 export async function signOutEverywhere(): Promise<void> {

@@ -1,9 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session';
+type Key = 'session' | 'signed-out';
 
 export const tokenStore = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
-  write: (value: string): Promise<void> => SecureStore.setItemAsync(KEY, value),
-  clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
+  read: (key: Key = 'session'): Promise<string | null> => SecureStore.getItemAsync(key),
+  write: (value: string, key: Key = 'session'): Promise<void> =>
+    SecureStore.setItemAsync(key, value),
+  clear: (): Promise<void> => SecureStore.deleteItemAsync('session'),
 };

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const KEY = 'session';
+type Key = 'session' | 'signed-out';
 
 export const tokenStore = {
-  read: (): Promise<string | null> => AsyncStorage.getItem(KEY),
-  write: (value: string): Promise<void> => AsyncStorage.setItem(KEY, value),
-  clear: (): Promise<void> => AsyncStorage.removeItem(KEY),
+  read: (key: Key = 'session'): Promise<string | null> => AsyncStorage.getItem(key),
+  write: (value: string, key: Key = 'session'): Promise<void> => AsyncStorage.setItem(key, value),
+  clear: (): Promise<void> => AsyncStorage.removeItem('session'),
 };
