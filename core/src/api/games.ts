@@ -61,6 +61,7 @@ export const lineSchema = z.object({
   assists: count,
   rebounds: count,
   confirmed: z.boolean(),
+  rep: z.number().optional().describe('Their REP as of this reply, for an account that is shown'),
   repDelta: count,
   xpDelta: count,
 });

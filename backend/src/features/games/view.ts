@@ -17,7 +17,7 @@ export interface GameRow
   extends
     Omit<StoredGame, 'players' | 'firstDigest' | 'digest' | 'fallback'>,
     Pick<Game, 'courtName' | 'loggerName' | 'insightId' | 'correctionOf'> {
-  players: (Line & { rep: number | null })[];
+  players: (Omit<Line, 'rep'> & { rep: number | null })[];
   /** Null for a game of the viewer's own. Else its accounts whose history they may see. */
   visible: string[] | null;
 }
@@ -56,7 +56,7 @@ function hideStrangers(game: Game, visible: string[]): Game {
   const shown = (userId: string | null): string | null =>
     userId && visible.includes(userId) ? userId : null;
   const mask = (name: string): string => (name === FORMER_PLAYER ? name : HIDDEN_NAME);
-  const hidden = { userId: null, guestName: null, handle: null, photoUrl: null };
+  const hidden = { userId: null, guestName: null, handle: null, photoUrl: null, rep: undefined };
   return {
     ...game,
     loggedBy: shown(game.loggedBy),
@@ -75,7 +75,10 @@ function hideStrangers(game: Game, visible: string[]): Game {
 export function toGame(row: GameRow, viewerId: string): Game {
   const { since: _since, visible, players, ...fields } = row;
   const game = Object.assign(fields, {
-    players: players.map(({ rep: _rep, ...line }) => line),
+    // A guest has no handle, and nor has a deleted account.
+    players: players.map(({ rep, ...line }): Line =>
+      rep === null || line.handle === null ? line : Object.assign(line, { rep }),
+    ),
     rated: isRated(row),
     deadline: deadlineOf(row)?.toISOString() ?? null,
     repAtStake: repAtStake(row, viewerId),
