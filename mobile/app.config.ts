@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
 
 const { env } = process;
 const APP_ID = env.APP_ID || 'app.pickup.basketball';
@@ -59,7 +60,7 @@ const config: ExpoConfig = {
   name: 'Pickup',
   slug: 'pickup',
   scheme: 'pickup',
-  version: '1.0.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: '#000000',

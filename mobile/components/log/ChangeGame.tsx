@@ -4,9 +4,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, isShowable, Loading, Missing } from '@/components/ui/States';
-import { keyOf, queryClient, refresh } from '@/lib/api/cache';
-import { call } from '@/lib/api/client';
+import { keyOf, queryClient } from '@/lib/api/cache';
 import { useRead } from '@/lib/api/hooks';
+import { write } from '@/lib/api/write';
 import { amendDay } from '@/lib/courtside/store';
 import { savedEdit } from '@/lib/log/draft';
 import { type Entry, entryOf, peopleOf, validInput } from '@/lib/log/entry';
@@ -22,9 +22,7 @@ const TITLE = 'Edit game';
 
 async function saveStored(entry: Entry): Promise<void> {
   const params = { id: entry.id };
-  const game = await call(editGame, { params, body: validInput(entry) }).finally(
-    () => void refresh(editGame.topics),
-  );
+  const game = await write(editGame, { params, body: validInput(entry) });
   queryClient.setQueryData(keyOf(getGame, { params }), game);
 }
 

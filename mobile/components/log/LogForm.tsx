@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScoreLiveButton } from '@/components/live/ScoreLiveButton';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -112,19 +113,23 @@ export function LogForm(props: Props): ReactElement {
     >
       {kind === 'new' && <StepHeader draft={draft} />}
       {props.intro}
-      {step !== 'score' && answers}
+      {step === 'format' && answers}
       {step === 'format' && <FormatStep {...stepProps} />}
-      {step === 'place' && <PlaceStep {...stepProps} />}
-      {step === 'sides' && (
-        <SidesStep {...stepProps} extras={draft.extras} accountsFixed={props.accountsFixed} />
-      )}
-      {step === 'score' && (
-        <ScoreStep {...stepProps}>
-          {answers}
-          {kind === 'new' && <ScoreLiveButton entry={entry} origin="log" />}
-        </ScoreStep>
-      )}
-      {step === 'review' && <ReviewStep draft={draft} kind={kind} onChange={onChange} />}
+      {/* The next question answers the tap, and its controls follow. */}
+      <Deferred>
+        {step !== 'format' && step !== 'score' && answers}
+        {step === 'place' && <PlaceStep {...stepProps} />}
+        {step === 'sides' && (
+          <SidesStep {...stepProps} extras={draft.extras} accountsFixed={props.accountsFixed} />
+        )}
+        {step === 'score' && (
+          <ScoreStep {...stepProps}>
+            {answers}
+            {kind === 'new' && <ScoreLiveButton entry={entry} origin="log" />}
+          </ScoreStep>
+        )}
+        {step === 'review' && <ReviewStep draft={draft} kind={kind} onChange={onChange} />}
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { PlayerCard } from '@pickup/core/api/players';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { AchievementShelf } from '@/components/achievements/AchievementShelf';
 import { ChallengeButton } from '@/components/challenges/ChallengeButton';
 import { PlayerPosts } from '@/components/feed/PlayerPosts';
@@ -9,6 +10,7 @@ import { Crowns } from '@/components/king/Crowns';
 import { MyStanding } from '@/components/ladder/MyStanding';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Stat } from '@/components/ui/Figures';
 import { Inline } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
@@ -33,6 +35,7 @@ function Averages({ points, assists, rebounds }: PlayerCard['averages']): ReactE
 /** Everything on a Player Card above its history. */
 export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement {
   const isMe = player.relation === 'self';
+  const { height } = useWindowDimensions();
   const hasGames = player.games > 0;
   return (
     <>
@@ -52,22 +55,25 @@ export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement
         </Inline>
       )}
       {hasGames && <Averages {...player.averages} />}
-      {player.ranked && player.historyVisible && (
-        <Section
-          title="REP over time"
-          action={
-            isMe && (
-              <Button label="Receipts" kind="link" small onPress={() => router.push('/rep')} />
-            )
-          }
-        >
-          <RepTrail userId={player.id} />
-        </Section>
-      )}
-      <Crowns userId={player.id} />
-      <AchievementShelf userId={player.id} />
-      {hasGames && player.historyVisible && <PlayedCourts userId={player.id} />}
-      <PlayerPosts userId={player.id} />
+      {/* The rest starts below the screen's edge. Its room is held, so that no history row shows early. */}
+      <Deferred meanwhile={<View style={{ height }} />}>
+        {player.ranked && player.historyVisible && (
+          <Section
+            title="REP over time"
+            action={
+              isMe && (
+                <Button label="Receipts" kind="link" small onPress={() => router.push('/rep')} />
+              )
+            }
+          >
+            <RepTrail userId={player.id} />
+          </Section>
+        )}
+        <Crowns userId={player.id} />
+        <AchievementShelf userId={player.id} />
+        {hasGames && player.historyVisible && <PlayedCourts userId={player.id} />}
+        <PlayerPosts userId={player.id} />
+      </Deferred>
       <Section title="Game history" />
     </>
   );

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { isMotionReduced } from '@/lib/device/motion';
 import { type Promotion, usePromotion } from '@/lib/player/use-promotion';
 import { color, GUTTER, space } from '@/lib/theme';
 import { CourtPanel } from './CourtPanel';
@@ -51,7 +52,7 @@ function ShiningBall(): ReactElement {
 }
 
 function Celebration({ tier, level }: Promotion): ReactElement {
-  const moving = !useReducedMotion();
+  const moving = !isMotionReduced();
   const { top } = useSafeAreaInsets();
   const heading = tier ? 'New tier' : 'Level up';
   const reached = tier ?? level ?? '';

@@ -1,5 +1,6 @@
 import { type Href, Redirect, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { memo, type ReactElement, useEffect, useState } from 'react';
+import { Deferred } from '@/components/ui/Deferred';
 import { intendedScreen } from '@/lib/navigation';
 import { useSession } from '@/lib/session';
 import { reportUnexpected } from '@/lib/toast';
@@ -13,7 +14,9 @@ const PlayerScreens = memo(function PlayerScreens(): ReactElement {
   return (
     <>
       <Stack screenOptions={OPTIONS} screenLayout={answerFirst} />
-      <Services />
+      <Deferred>
+        <Services />
+      </Deferred>
     </>
   );
 });

@@ -1,16 +1,18 @@
 import { Fraunces_700Bold } from '@expo-google-fonts/fraunces/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '@/components/ui/Toasts';
-import { persistOptions, queryClient } from '@/lib/api/cache';
+import { queryClient } from '@/lib/api/cache';
+import { restoreCache, watchCache } from '@/lib/api/stored-cache';
 import { watchConnection } from '@/lib/connection';
-import { restoreSession, useSession } from '@/lib/session';
+import { readMotionSetting } from '@/lib/device/motion';
+import { restoreSession } from '@/lib/session';
 import { color, MAX_WIDTH, SERIF } from '@/lib/theme';
 import { reportUnexpected } from '@/lib/toast';
 
@@ -25,27 +27,31 @@ const NAVIGATION_THEME = {
   },
 };
 
+/** The first screen is drawn once, with all of this in place. A part that fails holds nothing back. */
+async function launch(): Promise<void> {
+  await Promise.all([
+    // The system's font stands in for one that fails to load.
+    Promise.allSettled([loadFonts({ [SERIF]: Fraunces_700Bold, ...Ionicons.font })]),
+    readMotionSetting().catch(reportUnexpected),
+    restoreSession().then(restoreCache).catch(reportUnexpected),
+  ]);
+}
+
 export function Providers({ children }: { children: ReactNode }): ReactElement {
-  const session = useSession((state) => state.session);
-  // A font that fails to load falls back to the system's, which is no reason to hold the app back.
-  const [fontsLoaded, fontError] = useFonts({ [SERIF]: Fraunces_700Bold, ...Ionicons.font });
-  useEffect(() => {
-    restoreSession().catch(reportUnexpected);
-    return watchConnection();
-  }, []);
+  const [isLaunched, setLaunched] = useState(false);
+  useEffect(() => void launch().then(() => setLaunched(true)), []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchCache(), []);
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="light" />
-      {session !== undefined && (fontsLoaded || fontError) && (
-        <PersistQueryClientProvider
-          client={queryClient}
-          persistOptions={persistOptions(session?.userId)}
-        >
+      {isLaunched && (
+        <QueryClientProvider client={queryClient}>
           <ThemeProvider value={NAVIGATION_THEME}>
             <View style={styles.column}>{children}</View>
           </ThemeProvider>
           <Toasts />
-        </PersistQueryClientProvider>
+        </QueryClientProvider>
       )}
     </GestureHandlerRootView>
   );

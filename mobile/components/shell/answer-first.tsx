@@ -1,11 +1,8 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
+import { Deferred } from '@/components/ui/Deferred';
 
 // No tap leads to these at launch, so there is nothing to answer first.
 const FIRST_SCREENS = ['(tabs)', 'index'];
-
-function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
-}
 
 /** A navigator's `screenLayout`: the tap is answered in one frame, and the new screen built after it. */
 export function answerFirst({

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { sharedStyle } from '@/lib/shared-style';
 import { space } from '@/lib/theme';
 
+type Gap = keyof typeof space | 'none';
+
 interface Props extends ViewProps {
-  gap?: keyof typeof space | 'none';
+  gap?: Gap;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the room that is left, and lets its text shrink to fit. */
@@ -11,25 +14,35 @@ interface Props extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({
-  gap = 'md',
-  align,
-  justify,
-  grow,
-  wrap,
-  style,
-  ...rest
-}: Props): ReactElement {
-  const layout: ViewStyle = {
+const layoutOf = sharedStyle(
+  (
+    flexDirection: 'row' | 'column',
+    gap: Gap,
+    alignItems: Props['align'],
+    justifyContent: Props['justify'],
+    grow?: boolean,
+    wrap?: boolean,
+  ) => ({
+    flexDirection,
     gap: gap === 'none' ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
+    ...(alignItems && { alignItems }),
+    ...(justifyContent && { justifyContent }),
     ...(grow && { flex: 1, minWidth: 0 }),
     ...(wrap && { flexWrap: 'wrap' }),
-  };
-  return <View {...rest} style={[layout, style]} />;
+  }),
+);
+
+function laidOut(
+  direction: 'row' | 'column',
+  { gap = 'md', align, justify, grow, wrap, style, ...rest }: Props,
+): ReactElement {
+  return <View {...rest} style={[layoutOf(direction, gap, align, justify, grow, wrap), style]} />;
 }
 
-export function Inline({ gap = 'sm', align = 'center', style, ...rest }: Props): ReactElement {
-  return <Column gap={gap} align={align} {...rest} style={[{ flexDirection: 'row' }, style]} />;
+export function Column(props: Props): ReactElement {
+  return laidOut('column', props);
+}
+
+export function Inline({ gap = 'sm', align = 'center', ...rest }: Props): ReactElement {
+  return laidOut('row', { gap, align, ...rest });
 }

@@ -20,6 +20,9 @@ interface Props<T> {
   onRefresh?(): Promise<unknown>;
 }
 
+/** What FlashList uses on phones. Its default in a browser builds twice the unseen rows. */
+const DRAW_DISTANCE = 250;
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
@@ -43,6 +46,7 @@ export function PagedList<T>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -6,7 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { isMotionReduced } from '@/lib/device/motion';
 
 export interface PressProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -14,13 +14,16 @@ export interface PressProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: it dims under the thumb, and shrinks unless motion is reduced. */
 export function Press({ style, role = 'button', ...rest }: PressProps): ReactElement {
-  const still = useReducedMotion();
   // Not an animated component: a screen mounts dozens of these, and each would slow its opening.
   return (
     <Pressable
       role={role}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced() && styles.shrunk,
+      ]}
     />
   );
 }

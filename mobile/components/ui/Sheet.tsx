@@ -1,23 +1,26 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isMotionReduced } from '@/lib/device/motion';
 import { color, GUTTER, MAX_WIDTH, radius, space } from '@/lib/theme';
 import { handOverToast } from '@/lib/toast';
 import { IconButton } from './Button';
+import { Deferred } from './Deferred';
 import { Inline } from './Layout';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
-const RISE = {
-  animationName: {
-    from: { transform: [{ translateY: 48 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 180,
-  animationTimingFunction: 'ease-out',
-} as const;
+const RISE = { toValue: 0, duration: 180, easing: Easing.out(Easing.quad), useNativeDriver: true };
 
 interface Props {
   title: string;
@@ -32,7 +35,9 @@ interface Props {
 /** A task that rises from the bottom. Render it only while it is open. */
 export function Sheet({ title, onClose, children, tall, footer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const moving = !useReducedMotion();
+  // Not Reanimated: loading it would hold up the first sheet of every launch.
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced() ? 0 : 48));
+  useEffect(() => Animated.timing(translateY, RISE).start(), [translateY]);
   // A link can open another screen at any time, and a modal would stay on top of it.
   const isInFront = useIsFocused();
   useEffect(() => handOverToast, []);
@@ -56,8 +61,7 @@ export function Sheet({ title, onClose, children, tall, footer }: Props): ReactE
           style={[
             styles.sheet,
             tall && styles.fill,
-            { paddingBottom: insets.bottom },
-            moving && RISE,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
         >
           <Inline style={styles.header}>
@@ -71,7 +75,7 @@ export function Sheet({ title, onClose, children, tall, footer }: Props): ReactE
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            {tall ? <Deferred>{children}</Deferred> : children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { sharedStyle } from '@/lib/shared-style';
 import { color, maxScale, type Tone, type } from '@/lib/theme';
 
 interface Props extends TextProps {
@@ -7,6 +8,13 @@ interface Props extends TextProps {
   tone?: Tone;
   center?: boolean;
 }
+
+const lookOf = sharedStyle((variant: keyof typeof type, tone: Tone, center?: boolean) => ({
+  ...type[variant],
+  color: color[tone],
+  flexShrink: 1,
+  ...(center && { textAlign: 'center' }),
+}));
 
 export function Text({
   variant = 'body',
@@ -19,12 +27,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale[variant]}
       {...rest}
-      style={[
-        type[variant],
-        { color: color[tone], flexShrink: 1 },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[lookOf(variant, tone, center), style]}
     />
   );
 }

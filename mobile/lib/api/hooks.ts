@@ -12,8 +12,9 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { showError } from '../toast';
-import { keyOf, refresh } from './cache';
+import { keyOf } from './cache';
 import { call } from './client';
+import { write } from './write';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -79,14 +80,13 @@ interface WriteOptions<E extends Endpoint> {
   onError?(error: Error): void;
 }
 
-/** A write. It refreshes its endpoint's topics even on failure: a refusal often means stale data. */
+/** `write`, with the state that a button needs. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
   { onSuccess, onError = showError }: WriteOptions<E> = {},
 ): UseMutationResult<Reply<E>, Error, Input<E>> {
   return useMutation({
-    mutationFn: (input: Input<E>) =>
-      call(endpoint, input).finally(() => void refresh(endpoint.topics)),
+    mutationFn: (input: Input<E>) => write(endpoint, input),
     onSuccess,
     onError,
   });

@@ -11,6 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { refresh } from '../api/cache';
 import { call } from '../api/client';
 import { ApiError } from '../api/error';
+import { write } from '../api/write';
 import { moveWorkout } from '../live/store';
 import { type Entry, peopleOf, validInput } from '../log/entry';
 import { rememberGuests } from '../log/people';
@@ -115,7 +116,7 @@ export async function acceptTwin(input: GameInput, seen: Game): Promise<void> {
     throw new ApiError({ code: 'stale', message }, 409);
   }
   const answer = { params: { id: current.id }, body: { revision: current.revision } };
-  const game = current.can.confirm ? await call(confirmGame, answer, { token }) : current;
+  const game = current.can.confirm ? await write(confirmGame, answer, { token }) : current;
   if (teamOf(game, userId)) {
     await moveWorkout(id, game.id);
     noteDelivered(session, id, game);

@@ -7,7 +7,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-require('react-native-reanimated/mock').useReducedMotion = () => true;
+require('react-native').AccessibilityInfo.isReduceMotionEnabled = async () => true;
 jest.mock('@/lib/device/server-url', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
 
 jest.mock('expo-secure-store', () => {

@@ -23,6 +23,7 @@ export default function TabsLayout(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: color.accent,
         tabBarInactiveTintColor: color.faint,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: 58 + bottom, borderTopWidth: 1 },
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
