@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
+import { getInvite, makeClaimLink } from '@pickup/core/api/invites';
+import { openContest } from '@pickup/core/api/posts';
+import { createRun } from '@pickup/core/api/runs';
+import { DAY_MS } from '@pickup/core/rules/days';
+import { agree, fromNow } from '../backend/test/support/challenges';
+import { publish } from '../backend/test/support/posts';
 import { expect, inspect, seen, test } from './support/test';
 
 /** Read from the folder, so that a new screen cannot be left out. */
@@ -54,5 +60,88 @@ test('every route before sign-in opens, and so does a wrong address', async ({ w
     await expect(page.getByRole('button').first(), route).toBeVisible();
     await inspect(page, `route${route.replace(/\W+/g, '-')}`);
     await page.close();
+  }
+});
+
+/**
+ * Runs in the page, and holds every call back. `nextWave` waits for the app to have nothing left to do,
+ * lets the reads that it has asked for through together, and resolves to those that are new.
+ */
+const HOLD_CALLS = `{
+  localStorage.removeItem('cache');
+  const { open, send } = XMLHttpRequest.prototype;
+  const held = [];
+  const asked = new Set();
+  XMLHttpRequest.prototype.open = function (method, url, ...rest) {
+    this.read = method === 'GET' && url;
+    open.call(this, method, url, ...rest);
+  };
+  XMLHttpRequest.prototype.send = function () {
+    if (this.read) held.push(this);
+  };
+  window.nextWave = async () => {
+    for (let turn = 0; turn < 4; turn++) {
+      await new Promise((resolve) => setTimeout(resolve, 15));
+      await new Promise(requestIdleCallback);
+    }
+    const wave = held.splice(0).filter(({ readyState }) => readyState === XMLHttpRequest.OPENED);
+    const ended = wave.map((call) => new Promise((resolve) => call.addEventListener('loadend', resolve)));
+    for (const call of wave) send.call(call);
+    await Promise.all(ended);
+    return wave.map(({ read }) => read).filter((url) => !asked.has(url) && asked.add(url));
+  };
+}`;
+
+test('with nothing cached, no screen waits on more than two calls in a row', async ({
+  world,
+  open,
+}) => {
+  test.slow();
+  const [me, rival] = [await world.staff(), await world.player()];
+  await world.befriend(me, rival);
+  const { id: game, courtId } = await world.beat(me, rival);
+  const { guestId } = (await world.log(rival, await world.game([rival], ['Sample Guest'])))
+    .players[1];
+  const tomorrow = fromNow(DAY_MS);
+  const run = { courtId, startsAt: tomorrow, format: '1v1', capacity: 4 } as const;
+  const contest = { title: 'Sample Dunks', deadline: tomorrow };
+  const ids = {
+    game,
+    court: courtId,
+    staff: courtId,
+    player: rival.id,
+    compare: rival.id,
+    achievements: rival.id,
+    challenge: (await agree(rival, me)).id,
+    post: (await publish(rival)).id,
+    run: (await me.call(createRun, { body: run })).id,
+    highlights: (await me.call(openContest, { body: contest })).id,
+    i: (await rival.call(getInvite)).code,
+    claim: (await rival.call(makeClaimLink, { params: { id: guestId! }, body: {} })).token,
+  };
+  const routes = [
+    ...routesIn('(player)').map((route) => route.replace(/\[\w+\]/, ids[route.split('/')[1]])),
+    `/log?courtId=${courtId}&opponentId=${rival.id}`,
+    `/log?editId=${game}`,
+    `/courtside?runId=${ids.run}`,
+    `/challenge/new?toId=${rival.id}`,
+  ];
+
+  const geolocation = { latitude: 40.7, longitude: -73.9 };
+  const page = await open(me, '/nowhere', { geolocation, permissions: ['geolocation'] });
+  await page.addInitScript(HOLD_CALLS);
+  const nextWave = () => page.evaluate<string[]>('nextWave()');
+  for (const route of routes) {
+    expect(route).not.toContain('undefined');
+    // A call that is merely late joins a later wave. A real chain of three is there on every try.
+    await expect(async () => {
+      await page.goto(`/app${route}`);
+      await page.getByRole('heading', { level: 1 }).waitFor();
+      expect(await nextWave()).toContain(`${world.url}/me`);
+      await nextWave();
+      // The names on a browser's map are a backdrop that nothing waits for.
+      const third = (await nextWave()).filter((url) => !url.includes('/places/in-view'));
+      expect(third, `third calls of ${route}`).toEqual([]);
+    }).toPass({ timeout: 60_000 });
   }
 });

@@ -1,71 +1,80 @@
 // Times the built app in Chromium with the CPU slowed four times: npm run bench:app
-import { getMe } from '@pickup/core/api/players';
-import { chromium, type Locator, type Page } from '@playwright/test';
-import buildTemplate from '../backend/test/support/template';
-import { World } from '../backend/test/support/world';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium, type Page } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './support/browser';
+import { journey } from './timing/journey';
+import { setStage } from './timing/stage';
+import { Stopwatch, type Timing } from './timing/stopwatch';
 
-const ROUNDS = 5;
-const GAMES = 40;
+const HOME_TARGET_MS = 1500;
+const ANSWER_TARGET_MS = 100;
+/** Within one read of the most that the app stores. */
+const FULL_CACHE = 760_000;
 
-const times = new Map<string, number[]>();
-const note = (name: string, ms: number): void =>
-  void times.set(name, [...(times.get(name) ?? []), ms]);
-
-/** From the finger going down, and from it lifting, to the next frame that is painted. */
-async function tap(page: Page, name: string, target: Locator): Promise<void> {
-  await page.evaluate(`window.slowest = 0`);
-  await target.click();
-  await page.waitForTimeout(1200);
-  note(`Tap: ${name}`, Number(await page.evaluate('window.slowest')));
-}
-
-await buildTemplate();
-const world = await World.start();
-const [me, rival] = await world.friends();
-for (let count = 0; count < GAMES; count++)
-  await (count % 2 ? world.beat(me, rival) : world.beat(rival, me));
-const { id, rep } = await me.call(getMe);
-
-const browser = await chromium.launch(LAUNCH_OPTIONS);
-const session = {
-  name: 'session',
-  value: JSON.stringify({ token: me.token, userId: id, hasProfile: true }),
-};
-const context = await browser.newContext({
-  ...PHONE,
-  storageState: { cookies: [], origins: [{ origin: world.url, localStorage: [session] }] },
+const { values: options } = parseArgs({
+  options: {
+    seed: { type: 'string', default: '1' },
+    rounds: { type: 'string', default: '5' },
+    only: { type: 'string', default: '' },
+    slowdown: { type: 'string', default: '4' },
+    traces: { type: 'string' },
+  },
 });
-// Event Timing reports what took 16 ms or more, so anything quicker reads 0.
-await context.addInitScript(`
-  new PerformanceObserver((list) => {
-    for (const entry of list.getEntries()) if (entry.interactionId) window.slowest = Math.max(window.slowest, entry.duration);
-  }).observe({ type: 'event', durationThreshold: 16 });
-  new MutationObserver(() => {
-    if (!window.drawnAt && document.getElementById('root')?.textContent.includes('${rep}')) window.drawnAt = performance.now();
-  }).observe(document, { childList: true, subtree: true });`);
-const page = await context.newPage();
-const devTools = await context.newCDPSession(page);
-await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
 
-for (let round = 0; round <= ROUNDS; round++) {
-  await page.goto(`${world.url}/app/`);
-  const drawnAt = await (
-    await page.waitForFunction(() => Reflect.get(window, 'drawnAt'))
-  ).jsonValue();
-  note('Home draws from cache', Number(drawnAt));
-  await page.waitForTimeout(2500);
-  for (const name of ['Friends', 'Profile', 'Courts', 'Home'])
-    await tap(page, `${name} tab`, page.getByRole('tab', { name }));
-  await tap(page, 'Log Game', page.getByRole('button', { name: 'Log Game' }).last());
-  await tap(page, 'a format', page.getByRole('button', { name: /^3v3/ }));
-  await page.evaluate(`localStorage.removeItem('${id}:log-draft')`);
-  // The first round only fills the caches.
-  if (round === 0) times.clear();
+/** Opens one friend's card after another, until the app has to drop reads from its stored cache. */
+async function fillCache(page: Page, url: string, friends: { id: string }[]) {
+  for (const { id } of friends) {
+    await page.goto(`${url}/app/player/${id}`);
+    await page.waitForFunction(`localStorage.cache?.includes('"id":"${id}"}},"paged":true')`);
+    if ((await page.evaluate<number>('localStorage.cache.length')) > FULL_CACHE) return;
+  }
+  throw new Error('The stored cache did not fill.');
 }
 
-console.log(`| Action | Median ms of ${ROUNDS} |\n|---|--:|`);
-for (const [name, all] of times)
-  console.log(`| ${name} | ${all.sort((a, b) => a - b)[ROUNDS >> 1]?.toFixed(0)} |`);
-await browser.close();
-await world.stop();
+function median(all: Timing[], figure: keyof Timing) {
+  const values = all.flatMap((timing) => timing[figure] ?? []).sort((a, b) => a - b);
+  return values[values.length >> 1];
+}
+
+function report(title: string, timings: Map<string, Timing[]>) {
+  console.log(`\n${title}, seed ${options.seed}: median ms of ${options.rounds}\n`);
+  console.log('| Action | Answered | Drawn | CPU | |\n|---|--:|--:|--:|---|');
+  for (const [name, all] of timings) {
+    const figures = (['answered', 'drawn', 'cpu'] as const).map((figure) => median(all, figure));
+    const [answered, drawn = 0] = figures;
+    const missed = answered === undefined ? drawn > HOME_TARGET_MS : answered > ANSWER_TARGET_MS;
+    const cells = [name, ...figures.map((ms) => ms?.toFixed(0) ?? ''), missed ? 'missed' : ''];
+    console.log(`| ${cells.join(' | ')} |`);
+  }
+}
+
+const { server, court, accounts } = await setStage(Number(options.seed));
+const browser = await chromium.launch(LAUNCH_OPTIONS);
+try {
+  for (const [size, account] of Object.entries(accounts)) {
+    if (!size.includes(options.only)) continue;
+    const localStorage = [{ name: 'session', value: JSON.stringify(account.session) }];
+    const context = await browser.newContext({
+      ...PHONE,
+      reducedMotion: 'no-preference',
+      permissions: ['geolocation'],
+      geolocation: { latitude: court.lat, longitude: court.lng },
+      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+    });
+    const page = await context.newPage();
+    if (size === 'large') await fillCache(page, server.url, account.friends);
+    const traces = options.traces && path.join(options.traces, size);
+    const watch = await Stopwatch.attach(page, Number(options.slowdown), traces);
+    for (let round = 0; round <= Number(options.rounds); round++) {
+      await journey(page, watch, await account.nextGame());
+      // The first round only fills the caches.
+      if (round === 0) watch.timings.clear();
+    }
+    report(`A ${size} account`, watch.timings);
+    await context.close();
+  }
+} finally {
+  await browser.close();
+  await server.stop();
+}

@@ -1,0 +1,63 @@
+// Runs in the page before the app does, and notes when frames are painted.
+(() => {
+  /** What a player would notice. The dimming of a pressed control is left out: it proves nothing. */
+  const ANSWERS = ['aria-selected', 'aria-checked', 'aria-hidden', 'aria-busy', 'value'];
+  let action;
+  let frame;
+
+  function isShowing({ selector, text = '' }) {
+    return [...document.querySelectorAll(selector)].some(
+      (element) =>
+        new RegExp(text).test(element.value || element.textContent) &&
+        !element.closest('[aria-hidden="true"]') &&
+        element.checkVisibility({ opacityProperty: true }),
+    );
+  }
+
+  function afterPaint(note) {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = note;
+    port2.postMessage(null);
+  }
+
+  function onFrame() {
+    frame = undefined;
+    const current = action;
+    const { hasChanged, content } = current;
+    const isDrawn = isShowing(content);
+    afterPaint(() => {
+      const elapsed = performance.now() - current.startedAt;
+      if (hasChanged || isDrawn) current.answered ??= elapsed;
+      if (isDrawn) current.resolve((current.drawn ??= elapsed));
+    });
+  }
+
+  function onChange(isAnswer) {
+    if (action?.startedAt === undefined || action.drawn !== undefined) return;
+    action.hasChanged ||= isAnswer;
+    frame ??= requestAnimationFrame(onFrame);
+  }
+
+  new MutationObserver((changes) =>
+    onChange(changes.some((one) => !one.attributeName || ANSWERS.includes(one.attributeName))),
+  ).observe(document, { subtree: true, childList: true, characterData: true, attributes: true });
+  addEventListener('input', () => onChange(true), true);
+
+  for (const type of ['pointerup', 'keydown'])
+    addEventListener(type, ({ timeStamp }) => action && (action.startedAt ??= timeStamp), true);
+
+  // The browser's own measure also covers the finger going down, and the frame reaching the screen.
+  new PerformanceObserver((list) => {
+    for (const { interactionId, duration } of list.getEntries())
+      if (interactionId) action.slowestEvent = Math.max(action.slowestEvent, duration);
+  }).observe({ type: 'event', durationThreshold: 16 });
+
+  window.probe = {
+    expect(content, startedAt) {
+      action = { content, startedAt, slowestEvent: 0 };
+      this.drawn = new Promise((resolve) => (action.resolve = resolve));
+    },
+    read: () => ({ answered: Math.max(action.answered, action.slowestEvent), drawn: action.drawn }),
+  };
+  window.probe.expect({ selector: '[data-testid="home-rep"]' }, 0);
+})();
