@@ -4,7 +4,8 @@ import { EARTH_RADIUS_M, NEAR_CITY_M, type Point } from '@pickup/core/rules/geo'
 import type { Sql } from '../../../db/types';
 import { chordOf, passing } from '../rows';
 import { nameKey } from '../words';
-import { matching, type Term } from './terms';
+import type { Term } from './terms';
+import { indexKeys, matching, MOST_READ } from './tsquery';
 
 /** A court that a search found. The lowest cost leads. */
 export interface Hit {
@@ -35,7 +36,7 @@ const COST = { exactName: -1, extraWord: 0.6, notInName: 3, inexactWord: 0.7 };
 /** Up to this many courts are read by their rarest word. With more, the nearest are tried first. */
 const RARE = 1200;
 const NEAREST_TRIED = 600;
-const MOST_READ = 2000;
+const SAMPLED = 300;
 const MOST_NAMESAKES = 100;
 const ENOUGH = 25;
 
@@ -71,7 +72,7 @@ function rank(candidates: string, listed: string): string {
 const byWords = (listed: string): string => `
   holding AS MATERIALIZED (SELECT ${CANDIDATE} FROM courts c WHERE c.words @@ (SELECT $9::tsquery) AND ${listed}),
   found AS (
-    SELECT * FROM (SELECT * FROM holding WHERE words @@ ${EVERY_TERM} LIMIT ${MOST_READ}) matches
+    SELECT * FROM (SELECT * FROM holding LIMIT (SELECT $10::int)) courts WHERE words @@ ${EVERY_TERM}
     ORDER BY point <-> ${FROM}, length(name_key), serial LIMIT ${MOST_HITS}
   )`;
 
@@ -103,9 +104,10 @@ export async function courtsMatching(sql: Sql, terms: Term[], scope: Scope): Pro
       ? await sql.rows<Hit>(rank(byNearness(listed), listed), params)
       : [];
   if (nearest.length >= ENOUGH) return nearest;
-  // The index lists every court with a word before it filters, so far commoner terms stay out.
-  const keys = matching(terms.filter((term) => term.courts <= 20 * rarest.courts));
-  return [...nearest, ...(await sql.rows<Hit>(rank(byWords(listed), listed), [...params, keys]))];
+  // One word that too many courts hold can only be sampled, and a small sample serves as well.
+  const read = terms.length === 1 && rarest.courts > MOST_READ ? SAMPLED : MOST_READ;
+  const text = rank(byWords(listed), listed);
+  return [...nearest, ...(await sql.rows<Hit>(text, [...params, indexKeys(terms), read]))];
 }
 
 /** The courts around a city's centre, nearest first, at `cost` and a little more further out. */

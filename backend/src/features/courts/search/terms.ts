@@ -13,11 +13,15 @@ export interface Term {
   guesses: string[][];
   /** How many courts it could match, which picks the term that a search starts from. */
   courts: number;
+  /** The commonest known words that it matches as typed, and whether those are all of them. */
+  completions: string[];
+  hasMore: boolean;
 }
 
 /** A start with more completions than this is taken to be too common to search by. */
 const MOST_COMPLETIONS = 250;
 const TOO_COMMON = 1_000_000;
+const COMPLETIONS_KEPT = 12;
 const MOST_GUESSES = 12;
 const SHORTEST_START = 3;
 const LONGEST_TYPO = 30;
@@ -26,27 +30,36 @@ const SHORTEST_SLIP: Record<number, number> = { 1: 4, 2: 2 };
 
 /** Looks the words up as typed. The last may be unfinished at any length, the others from three. */
 export async function readTerms(sql: Sql, words: string[]): Promise<Term[]> {
-  const terms = words.map((word, index): Term => {
+  const terms = words.map((word, index) => {
     const typed = /^\d/.test(word) ? shortForm(word) : word;
     const unfinished = /^\d+$/.test(typed)
       ? words.length === 1
       : index === words.length - 1 || typed.length >= SHORTEST_START;
-    return { word, typed, unfinished, guesses: [], courts: 0 };
+    return { word, typed, unfinished };
   });
-  const counts = await sql.rows<{ courts: number }>(
-    `SELECT (
-       SELECT CASE WHEN count(*) < ${MOST_COMPLETIONS} THEN coalesce(sum(courts), 0) ELSE ${TOO_COMMON} END
-       FROM (SELECT courts FROM court_words WHERE word >= first AND word <= last
-             ORDER BY word LIMIT ${MOST_COMPLETIONS}) completions
-     ) AS courts
-     FROM unnest((SELECT $1::text[]), (SELECT $2::text[])) WITH ORDINALITY term (first, last, position)
+  const known = await sql.rows<{ courts: number; words: string[] | null }>(
+    `SELECT known.* FROM unnest((SELECT $1::text[]), (SELECT $2::text[])) WITH ORDINALITY term (first, last, position),
+     LATERAL (
+       SELECT CASE WHEN count(*) < ${MOST_COMPLETIONS} THEN coalesce(sum(courts), 0) ELSE ${TOO_COMMON} END AS courts,
+         to_json((array_agg(word ORDER BY word <> first, courts DESC, word))[:${COMPLETIONS_KEPT + 1}]) AS words
+       FROM (SELECT word, courts FROM court_words WHERE word >= first AND word <= last AND courts > 0
+             ORDER BY word LIMIT ${MOST_COMPLETIONS}) completions) known
      ORDER BY position`,
     [
       terms.map(({ typed }) => typed),
       terms.map(({ typed, unfinished }) => (unfinished ? `${typed}{` : typed)),
     ],
   );
-  return terms.map((term, index) => ({ ...term, courts: counts[index]?.courts ?? 0 }));
+  return terms.map((term, index) => {
+    const found = known[index]?.words ?? [];
+    return {
+      ...term,
+      guesses: [],
+      courts: known[index]?.courts ?? 0,
+      completions: found.slice(0, COMPLETIONS_KEPT),
+      hasMore: found.length > COMPLETIONS_KEPT,
+    };
+  });
 }
 
 const FILLER_SLIPS = new Set([...FILLER].filter((word) => word.length > 4).flatMap(oneEditFrom));
@@ -137,15 +150,4 @@ export async function guessAt(
       return ofTerm ? withGuesses(sql, term, ofTerm, known) : term;
     }),
   );
-}
-
-/** A tsquery that needs every term. Folded words hold nothing that a tsquery would read as syntax. */
-export function matching(terms: Term[], weight: 'A' | '' = ''): string {
-  const lexeme = (word: string, flags: string): string => (flags ? `${word}:${flags}` : word);
-  return terms
-    .map(({ typed, unfinished, guesses }) => {
-      const guessed = guesses.map((words) => words.map((word) => lexeme(word, weight)).join(' & '));
-      return `(${[lexeme(typed, (unfinished ? '*' : '') + weight), ...guessed].join(' | ')})`;
-    })
-    .join(' & ');
 }
