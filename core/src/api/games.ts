@@ -9,8 +9,8 @@ export const TEAMS = ['A', 'B'] as const;
 export type Team = (typeof TEAMS)[number];
 
 export const MAX_BATCH = 10;
-export const MAX_SCORE = 200;
-export const MAX_STAT = 99;
+const MAX_SCORE = 200;
+const MAX_STAT = 99;
 export const MAX_SIDE = 10;
 
 const score = z.number().int().min(0).max(MAX_SCORE);
@@ -28,7 +28,6 @@ export const lineInputSchema = z.object({
   assists: stat.nullish(),
   rebounds: stat.nullish(),
 });
-export type LineInput = z.infer<typeof lineInputSchema>;
 
 /** The shape of a game. `checkGame` in `rules/valid-game` adds the rules that span fields. */
 export const gameInputSchema = z.object({
