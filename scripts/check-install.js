@@ -117,7 +117,11 @@ async function checkMedia(call, { token }) {
 
 async function checkCommands(folder) {
   const pickup = (args, env) =>
-    execFileSync(commandIn(folder), args, { ...optionsIn(folder, env), encoding: 'utf8' });
+    execFileSync(commandIn(folder), args, {
+      ...optionsIn(folder, env),
+      encoding: 'utf8',
+      stdio: 'pipe',
+    });
   writeFileSync(path.join(folder, '.env'), 'PORT=0\nLOG_LEVEL=error\n');
   let winner;
   await whileServing(folder, {}, async (call) => {
@@ -131,6 +135,7 @@ async function checkCommands(folder) {
   assert.match(pickup(['courts', 'import', 'courts.csv']), /1 added/);
   assert.match(pickup(['courts', 'export']), /Sample Court/);
   assert.match(pickup(['staff', 'add', winner.email]), /now staff/);
+  assert.throws(() => pickup(['unban', winner.email]), /No banned account/);
   assert.match(pickup(['ledger', 'check']), /2 players: 0 faults/);
   assert.match(pickup(['usage']), /No views/);
   assert.match(pickup(['demo'], { DATA_DIR: 'demo' }), /Sign in as/);

@@ -104,7 +104,7 @@ function operationOf(endpoint: Endpoint): Operation {
       ...((params ?? query ?? body) && refusals(400)),
       ...((access !== 'public' || body) && refusals(401, 403)),
       ...((params ?? body) && refusals(404)),
-      ...(method !== 'GET' && refusals(409)),
+      ...(method !== 'GET' && refusals(409, 507)),
       ...(body && refusals(413)),
       ...refusals(429, 503, 'default'),
       ...amendment?.responses,

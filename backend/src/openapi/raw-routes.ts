@@ -61,6 +61,7 @@ const SERVER: Operation[] = [
       responses: {
         101: { description: 'Open. Each message is one event', ...json(serverEventSchema) },
         401: { description: 'The token or the ticket is wrong' },
+        503: { description: 'The server cannot reach its database. Try again' },
         ...refusals(404),
       },
     },

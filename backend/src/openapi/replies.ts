@@ -22,6 +22,7 @@ const REFUSALS = {
   415: refusal('Unsupported', 'The file is not a photo or a video that can be read'),
   429: refusal('RateLimited', 'Too many calls or wrong guesses. Wait, then try again'),
   503: refusal('Unavailable', 'The server is starting or cannot reach its database. Try again'),
+  507: refusal('StorageFull', 'The server’s disk is full, and nothing was stored'),
   default: refusal('Failed', 'Any other failure'),
 };
 
