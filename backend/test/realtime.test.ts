@@ -1,7 +1,8 @@
+import { once } from 'node:events';
 import { logout } from '@pickup/core/api/auth';
 import { getNotifications, readNotifications } from '@pickup/core/api/notifications';
-import { getSocketTicket } from '@pickup/core/api/realtime';
-import { expect, test } from 'vitest';
+import { getSocketTicket, HEARTBEAT_MS } from '@pickup/core/api/realtime';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { openSocket } from './support/socket';
 import { useWorld } from './support/use-world';
 
@@ -49,4 +50,23 @@ test('a message over 16 KB closes the socket, and so does signing out', async ()
   await player.call(logout);
   expect((await quiet.closed)[0]).toBe(1008);
   expect((await player.send('GET', '/me')).status).toBe(401);
+});
+
+test('a socket gets a heartbeat, and is dropped once it stops answering pings', async () => {
+  const player = await world.player();
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { socket, events, closed } = await openSocket(world.url, player);
+  for (let beat = 0; beat < 2; beat++) {
+    vi.advanceTimersByTime(HEARTBEAT_MS);
+    await once(socket, 'message');
+    // The server answers this only after it has read the pong that went before.
+    socket.ping();
+    await once(socket, 'pong');
+  }
+  expect(events).toEqual(Array(2).fill({ type: 'heartbeat' }));
+
+  // Two beats with no turn between them for an answer.
+  vi.advanceTimersByTime(2 * HEARTBEAT_MS);
+  await closed;
 });

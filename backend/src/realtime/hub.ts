@@ -12,6 +12,7 @@ import { Outage } from '../outage';
 import { EVENT_CHANNEL, type Envelope } from './publish';
 
 const MAX_SOCKETS_PER_ACCOUNT = 20;
+const BEAT = JSON.stringify({ type: 'heartbeat' } satisfies ServerEvent);
 
 export interface SocketOwner {
   id: string;
@@ -30,6 +31,22 @@ export interface Hub {
   close(): void;
 }
 
+/**
+ * Pings find dead clients. The heartbeat event lets clients, which cannot see pings, find a dead link.
+ * Each socket has its own timer, since writing to thousands at once would stall every call.
+ */
+function keepAlive(socket: WebSocket): void {
+  let answered = true;
+  const timer = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+    socket.send(BEAT);
+  }, HEARTBEAT_MS).unref();
+  socket.on('pong', () => (answered = true));
+  socket.on('close', () => clearInterval(timer));
+}
+
 function turnAway(stream: Duplex, status: number): void {
   // Left half open, it would stay until the client hangs up, and hold up a shutdown.
   stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
@@ -40,13 +57,12 @@ function turnAway(stream: Duplex, status: number): void {
 export async function startHub({ db, log }: App, server: Server, identify: Identify): Promise<Hub> {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE });
   const byUser = new Map<string, Map<WebSocket, string>>();
-  const silent = new WeakSet<WebSocket>();
 
   function admit(socket: WebSocket, owner: SocketOwner): void {
     const own = byUser.get(owner.id) ?? new Map<WebSocket, string>();
     if (own.size >= MAX_SOCKETS_PER_ACCOUNT) own.keys().next().value?.terminate();
     byUser.set(owner.id, own.set(socket, owner.signInId));
-    socket.on('pong', () => silent.delete(socket));
+    keepAlive(socket);
     socket.on('error', (err) => log.debug({ err }, 'socket failed'));
     socket.on('close', () => {
       own.delete(socket);
@@ -71,17 +87,6 @@ export async function startHub({ db, log }: App, server: Server, identify: Ident
     });
   });
 
-  // Pings find dead clients. The heartbeat event lets clients, which cannot see pings, find a dead link.
-  const beat = JSON.stringify({ type: 'heartbeat' } satisfies ServerEvent);
-  const heartbeat = setInterval(() => {
-    for (const socket of sockets.clients) {
-      if (silent.has(socket)) socket.terminate();
-      silent.add(socket);
-      socket.ping();
-      socket.send(beat);
-    }
-  }, HEARTBEAT_MS).unref();
-
   const dropAll = (): void => sockets.clients.forEach((socket) => socket.terminate());
   const deliver = (notice: string): void => {
     const { to, event } = JSON.parse(notice) as Envelope;
@@ -105,7 +110,6 @@ export async function startHub({ db, log }: App, server: Server, identify: Ident
     },
     dropAll,
     close() {
-      clearInterval(heartbeat);
       dropAll();
       sockets.close();
     },
