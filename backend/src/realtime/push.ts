@@ -3,6 +3,7 @@ import {
   GROUP_TOPICS,
   type NotificationKind,
 } from '@pickup/core/api/notifications';
+import { anyId } from '../db/one-plan';
 import type { Sql } from '../db/types';
 import { publish } from './publish';
 
@@ -22,7 +23,7 @@ export interface PushGateway {
 }
 
 /** Delivers to the in-app list and to open sockets. Nothing reaches a closed app. */
-export function localPush(sql: Sql): PushGateway {
+function localPush(sql: Sql): PushGateway {
   return {
     // Sockets are addressed by account, so this gateway has no use for a device token.
     register: () => Promise.resolve(),
@@ -33,7 +34,7 @@ export function localPush(sql: Sql): PushGateway {
       const stored = await sql.rows<{ id: string; user_id: string }>(
         `INSERT INTO notifications (user_id, kind, actor_id, text, link, created_at)
          SELECT id, $2, $3, $4, $5, $6 FROM users
-         WHERE id = ANY($1) AND deleted_at IS NULL AND $7 <> ALL(muted_groups)
+         WHERE id = ${anyId('$1')} AND deleted_at IS NULL AND $7 <> ALL(muted_groups)
          RETURNING id, user_id`,
         [to, kind, actorId ?? null, text, link, new Date(), group],
       );
