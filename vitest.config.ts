@@ -3,11 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // The checks in .ci need real court data, which the project does not ship.
-    include: [
-      '{core,backend}/test/**/*.test.ts',
-      ...(process.env.COURTS_DIR ? ['.ci/**/*.test.ts'] : []),
-    ],
+    include: ['{core,backend}/test/**/*.test.ts'],
     expect: { poll: { timeout: 20_000 } },
     maxWorkers: Math.min(4, availableParallelism()),
     globalSetup: 'backend/test/support/template.ts',

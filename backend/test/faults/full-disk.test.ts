@@ -21,7 +21,7 @@ const withTinyDisk = (folder: string) => [
   folder,
 ];
 const [unshare, ...flags] = withTinyDisk(import.meta.dirname);
-const canMount = spawnSync(unshare, [...flags, 'true']).status === 0;
+const canMount = Number(spawnSync(unshare, [...flags, 'getconf', 'PAGESIZE']).stdout) === PAGE;
 
 async function serve(launcherFor: (mediaFolder: string) => string[]) {
   const { env, remove } = await scratchStorage();

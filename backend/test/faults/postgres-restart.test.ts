@@ -79,7 +79,8 @@ describe.runIf(POSTGRES_URL)('when PostgreSQL goes away', () => {
 
   test('a host that has gone silent holds up one call, not all of them', async () => {
     await postgres.stop('fast');
-    expect(await health()).toMatchObject(UNAVAILABLE);
+    // More calls than the pool has connections, so that one has failed to open a new one.
+    for (let call = 0; call < 20; call++) expect(await health()).toMatchObject(UNAVAILABLE);
     const held: Socket[] = [];
     const silent = createServer((socket) => held.push(socket.on('error', () => {})));
     await once(silent.listen(Number(new URL(postgres.url).port), '127.0.0.1'), 'listening');
