@@ -100,9 +100,18 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   await button(page, 'Send report').click();
   await expect(dialog(page)).toHaveCount(0);
   await page.getByRole('textbox', { name: 'Comment' }).fill('You travelled');
+  // The comment arrives, and its reply is lost.
+  await page.route('**/comments', (route) =>
+    route.request().method() === 'POST'
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
   await button(page, 'Send comment').click();
-  await expect(page.getByTestId('comment')).toContainText('You travelled');
+  await expect(seen(page, /^Not sent/)).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await button(page, 'Send comment').click();
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
+  await expect(page.getByTestId('comment')).toHaveText([/You travelled/]);
 
   const staff = await open(await world.staff(), '/staff/reports');
   await expect(staff.getByTestId('report')).toContainText(/Sample Ace.*Game point.*Spam/);

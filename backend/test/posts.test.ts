@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { getFeed, getStories, getTrending } from '@pickup/core/api/feed';
@@ -129,6 +130,16 @@ test('after 24 h a story is gone for others by list, by id and by address', asyn
   expect(await statusOf(mediaUrl.replace('until=', 'until=9'))).toBe(404);
   await world.pass(2 * HOUR_MS);
   expect(await statusOf(mediaUrl)).toBe(404);
+});
+
+test('a comment sent twice under one id counts once, and that id serves no other', async () => {
+  const [author, fan] = await world.friends();
+  const post = await publish(author);
+  const input = { ...at(post), body: { id: randomUUID(), text: 'Bucket' } };
+  const comments = await Promise.all([1, 2].map(() => fan.call(api.addComment, input)));
+  expect(comments[1]).toEqual(comments[0]);
+  expect((await author.attempt(api.addComment, input)).status).toBe(409);
+  expect((await author.call(api.getPost, at(post))).comments).toBe(1);
 });
 
 test('a block hides posts, reposts, comments and tags both ways', async () => {

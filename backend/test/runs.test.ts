@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { editGame, logGames } from '@pickup/core/api/games';
 import { getNotifications } from '@pickup/core/api/notifications';
 import {
@@ -92,6 +93,16 @@ test.each([
 ])('a run with a bad %s is refused', async (field, changes, status) => {
   const reply = await (await world.player()).attempt(createRun, { body: await runInput(changes) });
   expect(reply).toMatchObject({ status, body: { error: { field } } });
+});
+
+test('a run sent twice under one id is one run, and that id serves no other', async () => {
+  const [host, other] = await strangers(2);
+  const body = await runInput({ id: randomUUID() });
+  const runs = await Promise.all([1, 2].map(() => host.call(createRun, { body })));
+  expect(runs[1]).toEqual(runs[0]);
+  expect((await host.call(getMyRuns)).items).toHaveLength(1);
+  expect((await other.attempt(createRun, { body })).status).toBe(409);
+  expect((await host.attempt(createRun, { body: { ...body, capacity: 5 } })).status).toBe(409);
 });
 
 test('cancelling is for the host, tells each member once, and closes the run', async () => {

@@ -31,7 +31,7 @@ export const routes: Route[] = [
   route(api.getSavedPosts, ({ app, me, query }) => listSaved(app, me.id, query)),
   route(api.getComments, ({ db, me, params, query }) => listComments(db, me.id, params.id, query)),
   route(api.addComment, ({ db, me, params, body }) =>
-    db.transaction((tx) => storeComment(tx, me.id, params.id, body.text)),
+    db.transaction((tx) => storeComment(tx, me.id, params.id, body)),
   ),
   route(api.deleteComment, ({ db, me, params }) =>
     db.transaction((tx) => deleteOwnComment(tx, me.id, params.id)).then(() => DONE),

@@ -158,7 +158,7 @@ export const addComment = endpoint({
   summary: 'Comment on a post',
   topics: ['posts'],
   params: idParams,
-  body: z.object({ text: text(MAX_COMMENT) }),
+  body: z.object({ id: id.optional(), text: text(MAX_COMMENT) }),
   reply: commentSchema,
 });
 

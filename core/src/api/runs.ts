@@ -9,7 +9,8 @@ import { playerRefSchema } from './players';
 /** The error code for a game that names a run and was played before or after it. */
 export const OUTSIDE_RUN = 'outside_run';
 
-export const runInputSchema = z.object({
+const runInputSchema = z.object({
+  id: id.optional().describe('Made by the client, so that sending it again is safe'),
   courtId: id,
   startsAt: instant.refine((value) => Date.parse(value) > Date.now(), {
     error: 'A run cannot start in the past.',

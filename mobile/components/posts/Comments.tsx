@@ -8,6 +8,7 @@ import { timeAgo } from '@/lib/format';
 import { useTyped } from '@/lib/posts/use-typed';
 import { TAP } from '@/lib/theme';
 import { messageOf, toast } from '@/lib/toast';
+import { useResendId } from '@/lib/use-resend-id';
 import { Byline } from './Byline';
 import { ItemMenu } from './ItemMenu';
 
@@ -26,9 +27,11 @@ export function CommentRow({ id, author, text, createdAt }: Comment): ReactEleme
 
 export function CommentBox({ postId }: { postId: string }): ReactElement {
   const [text, setText] = useTyped(`comment ${postId}`);
+  const { withId, forget } = useResendId();
   const { mutate, isPending, error, variables } = useWrite(addComment, {
     // Whatever was typed while the comment was on its way stays.
     onSuccess(_, { body }) {
+      forget();
       setText(text.replace(body.text, ''));
       toast.success('Comment added');
     },
@@ -37,7 +40,7 @@ export function CommentBox({ postId }: { postId: string }): ReactElement {
   const failure = error && variables?.body.text === text ? messageOf(error) : undefined;
   const send =
     text.trim() && !isPending
-      ? () => mutate({ params: { id: postId }, body: { text } })
+      ? () => mutate({ params: { id: postId }, body: withId({ text }) })
       : undefined;
   return (
     <SendBox

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Comment } from '@pickup/core/api/posts';
 import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
-import { notFound } from '../../refusal';
+import { conflict, notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
 import { countActs } from './totals';
@@ -28,19 +29,31 @@ export async function listComments(
   return pageByTime(rows, limit, (row) => row.createdAt);
 }
 
+/** Sending the same comment again under its id makes no second one. */
 export async function storeComment(
   tx: Tx,
   userId: string,
   postId: string,
-  text: string,
+  { id = randomUUID(), text }: { id?: string; text: string },
 ): Promise<Comment> {
   refuseSlurs({ text });
   const post = await requirePost(tx, userId, postId, { lock: true });
-  const comment = await tx.one<Comment>(
-    `WITH c AS (INSERT INTO comments (post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4) RETURNING *)
+  const params = [id, postId, userId, text];
+  const comment = await tx.maybeOne<Comment>(
+    `WITH c AS (INSERT INTO comments (id, post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)
+                ON CONFLICT (id) DO NOTHING RETURNING *)
      SELECT ${COLUMNS} FROM c JOIN users u ON u.id = c.author_id`,
-    [postId, userId, text, new Date()],
+    [...params, new Date()],
   );
+  if (!comment) {
+    const resent = await tx.maybeOne<Comment>(
+      `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
+       WHERE c.id = $1 AND c.post_id = $2 AND c.author_id = $3 AND c.text = $4`,
+      params,
+    );
+    if (resent) return resent;
+    throw conflict('id_taken', 'A different comment was already sent with this id.', 'id');
+  }
   await countActs(tx, 'comment', userId, [postId], 1);
   await notify(tx, post.authorId, {
     kind: 'post_comment',

@@ -27,19 +27,30 @@ function mustMove(run: StoredRun, userId: string, from: RunStage, to: RunStage):
   throw conflict('wrong_stage', `This run ${STAGE_WORDS[run.stage]}.`);
 }
 
+/** Resolves to the run's id. Sending the same run again under its id makes no second one. */
 export async function host(
   tx: Tx,
   hostId: string,
-  { courtId, startsAt, format, capacity, tournament }: Parsed<typeof createRun>['body'],
+  input: Parsed<typeof createRun>['body'],
 ): Promise<string> {
-  const id = randomUUID();
+  const { id = randomUUID(), courtId, startsAt, format, capacity, tournament } = input;
   const dueAt = new Date(Date.parse(startsAt) + RUN_LASTS_MS);
   const court = await holdListedCourt(tx, courtId, 'courtId');
-  await tx.run(
-    `INSERT INTO runs (id, host_id, court_id, point, starts_at, due_at, format, capacity, tournament)
-     SELECT $1, $2, id, point, $4, $5, $6, $7, $8 FROM courts WHERE id = $3`,
-    [id, hostId, court.id, startsAt, dueAt, format, capacity, tournament],
+  const terms = [id, hostId, court.id, startsAt, format, capacity, tournament];
+  const made = await tx.run(
+    `INSERT INTO runs (id, host_id, court_id, starts_at, format, capacity, tournament, due_at, point)
+     SELECT $1, $2, id, $4, $5, $6, $7, $8, point FROM courts WHERE id = $3 ON CONFLICT (id) DO NOTHING`,
+    [...terms, dueAt],
   );
+  if (!made) {
+    const resent = await tx.maybeOne(
+      `SELECT FROM runs WHERE id = $1
+         AND (host_id, court_id, starts_at, format, capacity, tournament) = ($2, $3, $4, $5, $6, $7)`,
+      terms,
+    );
+    if (resent) return id;
+    throw conflict('id_taken', 'A different run was already created with this id.', 'id');
+  }
   await tx.run('INSERT INTO run_members (run_id, user_id, joined_at) VALUES ($1, $2, $3)', [
     id,
     hostId,

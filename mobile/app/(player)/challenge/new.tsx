@@ -3,7 +3,6 @@ import type { Format } from '@pickup/core/api/games';
 import { CASCADE_KINGS, CASCADE_PERCENT } from '@pickup/core/rules/crown';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfHour } from 'date-fns/startOfHour';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CourtField, OpponentField } from '@/components/challenges/ChallengeFields';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/lib/api/hooks';
 import { useFormErrors } from '@/lib/use-form-errors';
+import { useResendId } from '@/lib/use-resend-id';
 
 interface Terms {
   toId?: string;
@@ -26,16 +26,14 @@ interface Terms {
 export default function NewChallengeScreen(): ReactElement {
   const link = useLocalSearchParams<{ toId?: string; courtId?: string; kind?: string }>();
   const forCrown = link.kind === 'court_king';
-  // The id lasts as long as the terms do, so that trying again after a lost reply sends one challenge.
-  const [terms, setTerms] = useState<Terms & { id: string }>(() => ({
-    id: randomUUID(),
+  const [terms, setTerms] = useState<Terms>(() => ({
     toId: link.toId,
     courtId: link.courtId,
     format: '1v1',
     deadline: addWeeks(startOfHour(new Date()), 1),
   }));
-  const change = (changes: Partial<Terms>): void =>
-    setTerms({ ...terms, ...changes, id: randomUUID() });
+  const change = (changes: Partial<Terms>): void => setTerms({ ...terms, ...changes });
+  const { withId } = useResendId();
   const [tried, setTried] = useState(false);
   const errors = useFormErrors(['toId', 'courtId', 'deadline']);
   const send = useWrite(sendChallenge, {
@@ -49,7 +47,7 @@ export default function NewChallengeScreen(): ReactElement {
     const kind = forCrown ? 'court_king' : 'player';
     const values = { ...terms, kind, deadline: terms.deadline.toISOString() };
     const body = errors.validate(sendChallenge.body, values);
-    if (body) send.mutate({ body });
+    if (body) send.mutate({ body: withId(body) });
   }
 
   return (

@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useRead, useWrite } from '@/lib/api/hooks';
 import type { CourtRef } from '@/lib/log/courts';
 import { useFormErrors } from '@/lib/use-form-errors';
+import { useResendId } from '@/lib/use-resend-id';
 
 /** Two sides, and enough waiting to keep the court busy. */
 const USUAL_CAPACITY: Record<Format, number> = { '1v1': 4, '3v3': 9, '5v5': 15, pickup: 12 };
@@ -31,6 +32,7 @@ export default function CreateRunScreen(): ReactElement {
   const [typedCapacity, setCapacity] = useState<string>();
   const [tournament, setTournament] = useState(false);
   const errors = useFormErrors(['courtId', 'startsAt', 'capacity']);
+  const { withId } = useResendId();
   const create = useWrite(createRun, {
     onSuccess: ({ id }) => router.replace(`/run/${id}`),
     onError: errors.show,
@@ -47,7 +49,7 @@ export default function CreateRunScreen(): ReactElement {
       capacity: Number(capacity),
       tournament,
     });
-    if (body) create.mutate({ body });
+    if (body) create.mutate({ body: withId(body) });
   }
 
   return (
@@ -56,7 +58,7 @@ export default function CreateRunScreen(): ReactElement {
       footer={<Button label="Create Run" busy={create.isPending} onPress={submit} />}
     >
       <Labelled label="Court" error={errors.of('courtId')}>
-        <Row title={court?.name ?? 'Choose a court'} onPress={() => setPicking(true)} />
+        <Row title={court?.name ?? 'Choose a court'} lines={2} onPress={() => setPicking(true)} />
       </Labelled>
       <Labelled label="Date and time" error={errors.of('startsAt')}>
         <DateTimeInput label="Date and time" value={startsAt} onChange={setStartsAt} />
