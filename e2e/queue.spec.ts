@@ -1,5 +1,6 @@
 import { login } from '@pickup/core/api/auth';
 import { getGame, getHistory } from '@pickup/core/api/games';
+import { createRun, joinRun } from '@pickup/core/api/runs';
 import type { Page } from '@playwright/test';
 import { forgetCaller } from '../backend/src/features/auth/sign-ins';
 import { PASSWORD, type TestPlayer, type World } from '../backend/test/support/world';
@@ -215,4 +216,39 @@ test('a game that both players logged is asked about, and a rejected one is fixe
   expect((await history(a)).filter(({ loggedBy }) => loggedBy === a.id)).toMatchObject([
     { teamBScore: 10, rated: false },
   ]);
+});
+
+test('a host who kept score for strangers keeps the copy that one of them logged', async ({
+  world,
+  open,
+}) => {
+  const [a, b] = await world.friends(['Sample Ace', 'Sample Blaze']);
+  const host = await world.player({ displayName: 'Sample Host' });
+  // Both copies name one minute, so that no midnight can fall between them.
+  const minute = new Date(Date.now() + 120_000).toISOString().slice(0, 16);
+  const startsAt = `${minute}:00.000Z`;
+  const run = await host.call(createRun, {
+    body: { courtId: await world.homeCourt(), startsAt, format: '1v1', capacity: 4 },
+  });
+  for (const member of [a, b]) await member.call(joinRun, { params: run });
+  const first = await world.log(a, await world.game([a], [b], { playedAt: startsAt }));
+
+  const page = await open(host, `/log?runId=${run.id}`);
+  await button(page, 'Remove Sample Host').click();
+  for (const [side, { displayName }] of [
+    ['A', a],
+    ['B', b],
+  ] as const) {
+    await button(page, `Add to side ${side}`).click();
+    await row(page.getByRole('dialog'), displayName).click();
+  }
+  await button(page, 'Just now').click();
+  await page.getByLabel('Played at').fill(minute);
+  await button(page, 'Next').click();
+  await enterScore(page, [21, 15]);
+  await button(page, 'Review').click();
+  await button(page, 'Submit game').click();
+  await button(page, 'Same game, keep theirs').click();
+  await expect(seen(page, 'Nothing left to send')).toBeVisible();
+  expect(await history(b)).toMatchObject([{ id: first.id }]);
 });
