@@ -187,3 +187,18 @@ test('a missing court is requested from Log Game, and takes the game at once', a
   await page.waitForURL(/\/game\//);
   expect(await history(a)).toMatchObject([{ courtName: 'Zyxxor Qwyv' }]);
 });
+
+test('a request that finds the court already listed goes on with that court', async ({
+  world,
+  open,
+}) => {
+  await world.homeCourt();
+  const page = await open(await world.player(), '/log?format=1v1');
+  await page.getByRole('textbox', { name: 'Search courts' }).fill('Zyxxor Qwyv');
+  await button(page, 'Request Court').click();
+  await page.getByRole('textbox', { name: 'Pin' }).fill('40.7, -73.9');
+  await button(page, 'Submit request').click();
+  await page.getByTestId('duplicate').getByRole('button').click();
+  await expect(page.getByRole('heading', { name: 'Who played?' })).toBeVisible();
+  await expect(button(page, 'Test Court')).toBeVisible();
+});

@@ -79,7 +79,10 @@ export function SidesStep({
             <Column key={person.id} gap="xs">
               <Row
                 title={person.displayName}
-                subtitle={person.id === myId ? 'You' : describePerson(person)}
+                // The REP in a rematch or a kept draft is as old as its copy of the player.
+                subtitle={
+                  person.id === myId ? 'You' : describePerson({ ...person, rep: undefined })
+                }
                 leading={!isNarrow && <Avatar player={person} size={36} />}
                 actions={canMove(person) ? actionsFor(person, team) : undefined}
               />
