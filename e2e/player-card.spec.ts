@@ -102,4 +102,13 @@ test('a history of 5,000 games pages on, with under 60 rows mounted', async ({ w
   await expect.poll(scrollOn, { intervals: [100], timeout: 90_000 }).toBeGreaterThanOrEqual(28);
   expect(most).toBeLessThan(60);
   await inspect(page, 'profile-history');
+
+  // Under another screen the list keeps its rows and its place.
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('heading', { name: 'Settings', level: 1 })).toBeVisible();
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+  expect(await rows.count()).toBeLessThan(60);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(page.getByTestId('player-card')).not.toBeInViewport();
 });

@@ -26,7 +26,8 @@ const { values: options } = parseArgs({
 async function fillCache(page: Page, url: string, friends: { id: string }[]) {
   for (const { id } of friends) {
     await page.goto(`${url}/app/player/${id}`);
-    await page.waitForFunction(`localStorage.cache?.includes('"id":"${id}"}},"paged":true')`);
+    const itsHistory = `"paged":true,"input":{"params":{"id":"${id}"}}`;
+    await page.waitForFunction((key) => localStorage.getItem('cache')?.includes(key), itsHistory);
     if ((await page.evaluate<number>('localStorage.cache.length')) > FULL_CACHE) return;
   }
   throw new Error('The stored cache did not fill.');

@@ -4,7 +4,6 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 const FINGER_DOWN_MS = 80;
 /** A player reads a screen before the next tap, which lets its calls finish. */
 const READING_MS = 500;
-const GIVE_UP_MS = 30_000;
 const TRACED = [
   'devtools.timeline',
   'disabled-by-default-devtools.timeline',
@@ -79,7 +78,7 @@ export class Stopwatch {
     await this.page.waitForTimeout(READING_MS);
     const before = await this.threadTime();
     await act();
-    await this.page.waitForFunction('window.probe?.drawn', null, { timeout: GIVE_UP_MS });
+    await this.page.waitForFunction(() => Reflect.get(window, 'probe')?.drawn);
     const cpu = (await this.threadTime()) - before;
     await this.page.waitForTimeout(READING_MS);
     await tracer?.stopTracing();

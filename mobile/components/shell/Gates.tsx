@@ -5,15 +5,14 @@ import { intendedScreen } from '@/lib/navigation';
 import { useSession } from '@/lib/session';
 import { reportUnexpected } from '@/lib/toast';
 import { answerFirst } from './answer-first';
+import { STACK_OPTIONS } from './Coverable';
 import { Services } from './Services';
-
-const OPTIONS = { headerShown: false };
 
 // The gate renders on every navigation, and these must not follow it.
 const PlayerScreens = memo(function PlayerScreens(): ReactElement {
   return (
     <>
-      <Stack screenOptions={OPTIONS} screenLayout={answerFirst} />
+      <Stack screenOptions={STACK_OPTIONS} screenLayout={answerFirst} />
       <Deferred>
         <Services />
       </Deferred>
@@ -45,7 +44,7 @@ export function VisitorGate(): ReactElement | null {
     return intended === undefined ? null : <Redirect href={(intended ?? '/') as Href} />;
   return (
     <>
-      <Stack screenOptions={OPTIONS} />
+      <Stack screenOptions={{ headerShown: false }} />
       {Boolean(session) !== inSetup && <Redirect href={session ? '/profile-setup' : '/sign-in'} />}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Deferred } from '@/components/ui/Deferred';
+import { Coverable } from './Coverable';
 
 // No tap leads to these at launch, so there is nothing to answer first.
 const FIRST_SCREENS = ['(tabs)', 'index'];
@@ -12,5 +13,9 @@ export function answerFirst({
   route: { name: string };
   children: ReactElement;
 }): ReactElement {
-  return FIRST_SCREENS.includes(route.name) ? children : <Deferred>{children}</Deferred>;
+  return (
+    <Coverable>
+      {FIRST_SCREENS.includes(route.name) ? children : <Deferred>{children}</Deferred>}
+    </Coverable>
+  );
 }
