@@ -7,7 +7,7 @@ import {
   serverEventSchema,
   SOCKET_PATH,
 } from '@pickup/core/api/realtime';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { refresh } from './api/cache';
 import { call } from './api/client';
 import { noteReachable, useConnection } from './connection';
@@ -18,18 +18,6 @@ import { reportUnexpected } from './toast';
 
 const MAX_BACKOFF_MS = 30_000;
 const BURST_MS = 80;
-
-const listeners = new Set<(event: ServerEvent) => void>();
-
-/** For screens that need an event itself. Cached reads refresh without it. */
-export function useServerEvents(listener: (event: ServerEvent) => void): void {
-  const onEvent = useEffectEvent(listener);
-  useEffect(() => {
-    const forward = (event: ServerEvent): void => onEvent(event);
-    listeners.add(forward);
-    return () => void listeners.delete(forward);
-  }, []);
-}
 
 function topicsOf(event: ServerEvent): readonly Topic[] {
   switch (event.type) {
@@ -63,9 +51,7 @@ function refreshSoon(topics: readonly Topic[]): void {
 function receive(data: unknown): void {
   // A newer server may send kinds of event that this version has no use for.
   const event = serverEventSchema.safeParse(JSON.parse(String(data))).data;
-  if (!event) return;
-  refreshSoon(topicsOf(event));
-  for (const listener of listeners) listener(event);
+  if (event) refreshSoon(topicsOf(event));
 }
 
 /** Keeps one socket open until the returned function is called. */
@@ -102,6 +88,8 @@ function stayConnected(token: string): () => void {
     socket.onclose = retry;
     socket.onmessage = ({ data }) => {
       expectHeartbeat();
+      // One lost call can mark the server unreachable under a socket that is fine.
+      noteReachable(true);
       receive(data);
     };
     socket.onopen = () => {
@@ -129,10 +117,5 @@ function stayConnected(token: string): () => void {
 export function useRealtime(): void {
   const token = useSession(({ session }) => session?.token);
   const wanted = useConnection(({ hasNetwork, inForeground }) => hasNetwork && inForeground);
-  const reachable = useConnection((state) => state.reachable);
   useEffect(() => (token && wanted ? stayConnected(token) : undefined), [token, wanted]);
-  // One lost call can mark the server unreachable under a socket that is fine. Its next beat clears that.
-  useServerEvents(() => {
-    if (!reachable) noteReachable(true);
-  });
 }

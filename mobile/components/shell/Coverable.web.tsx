@@ -7,8 +7,8 @@ import type { ReactElement, ReactNode } from 'react';
  */
 export const STACK_OPTIONS = { headerShown: false, presentation: 'transparentModal' } as const;
 
-const IN_FRONT = { display: 'contents' } as const;
-const COVERED = { ...IN_FRONT, visibility: 'hidden' } as const;
+const IN_FRONT = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
+const COVERED = { ...IN_FRONT, contentVisibility: 'hidden' } as const;
 
 /** Keeps a covered screen's layout, but neither paints it nor lets the keyboard reach it. */
 export function Coverable({ children }: { children: ReactNode }): ReactElement {

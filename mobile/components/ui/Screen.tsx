@@ -1,5 +1,5 @@
-import { useSegments } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '@/lib/connection';
@@ -53,8 +53,8 @@ export function Screen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const offline = useIsOffline();
-  // The tab bar already clears the home indicator. Segments change under a covered screen, so ask once.
-  const [inTabs] = useState((useSegments() as string[]).includes('(tabs)'));
+  // The tab bar already clears the home indicator.
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }]}

@@ -22,6 +22,16 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
+/** Waits for the render that asked for it to end, so that starting calls never holds up a frame. */
+async function read<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  signal: AbortSignal,
+): Promise<Reply<E>> {
+  await new Promise((resolve) => setTimeout(resolve));
+  return call(endpoint, input, { signal });
+}
+
 /** A cached read, kept on disk and refetched when one of its endpoint's topics changes. */
 export function useRead<E extends Endpoint>(
   endpoint: E,
@@ -30,7 +40,7 @@ export function useRead<E extends Endpoint>(
 ): UseQueryResult<Reply<E>> {
   return useQuery<Reply<E>>({
     queryKey: keyOf(endpoint, input),
-    queryFn: ({ signal }) => call(endpoint, input, { signal }),
+    queryFn: ({ signal }) => read(endpoint, input, signal),
     enabled,
     placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
   });
@@ -55,11 +65,8 @@ export function usePages<E extends Endpoint>(
     queryKey: keyOf(endpoint, input, true),
     queryFn: ({ pageParam, signal }) => {
       const first = input as { query?: object };
-      return call(
-        endpoint,
-        { ...first, query: { ...first.query, cursor: pageParam } } as Input<E>,
-        { signal },
-      );
+      const page = { ...first, query: { ...first.query, cursor: pageParam } };
+      return read(endpoint, page as Input<E>, signal);
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => (page as Page<ItemOf<E>>).next ?? undefined,

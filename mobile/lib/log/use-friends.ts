@@ -25,7 +25,13 @@ export function useFriends(): QueryState<Person[]> {
     // Not on every change of someone's REP: a long list takes many calls.
     queryKey: keyOf({ ...getFriends, topics: ['friends'] }, { copy: 'disk' }),
     async queryFn({ signal }) {
-      const friends = await allPages((query) => call(getFriends, { query }, { signal }));
+      const friends = await allPages(async (query) => {
+        const page = await call(getFriends, { query }, { signal });
+        // A new phone has no copy, and its picker should not wait for all of a long list.
+        if (!signal.aborted && !query.cursor)
+          await savedFriends.update((saved) => saved ?? page.items.map(accountPerson));
+        return page;
+      });
       // A sign-out aborts the read, so that it never lands under the next account.
       if (!signal.aborted) await savedFriends.update(() => friends.map(accountPerson));
       return friends.length;
