@@ -23,10 +23,10 @@ const UNTRIED = `SELECT
       WHERE (SELECT 1 FROM results WHERE user_id = $1 AND format = f AND team IS NOT NULL LIMIT 1) IS NULL) AS formats,
     ARRAY(SELECT json_build_object('id', id, 'handle', handle, 'displayName', display_name, 'photoUrl', photo_url, 'rep', rep)
       FROM users WHERE id = ANY (ARRAY(
-        SELECT f.other_id FROM friendships f WHERE f.user_id = $1 AND f.status = 'accepted'
-          AND (SELECT 1 FROM matchups WHERE user_id = $1 AND opponent_id = f.other_id AND games > 0 LIMIT 1) IS NULL
-          AND (SELECT active FROM users WHERE id = f.other_id)
-        LIMIT ${SUGGESTIONS})) ORDER BY rep DESC, id) AS friends,
+        SELECT other_id FROM (
+          SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted'
+            AND other_id NOT IN (SELECT opponent_id FROM matchups WHERE user_id = $1 AND games > 0) OFFSET 0) unplayed
+        WHERE (SELECT active FROM users WHERE id = other_id) LIMIT ${SUGGESTIONS})) ORDER BY rep DESC, id) AS friends,
     coalesce(
       (SELECT json_build_object('lat', lat, 'lng', lng) FROM courts
        WHERE id = (SELECT court_id FROM results WHERE user_id = $1 ORDER BY played_at DESC LIMIT 1)),
