@@ -3,10 +3,13 @@ import '@/lib/device/crash-reports';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Providers } from '@/components/shell/Providers';
+import { useWhenConnected } from '@/lib/connection';
+import { sendSignOuts } from '@/lib/sign-in';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout(): ReactElement {
+  useWhenConnected(sendSignOuts);
   return (
     <Providers>
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />

@@ -1,0 +1,31 @@
+import { getMe } from '@pickup/core/api/players';
+import NetInfo from '@react-native-community/netinfo';
+import { act, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { call } from '@/lib/api/client';
+import { useConnection } from '@/lib/connection';
+import { tokenStore } from '@/lib/device/token-store';
+import { currentSession, setSession } from '@/lib/session';
+import { signOut } from '@/lib/sign-in';
+import { newPlayer, openApp } from './support/app';
+
+test('a sign-out made with no signal ends the sign-in on the server when signal returns', async () => {
+  const me = await newPlayer('Sample Me');
+  await setSession(me);
+  const noSignal = jest
+    .spyOn(axios.Axios.prototype as any, '_request')
+    .mockRejectedValue(new axios.AxiosError('Network Error'));
+  await signOut();
+  expect(currentSession()).toBeNull();
+
+  // The app is opened again, still with no signal and with nobody signed in.
+  await openApp(null);
+  await waitFor(() => expect(noSignal).toHaveBeenCalledTimes(2));
+  await waitFor(() => expect(useConnection.getState().reachable).toBe(false));
+  noSignal.mockRestore();
+  const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  act(() => report({ isConnected: true } as never));
+
+  await waitFor(async () => expect(await tokenStore.read('signed-out')).toBe('[]'));
+  await expect(call(getMe, {}, { token: me.token })).rejects.toMatchObject({ status: 401 });
+});
