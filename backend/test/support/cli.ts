@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { PROJECT_ROOT } from '../../src/config';
 
-export const PICKUP = ['--import', 'tsx', 'backend/src/cli/main.ts'];
+const PICKUP = ['--import', 'tsx', 'backend/src/cli/main.ts'];
 
 /** Runs the `pickup` command. An embedded database must not be open: see `World.restart`. */
 export function pickup(env: Record<string, string>, ...args: string[]) {

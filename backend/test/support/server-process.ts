@@ -2,9 +2,10 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { PROJECT_ROOT } from '../../src/config';
-import { PICKUP } from './cli';
 import { Client } from './client';
 import { Shortcuts } from './shortcuts';
+
+const SERVE = ['backend/dist/cli/main.js', 'serve'];
 
 /** `pickup serve` as a process of its own. Its players follow it to each new port. */
 export class ServerProcess extends Shortcuts {
@@ -32,7 +33,7 @@ export class ServerProcess extends Shortcuts {
   async start() {
     const [command, ...flags] = this.launcher;
     const env = { ...process.env, PORT: '0', LOG_LEVEL: 'error', ...this.env };
-    const child = spawn(command, [...flags, ...PICKUP, 'serve'], { cwd: PROJECT_ROOT, env });
+    const child = spawn(command, [...flags, ...SERVE], { cwd: PROJECT_ROOT, env });
     const log = text(child.stderr);
     [this.child, this.exit] = [child, once(child, 'exit')];
     const [greeting] = await Promise.race([once(child.stdout, 'data'), this.exit]);
