@@ -28,7 +28,7 @@ export const MOST_HITS = MAX_PAGE;
 /** The cost of distance: 0 on the spot, 1.8 at 50 km and 6.9 on another continent. */
 const HALVING_M = 10_000;
 export const remoteness = (metres: number): number => Math.log1p(metres / HALVING_M);
-export const UNKNOWN_REMOTENESS = 3;
+const UNKNOWN_REMOTENESS = 3;
 
 /** The other costs, on the same scale. */
 const COST = { exactName: -1, extraWord: 0.6, notInName: 3, inexactWord: 0.7 };
