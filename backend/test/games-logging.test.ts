@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  disputeGame,
   editGame,
   findLookAlikes,
   getGame,
@@ -101,6 +102,17 @@ test('a scorekeeper who sat out is asked too, unless a player in it is a strange
   ]);
   expect((await keeper.call(getGame, { params: first })).status).toBe('pending');
   expect((await friendOfA.call(findLookAlikes, { body })).matches).toEqual([]);
+});
+
+test('a scorekeeper is asked about a disputed copy, which may yet count, and is not told why', async () => {
+  const [a, b, keeper] = await world.friends(3);
+  const first = await world.log(a, await world.game([a], [b]));
+  await b.call(disputeGame, { params: first, body: { revision: 1, reason: 'Wrong rebounds' } });
+  const body = { games: [await world.game([a], [b], { playedAt: first.playedAt })] };
+  expect((await keeper.call(findLookAlikes, { body })).matches).toMatchObject([
+    { game: { id: first.id, status: 'disputed', disputedBy: null, reason: null } },
+  ]);
+  expect((await keeper.attempt(getGame, { params: first })).status).toBe(404);
 });
 
 test("a run's scorekeeper is asked about strangers, but only for games at that run", async () => {

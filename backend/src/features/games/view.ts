@@ -4,6 +4,7 @@ import { awardsFor } from '@pickup/core/rules/awards';
 import { allowedActions, deadlineOf } from '@pickup/core/rules/game-life';
 import { STARTING_REP } from '@pickup/core/rules/rep';
 import { isRated } from '@pickup/core/rules/sides';
+import { anyId } from '../../db/one-plan';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import type { Caller } from '../auth/sign-ins';
@@ -62,6 +63,8 @@ function hideStrangers(game: Game, visible: string[]): Game {
     loggedBy: shown(game.loggedBy),
     loggerName: shown(game.loggedBy) ? game.loggerName : mask(game.loggerName),
     confirmedBy: shown(game.confirmedBy),
+    disputedBy: null,
+    reason: null,
     runId: null,
     challengeId: null,
     players: game.players.map((line) => ({
@@ -88,23 +91,23 @@ export function toGame(row: GameRow, viewerId: string): Game {
 }
 
 /** Whether the viewer is in a game, or may see the history of every account in it. */
-export function seesWhole({ visible, status, players }: GameRow): boolean {
+export function seesWhole({ visible, players }: GameRow): boolean {
   if (!visible) return true;
   const accounts = players.flatMap((seat) => seat.userId ?? []);
-  const isStanding = status === 'pending' || status === 'confirmed';
-  return isStanding && accounts.length > 0 && accounts.every((id) => visible.includes(id));
+  return accounts.length > 0 && accounts.every((id) => visible.includes(id));
 }
 
-/** Once a game is confirmed, the history of one player in it is enough. */
+/** A disputed or void game is for its own players. Once confirmed, one open history is enough. */
 function maySee(row: GameRow): boolean {
-  if (seesWhole(row)) return true;
-  const accounts = row.players.flatMap((seat) => seat.userId ?? []);
-  const owners = accounts.length > 0 ? accounts : [row.loggedBy];
-  return row.status === 'confirmed' && owners.some((id) => row.visible?.includes(id));
+  const { visible, status, players, loggedBy } = row;
+  if (!visible) return true;
+  if (status === 'pending') return seesWhole(row);
+  const accounts = players.flatMap((seat) => seat.userId ?? []);
+  const owners = accounts.length > 0 ? accounts : [loggedBy];
+  return status === 'confirmed' && owners.some((id) => visible.includes(id));
 }
 
-// Hiding the list's length from the planner lets it keep one plan. Planning costs more than running.
-const BY_IDS = `${SELECT_GAMES} WHERE g.id = ANY (ARRAY(SELECT unnest($2::uuid[]))) ORDER BY g.played_at, g.id`;
+const BY_IDS = `${SELECT_GAMES} WHERE g.id = ${anyId('$2')} ORDER BY g.played_at, g.id`;
 
 /** Those of the games that the viewer may see, oldest first. */
 export async function readGames(
