@@ -15,6 +15,19 @@ async function choose(page: Page, video?: string) {
   await (await chooser).setFiles(video ? fixturePath(video) : photo);
 }
 
+/** Presses a button whose call reaches the server, and loses the reply. */
+async function pressAndLoseReply(page: Page, name: string, address: string) {
+  await page.route(address, (route) =>
+    route.request().method() === 'POST'
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
+  const lost = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await button(page, name).click();
+  await lost;
+  await page.unrouteAll({ behavior: 'wait' });
+}
+
 const toggle = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const dialog = (page: Page) => page.getByRole('dialog');
 
@@ -100,15 +113,8 @@ test('a photo survives a failed upload, then is liked, commented, reposted, save
   await button(page, 'Send report').click();
   await expect(dialog(page)).toHaveCount(0);
   await page.getByRole('textbox', { name: 'Comment' }).fill('You travelled');
-  // The comment arrives, and its reply is lost.
-  await page.route('**/comments', (route) =>
-    route.request().method() === 'POST'
-      ? route.fetch().then(() => route.abort())
-      : route.continue(),
-  );
-  await button(page, 'Send comment').click();
+  await pressAndLoseReply(page, 'Send comment', '**/comments');
   await expect(seen(page, /^Not sent/)).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
   await button(page, 'Send comment').click();
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
   await expect(page.getByTestId('comment')).toHaveText([/You travelled/]);
@@ -132,6 +138,7 @@ test('a video enters a highlight challenge, plays in Explore, and wins', async (
   await button(author, 'Start a challenge').click();
   await author.getByLabel('Title').fill('Best block');
   await inspect(author, 'contest-new');
+  await pressAndLoseReply(author, 'Open challenge', '**/highlight-challenges');
   await button(author, 'Open challenge').click();
   await button(author, 'Enter').click();
   await choose(author, 'clip.mp4');
@@ -143,6 +150,7 @@ test('a video enters a highlight challenge, plays in Explore, and wins', async (
 
   const page = await open(b, '/explore');
   await expect(button(page, /Best block 1 entry/)).toBeVisible();
+  await expect(button(page, /Best block 0 entries/)).toHaveCount(0);
   await expect(button(page, 'Play video')).toBeVisible();
   await inspect(page, 'explore');
   await button(page, 'Play video').click();

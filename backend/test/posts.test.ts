@@ -199,6 +199,24 @@ test('a highlight challenge ranks its entries, and its deadline fixes the winner
   expect(four.map(({ status }) => status).sort()).toEqual([200, 200, 200, 409]);
 });
 
+test('a highlight challenge sent again under its id opens once, even as the last one allowed', async () => {
+  const [host, other] = [await world.player(), await world.player()];
+  const body = { id: randomUUID(), title: 'Best steal', deadline: inHours(1) };
+  for (const title of ['Best pass', 'Best save'])
+    await host.call(api.openContest, { body: { title, deadline: body.deadline } });
+  const [first, again] = await Promise.all([1, 2].map(() => host.call(api.openContest, { body })));
+  expect(again).toEqual(first);
+  const later = { ...body, deadline: inHours(2) };
+  expect(await host.call(api.openContest, { body: later })).toEqual(first);
+  for (const [caller, title] of [
+    [other, body.title],
+    [host, 'Best block'],
+  ] as const) {
+    const refused = await caller.attempt(api.openContest, { body: { ...body, title } });
+    expect(refused).toMatchObject({ status: 409, body: { error: { code: 'id_taken' } } });
+  }
+});
+
 test('deleting an account removes its posts and files at once, and uncounts what it did', async () => {
   const [leaver, stays] = await world.friends();
   const body = { title: 'Best pass', deadline: inHours(1) };

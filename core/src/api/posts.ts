@@ -197,7 +197,7 @@ export const openContest = endpoint({
   path: '/highlight-challenges',
   summary: 'Open a highlight challenge that anyone may enter',
   topics: ['posts'],
-  body: z.object({ title: text(MAX_CONTEST_TITLE), deadline: instant }),
+  body: z.object({ id: id.optional(), title: text(MAX_CONTEST_TITLE), deadline: instant }),
   reply: contestSchema,
 });
 

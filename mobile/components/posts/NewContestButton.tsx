@@ -10,6 +10,7 @@ import { useWrite } from '@/lib/api/hooks';
 import { plural } from '@/lib/format';
 import { useTyped } from '@/lib/posts/use-typed';
 import { useFormErrors } from '@/lib/use-form-errors';
+import { useResendId } from '@/lib/use-resend-id';
 
 const LENGTHS = [1, 3, MAX_CONTEST_DAYS].map((days) => ({
   value: String(days),
@@ -20,6 +21,7 @@ function ContestSheet({ onClose }: { onClose(): void }): ReactElement {
   const [title, setTitle] = useTyped('highlight challenge');
   const [days, setDays] = useState('3');
   const errors = useFormErrors(['title', 'deadline']);
+  const { withId } = useResendId();
   const opening = useWrite(openContest, {
     onError: errors.show,
     onSuccess({ id }) {
@@ -31,7 +33,8 @@ function ContestSheet({ onClose }: { onClose(): void }): ReactElement {
 
   function submit(): void {
     const deadline = new Date(Date.now() + Number(days) * DAY_MS).toISOString();
-    const body = errors.validate(openContest.body, { title, deadline });
+    const { id } = withId({ title, days });
+    const body = errors.validate(openContest.body, { id, title, deadline });
     if (body) opening.mutate({ body });
   }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Parsed, Reply } from '@pickup/core/api/endpoint';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import {
@@ -69,27 +70,40 @@ export async function readContest(
   return { ...page, challenge };
 }
 
+/** The deadline is not compared, since a client counts it from the moment of each try. */
+async function isResend(tx: Tx, hostId: string, id: string, title: string): Promise<boolean> {
+  const stored = await tx.maybeOne<{ isSame: boolean }>(
+    'SELECT host_id = $2 AND title = $3 AS "isSame" FROM contests WHERE id = $1',
+    [id, hostId, title],
+  );
+  if (!stored || stored.isSame) return Boolean(stored);
+  throw conflict('id_taken', 'A different highlight challenge already has this id.', 'id');
+}
+
+/** Sending the same challenge again under its id makes no second one. */
 export async function storeContest(
   tx: Tx,
   hostId: string,
-  { title, deadline }: Parsed<typeof openContest>['body'],
+  { id = randomUUID(), title, deadline }: Parsed<typeof openContest>['body'],
 ): Promise<Contest> {
+  await lockName(tx, `contests of ${hostId}`);
+  if (await isResend(tx, hostId, id, title)) return findContest(tx, hostId, id);
   refuseSlurs({ title });
   const length = Date.parse(deadline) - Date.now();
   if (length <= 0 || length > MAX_CONTEST_DAYS * DAY_MS + CLOCK_SKEW_MS)
     throw invalid('deadline', `The deadline must be within the next ${MAX_CONTEST_DAYS} days.`);
-  await lockName(tx, `contests of ${hostId}`);
-  const added = await tx.maybeOne<{ id: string }>(
-    `INSERT INTO contests (host_id, title, deadline) SELECT $1, $2, $3
-     WHERE (SELECT count(*) FROM contests WHERE host_id = $1 AND deadline > $4) < ${MAX_OPEN} RETURNING id`,
-    [hostId, title, deadline, new Date()],
+  const added = await tx.run(
+    `INSERT INTO contests (id, host_id, title, deadline) SELECT $1, $2, $3, $4
+     WHERE (SELECT count(*) FROM contests WHERE host_id = $2 AND deadline > $5) < ${MAX_OPEN}
+     ON CONFLICT (id) DO NOTHING`,
+    [id, hostId, title, deadline, new Date()],
   );
   if (!added)
     throw conflict(
       'too_many_open',
       `You can have ${MAX_OPEN} highlight challenges open at a time.`,
     );
-  return findContest(tx, hostId, added.id);
+  return findContest(tx, hostId, id);
 }
 
 /** False when none is due. */
