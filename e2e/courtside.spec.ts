@@ -1,8 +1,16 @@
 import { confirmGames, getHistory, getInbox } from '@pickup/core/api/games';
-import { addRunGuest, createRun, finishRun, joinRun, startRun } from '@pickup/core/api/runs';
+import {
+  addRunGuest,
+  createRun,
+  finishRun,
+  getRun,
+  joinRun,
+  startRun,
+} from '@pickup/core/api/runs';
 import { HOUR_MS } from '@pickup/core/rules/days';
 import type { Page } from '@playwright/test';
 import { enterScore, pickCourt, row } from './support/log-game';
+import { pressAndLoseReply } from './support/lost-reply';
 import { button, expect, inspect, seen, test } from './support/test';
 
 const ACCOUNTS = ['Keeper', 'Ace', 'Blaze', 'Cruz', 'Dime', 'Echo', 'Flash'].map(
@@ -182,6 +190,21 @@ test("a run's members need not be friends, and people can leave between games", 
   await button(page, 'Close and clear').click();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
   await expect(row(page, 'See the day')).toHaveCount(0);
+});
+
+test('a guest added again after a lost reply takes one spot', async ({ world, open }) => {
+  const host = await world.player();
+  const startsAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const { id } = await host.call(createRun, {
+    body: { courtId: await world.homeCourt(), startsAt, format: '3v3', capacity: 9 },
+  });
+  const page = await open(host, `/run/${id}`);
+  await button(page, 'Add guest').click();
+  await page.getByLabel('Guest name').fill('Sample Guest');
+  await pressAndLoseReply(page, 'Add', '**/runs/*/guests');
+  await button(page, 'Add').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await host.call(getRun, { params: { id } })).guests).toHaveLength(1);
 });
 
 test('games played offline after their run has closed are all kept, with nothing to fix', async ({

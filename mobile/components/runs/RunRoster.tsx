@@ -13,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { usePages, useWrite } from '@/lib/api/hooks';
 import { matching } from '@/lib/log/matches';
 import { useFormErrors } from '@/lib/use-form-errors';
+import { useResendId } from '@/lib/use-resend-id';
 
 const SUGGESTED_GUESTS = 8;
 
@@ -20,8 +21,10 @@ function GuestSheet({ run, onClose }: { run: Run; onClose(): void }): ReactEleme
   const [name, setName] = useState('');
   const errors = useFormErrors(['name']);
   const add = useWrite(addRunGuest, { onSuccess: onClose, onError: errors.show });
+  const { withId } = useResendId();
   const submit = (guest: { name: string; guestId?: string }): void => {
-    const body = errors.validate(addRunGuest.body, guest);
+    const guestId = guest.guestId ?? withId(guest).id;
+    const body = errors.validate(addRunGuest.body, { ...guest, guestId });
     if (body && !add.isPending) add.mutate({ params: { id: run.id }, body });
   };
   const earlier = usePages(getGuests, {}).items.filter(
