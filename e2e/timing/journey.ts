@@ -11,6 +11,9 @@ export interface Cast {
   court: string;
 }
 
+/** For the last letter's results to come in, so that they are not timed with the next tap. */
+const SEARCH_MS = 1000;
+
 const marked = (testId: string, text?: string): Content => ({
   selector: `[data-testid="${testId}"]`,
   text,
@@ -61,8 +64,12 @@ export async function journey(page: Page, watch: Stopwatch, cast: Cast) {
   for (let screens = 2; screens > 0; screens--) await button(page, 'Back').click();
 
   await watch.tap('Open the Courts tab', tab('Courts'), marked('court-row'));
-  await page.getByRole('textbox', { name: 'Search courts' }).fill(cast.court.slice(0, 3));
-  await watch.type('Type in court search', cast.court[3]!, marked('court-row'));
+  const search = page.getByRole('textbox', { name: 'Search courts' });
+  await watch.tap('Tap the court search', search, control('^Cancel$'));
+  // The nearby rows are gone by now, so a row on screen is a result.
+  await watch.type('Type a first letter, until results show', 'p', marked('court-row'));
+  await watch.type('Type on, with results showing', 'a', labelled('Search courts', 'pa'));
+  await page.waitForTimeout(SEARCH_MS);
   await watch.tap('Return to Home', tab('Home'), marked('home-rep'));
 
   await logAGame(page, watch, cast);

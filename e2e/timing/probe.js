@@ -43,8 +43,12 @@
   ).observe(document, { subtree: true, childList: true, characterData: true, attributes: true });
   addEventListener('input', () => onChange(true), true);
 
-  for (const type of ['pointerup', 'keydown'])
-    addEventListener(type, ({ timeStamp }) => action && (action.startedAt ??= timeStamp), true);
+  function onInput({ timeStamp }) {
+    action.startedAt ??= timeStamp;
+    // A field answers as the finger goes down, so there may be no change left to see.
+    onChange(false);
+  }
+  for (const type of ['pointerup', 'keydown']) addEventListener(type, onInput, true);
 
   // The browser's own measure also covers the finger going down, and the frame reaching the screen.
   new PerformanceObserver((list) => {

@@ -19,7 +19,7 @@ export interface Content {
 export interface Timing {
   answered?: number;
   drawn: number;
-  /** The main thread's CPU time, which other work on the machine moves far less than the rest. */
+  /** The main thread's time until then, slowdown included. Other work on the machine moves it least. */
   cpu: number;
 }
 
