@@ -1,17 +1,19 @@
 import type { Chore } from '../context';
 import { tryLockName } from '../db/locks';
 
+const FOLD = `WITH parts AS (
+    DELETE FROM rep_counts WHERE (city_id, rep) IN (SELECT city_id, rep FROM rep_counts WHERE loose)
+    RETURNING *)
+  INSERT INTO rep_counts
+  SELECT city_id, rep, sum(players), false FROM parts GROUP BY 1, 2 HAVING sum(players) <> 0`;
+
 export const chore: Chore = {
   everyMs: 5000,
-  run: ({ db }) =>
-    db.transaction(async (tx) => {
-      if (!(await tryLockName(tx, 'fold-rep-counts'))) return;
-      await tx.run(
-        `WITH parts AS (
-           DELETE FROM rep_counts WHERE (city_id, rep) IN (SELECT city_id, rep FROM rep_counts WHERE loose)
-           RETURNING *)
-         INSERT INTO rep_counts
-         SELECT city_id, rep, sum(players), false FROM parts GROUP BY 1, 2 HAVING sum(players) <> 0`,
-      );
-    }),
+  async run({ db }) {
+    const folded = await db.transaction(
+      async (tx) => (await tryLockName(tx, 'fold-rep-counts')) && tx.run(FOLD),
+    );
+    // Every rank steps over the rows that a fold leaves dead, and autovacuum takes a minute to come.
+    if (folded) await db.script('VACUUM (SKIP_LOCKED, INDEX_CLEANUP ON, TRUNCATE OFF) rep_counts');
+  },
 };

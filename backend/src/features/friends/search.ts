@@ -9,19 +9,23 @@ import { isFriendSql, personColumns, relationSql } from './people';
 // A player can match by more than one term, and some matches are hidden from the caller.
 const TERMS_PER_RESULT = 3;
 
+// Subqueries hide these from the planner, which then plans once instead of on every call.
+const [PREFIX, SHOWN] = ['(SELECT $3::text)', '(SELECT $4::int)'];
+
 // Each source stops at its limit, so the work does not grow with the number of players.
 const SEARCH = `SELECT ${personColumns('u')}, ${relationSql('$1', 'u.id')} AS relation FROM (
     SELECT id, min(place) AS place FROM (
       SELECT id, '0' COLLATE "C" AS place FROM users WHERE lower(handle) = $2
       UNION ALL
       (SELECT id, '1' || search_name FROM users u
-       WHERE ${isFriendSql('u', '$1')} AND ${nameMatchesSql('u', '$3')} AND $3 <> '' ORDER BY 2 LIMIT $4)
+       WHERE ${isFriendSql('u', '$1')} AND ${nameMatchesSql('u', '$3')} AND $3 <> '' ORDER BY 2 LIMIT ${SHOWN})
       UNION ALL
-      (SELECT user_id, '2' || term FROM player_terms WHERE term >= $3 AND term < $3 || '~' AND $3 <> ''
-       ORDER BY term, user_id LIMIT $4 * ${TERMS_PER_RESULT})
+      (SELECT user_id, '2' || term FROM player_terms
+       WHERE term >= ${PREFIX} AND term < ${PREFIX} || '~' AND $3 <> ''
+       ORDER BY term, user_id LIMIT ${SHOWN} * ${TERMS_PER_RESULT})
     ) found GROUP BY id ORDER BY 2, 1) best,
     LATERAL (SELECT * FROM users WHERE id = best.id AND active OFFSET 0) u
-  WHERE NOT ${blockedSql('$1', 'u.id')} ORDER BY best.place, best.id LIMIT $4`;
+  WHERE NOT ${blockedSql('$1', 'u.id')} ORDER BY best.place, best.id LIMIT ${SHOWN}`;
 
 /** One page only: typing more narrows a search faster than scrolling does. */
 export async function findPlayers(

@@ -22,7 +22,7 @@ function worldSql(cityId: string, onLadder: string): string {
     page AS MATERIALIZED (
       SELECT u.id, u.rep, ${playerSql('u')} AS player FROM users u
       WHERE u.ranked AND ${onLadder} AND (u.rep, u.id) < ($2, $3)
-      ORDER BY u.rep DESC, u.id DESC LIMIT $4),
+      ORDER BY u.rep DESC, u.id DESC LIMIT (SELECT $4::int)),
     span AS (SELECT min(rep) AS low, max(rep) AS high FROM page),
     ranks AS MATERIALIZED (
       SELECT rep, 1 + ${above('(SELECT high FROM span)')} + sum(sum(players)) OVER (ORDER BY rep DESC) - sum(players) AS rank
