@@ -67,6 +67,8 @@ try {
     if (size === 'large') await fillCache(page, server.url, account.friends);
     const traces = options.traces && path.join(options.traces, size);
     const watch = await Stopwatch.attach(page, Number(options.slowdown), traces);
+    // Chromium keeps a script's compiled code only from its second load on, as a returning player has it.
+    await watch.launch('A first launch', `${server.url}/app/`);
     for (let round = 0; round <= Number(options.rounds); round++) {
       await journey(page, watch, await account.nextGame());
       // The first round only fills the caches.
