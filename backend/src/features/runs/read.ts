@@ -46,19 +46,29 @@ export async function readChangedRun(sql: Sql, viewerId: string, runId: string):
   return toRun(await sql.one<Stored<Run>>(DETAIL, [viewerId, runId]), viewerId);
 }
 
-/** `where` may use $5 and up. */
+interface Choice {
+  /** A condition on `runs` that an index answers. */
+  among: string;
+  /** A condition on `runs r` and `courts c`, tried on only as many runs as fill the page. */
+  shown: string;
+  /** $5 and up. */
+  params: Params;
+}
+
 async function listRuns(
   sql: Sql,
   viewerId: string,
   { limit, cursor }: PageQuery,
-  where: string,
-  params: Params,
+  { among, shown, params }: Choice,
 ): Promise<Page<RunSummary>> {
   const after = oldestFirstStart(cursor);
   const rows = await sql.rows<Stored<RunSummary>>(
-    `SELECT ${SUMMARY} FROM runs r JOIN courts c ON c.id = r.court_id
-     WHERE r.due_at IS NOT NULL AND (r.starts_at, r.id) > ($2, $3) AND ${where}
-     ORDER BY r.starts_at, r.id LIMIT $4`,
+    `SELECT run.* FROM (
+       SELECT starts_at, id FROM runs WHERE due_at IS NOT NULL AND (starts_at, id) > ($2, $3) AND ${among}
+       ORDER BY starts_at, id OFFSET 0) soonest,
+     LATERAL (SELECT ${SUMMARY} FROM runs r JOIN courts c ON c.id = r.court_id
+       WHERE r.id = soonest.id AND ${shown} OFFSET 0) run
+     ORDER BY soonest.starts_at, soonest.id LIMIT (SELECT $4::int)`,
     [viewerId, ...after, limit + 1, ...params],
   );
   return toPage(
@@ -78,13 +88,13 @@ export function listCourtRuns(
   courtId: string,
   page: PageQuery,
 ): Promise<Page<RunSummary>> {
-  const where = `${LISTED} AND r.court_id = ${LIVE_COURT('$6')}`;
-  return listRuns(sql, viewerId, page, where, [listedSince(), courtId]);
+  const among = `court_id = ${LIVE_COURT('$6')}`;
+  return listRuns(sql, viewerId, page, { among, shown: LISTED, params: [listedSince(), courtId] });
 }
 
 export function listMyRuns(sql: Sql, userId: string, page: PageQuery): Promise<Page<RunSummary>> {
-  const where = 'r.id = ANY (ARRAY(SELECT run_id FROM run_members WHERE user_id = $1))';
-  return listRuns(sql, userId, page, where, []);
+  const among = 'id = ANY (ARRAY(SELECT run_id FROM run_members WHERE user_id = $1))';
+  return listRuns(sql, userId, page, { among, shown: 'true', params: [] });
 }
 
 export async function listNearbyRuns(
@@ -92,11 +102,11 @@ export async function listNearbyRuns(
   viewerId: string,
   { near, ...query }: Parsed<typeof getNearbyRuns>['query'],
 ): Promise<Page<RunSummary>> {
-  const where = `${LISTED} AND ${passing(query)} AND r.id = ANY (ARRAY(
-    SELECT id FROM runs WHERE due_at IS NOT NULL
-      AND point <@ (SELECT cube_enlarge(on_globe($6, $7), $8, 3)) AND point <-> (SELECT on_globe($6, $7)) <= $8))`;
-  const params = [listedSince(), near.lat, near.lng, chordOf(NEAR_CITY_M)];
-  const { items, next } = await listRuns(sql, viewerId, query, where, params);
+  const { items, next } = await listRuns(sql, viewerId, query, {
+    among: `point <@ (SELECT cube_enlarge(on_globe($6, $7), $8, 3)) AND point <-> (SELECT on_globe($6, $7)) <= $8`,
+    shown: `${LISTED} AND ${passing(query)}`,
+    params: [listedSince(), near.lat, near.lng, chordOf(NEAR_CITY_M)],
+  });
   const measured = items.map((run) => ({ ...run, distanceM: Math.round(distanceM(near, run)) }));
   return { items: measured, next };
 }
