@@ -65,6 +65,11 @@ async function unscored(
 /** Where the last first page ended. It is only a first guess at the floor, and changes no result. */
 let usualFloor = 1;
 
+/** Scores lie closer together the further down they are, so a page there spans less. */
+function floorBelow(score: number): number {
+  return score * (0.9 - 0.4 * Math.min(1, score / usualFloor));
+}
+
 async function trendingAfter(
   sql: Sql,
   asOf: number,
@@ -73,7 +78,7 @@ async function trendingAfter(
 ): Promise<Standing[]> {
   if (after[0] < LOWEST_SCORE) return unscored(sql, asOf, after, count);
   const isFirstPage = after[0] === TOP[0];
-  for (let floor = isFirstPage ? usualFloor : after[0] * 0.7; ; floor /= 3) {
+  for (let floor = isFirstPage ? usualFloor : floorBelow(after[0]); ; floor /= 3) {
     const found = await scoringDownTo(sql, asOf, after, floor);
     const last = found[count - 1];
     if (!last && floor > LOWEST_SCORE) continue;
