@@ -20,8 +20,9 @@ const LOWEST = -(2 ** 31);
 // The JSON is built outside the LIMIT, so a long list pays for one page of it. It comes back as
 // one value, which the driver takes in faster than a row for each friend.
 function friendsBy(key: string): string {
-  return `SELECT json_agg(json_build_array(key, ${playerSql('page')}) ORDER BY key, id) AS rows FROM (
-    SELECT ${key} AS key, u.* FROM users u
+  const player = `(SELECT ${playerSql('u')} FROM users u WHERE u.id = page.id)`;
+  return `SELECT json_agg(json_build_array(key, ${player}) ORDER BY key, id) AS rows FROM (
+    SELECT ${key} AS key, u.id FROM users u
     WHERE ${isFriendSql('u', '$1')} AND u.active AND ($5 = '' OR ${nameMatchesSql('u', '$5')})
       AND (${key}, u.id) > ($2, $3)
     ORDER BY key, id LIMIT $4) page`;

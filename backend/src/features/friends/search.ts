@@ -18,7 +18,7 @@ const SEARCH = `SELECT ${personColumns('u')}, ${relationSql('$1', 'u.id')} AS re
       SELECT id, '0' COLLATE "C" AS place FROM users WHERE lower(handle) = $2
       UNION ALL
       (SELECT id, '1' || search_name FROM users u
-       WHERE ${isFriendSql('u', '$1')} AND ${nameMatchesSql('u', '$3')} AND $3 <> '' ORDER BY 2 LIMIT ${SHOWN})
+       WHERE ${isFriendSql('u', '$1')} AND u.active AND ${nameMatchesSql('u', '$3')} AND $3 <> '' ORDER BY 2 LIMIT ${SHOWN})
       UNION ALL
       (SELECT user_id, '2' || term FROM player_terms
        WHERE term >= ${PREFIX} AND term < ${PREFIX} || '~' AND $3 <> ''

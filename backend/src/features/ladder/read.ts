@@ -38,16 +38,17 @@ const MY_CITY = '(SELECT city_id FROM me)';
 const STATEMENTS: Record<LadderScope, string> = {
   global: worldSql('0', 'true'),
   city: worldSql(MY_CITY, `u.city_id = ${MY_CITY}`),
-  // Unranked friends sort below every REP.
+  // Unranked friends sort below every REP. A rank is the first place of a REP among all of them.
   friends: `WITH circle AS MATERIALIZED (
-      SELECT id, sort, CASE WHEN sort >= 0 THEN rank() OVER (ORDER BY sort DESC) END AS rank
-      FROM (SELECT u.id, CASE WHEN u.ranked THEN u.rep ELSE -1 END AS sort FROM users u
-            WHERE u.active AND u.id = ANY ($1::uuid || ARRAY(
-              SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted'))) members)
-    SELECT (SELECT rank FROM circle WHERE id = $1) AS "myRank",
-      (SELECT json_agg(json_build_array(rank, sort, (SELECT ${playerSql('u')} FROM users u WHERE u.id = page.id))
-                       ORDER BY sort DESC, id DESC)
-       FROM (SELECT * FROM circle WHERE (sort, id) < ($2, $3) ORDER BY sort DESC, id DESC LIMIT $4) page) AS rows`,
+      SELECT u.id, CASE WHEN u.ranked THEN u.rep ELSE -1 END AS sort FROM users u
+      WHERE u.active AND u.id = ANY ($1::uuid || ARRAY(
+        SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted'))),
+    page AS MATERIALIZED (SELECT * FROM circle WHERE (sort, id) < ($2, $3) ORDER BY sort DESC, id DESC LIMIT $4),
+    sorts AS (SELECT array_agg(sort ORDER BY sort DESC) AS list FROM circle)
+    SELECT (SELECT array_position((SELECT list FROM sorts), rep) FROM users WHERE id = $1 AND ranked) AS "myRank",
+      (SELECT json_agg(json_build_array(CASE WHEN sort >= 0 THEN array_position((SELECT list FROM sorts), sort) END,
+         sort, (SELECT ${playerSql('u')} FROM users u WHERE u.id = page.id)) ORDER BY sort DESC, id DESC)
+       FROM page) AS rows`,
 };
 
 const ladderCursor = z.tuple([z.int32(), id]);
