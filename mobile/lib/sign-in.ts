@@ -6,6 +6,7 @@ import { ApiError } from './api/error';
 import { tokenStore } from './device/token-store';
 import { eraseAccountData, savedValue } from './saved-value';
 import { currentSession, setSession } from './session';
+import { takeTurns } from './take-turns';
 import { reportUnexpected } from './toast';
 
 /** A phone that has been signed in before opens on Sign in, and a fresh one on Sign up. */
@@ -23,8 +24,12 @@ async function readSignedOut(): Promise<string[]> {
   return JSON.parse((await tokenStore.read('signed-out')) ?? '[]') as string[];
 }
 
-async function changeSignedOut(change: (tokens: string[]) => string[]): Promise<void> {
-  await tokenStore.write(JSON.stringify(change(await readSignedOut())), 'signed-out');
+const inTurn = takeTurns();
+
+function changeSignedOut(change: (tokens: string[]) => string[]): Promise<void> {
+  return inTurn(async () =>
+    tokenStore.write(JSON.stringify(change(await readSignedOut())), 'signed-out'),
+  );
 }
 
 async function endOnServer(token: string): Promise<void> {
