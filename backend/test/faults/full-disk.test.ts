@@ -1,12 +1,13 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { getMe } from '@pickup/core/api/players';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { fixture, sendFile, upload } from '../support/media';
 import { ServerProcess } from '../support/server-process';
 import { allMedia } from '../support/stored';
-import { scratchStorage } from '../support/template';
+import { POSTGRES_URL, scratchStorage } from '../support/template';
 
 const [PAGE, PAGES] = [4096, 64];
 const FULL = {
@@ -45,6 +46,26 @@ test('a full disk refuses an upload, keeps none of it, and stops nothing else', 
   rmSync(filler);
   expect((await fetch(server.url + (await upload(a)))).status).toBe(200);
 });
+
+test.skipIf(POSTGRES_URL)(
+  'the embedded database keeps room from uploads, and stops cleanly without any',
+  async () => {
+    const standIn = new URL('../support/full-database-disk.js', import.meta.url).href;
+    const server = await serve(() => [process.execPath, '--import', standIn]);
+    const [low, full] = ['low', 'full'].map((state) => path.join(server.env.DATA_DIR, state));
+    const [a, b] = await server.friends();
+    writeFileSync(low, '');
+    expect(await sendFile(a, fixture('clip.mp4'))).toMatchObject(FULL);
+    await server.beat(a, b);
+
+    writeFileSync(full, '');
+    await expect(server.beat(a, b)).rejects.toThrow();
+    expect(await server.ended()).toEqual({ code: 1, log: expect.stringContaining('disk is full') });
+    rmSync(full);
+    await server.start();
+    expect(await a.call(getMe)).toMatchObject({ rep: 1016, wins: 1 });
+  },
+);
 
 test.runIf(canMount)('wherever a real disk runs out, a file is whole or gone', async () => {
   const server = await serve((folder) => [...withTinyDisk(folder), process.execPath]);

@@ -11,6 +11,7 @@ const SERVE = ['backend/dist/cli/main.js', 'serve'];
 export class ServerProcess extends Shortcuts {
   private child?: ChildProcess;
   private exit?: Promise<unknown[]>;
+  private stderr?: Promise<string>;
   private address = '';
   private court?: Promise<string>;
 
@@ -34,11 +35,11 @@ export class ServerProcess extends Shortcuts {
     const [command, ...flags] = this.launcher;
     const env = { ...process.env, PORT: '0', LOG_LEVEL: 'error', ...this.env };
     const child = spawn(command, [...flags, ...SERVE], { cwd: PROJECT_ROOT, env });
-    const log = text(child.stderr);
+    this.stderr = text(child.stderr);
     [this.child, this.exit] = [child, once(child, 'exit')];
     const [greeting] = await Promise.race([once(child.stdout, 'data'), this.exit]);
     const address = /http\S+/.exec(String(greeting))?.[0];
-    if (!address) throw new Error(`The server did not start: ${await log}`);
+    if (!address) throw new Error(`The server did not start: ${await this.stderr}`);
     this.address = address;
     // Only once it answers is it also listening for signals.
     await this.anonymous.send('GET', '/health');
@@ -49,6 +50,11 @@ export class ServerProcess extends Shortcuts {
   async stop(signal: NodeJS.Signals = 'SIGTERM') {
     this.child?.kill(signal);
     return (await this.exit)?.[0];
+  }
+
+  /** Waits for it to end by itself. */
+  async ended() {
+    return { code: (await this.exit)?.[0], log: await this.stderr };
   }
 
   async kill() {

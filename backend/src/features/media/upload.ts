@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { FILE_TOO_LARGE, MAX_PHOTO_BYTES, type Upload } from '@pickup/core/api/media';
+import {
+  FILE_TOO_LARGE,
+  MAX_PHOTO_BYTES,
+  MAX_VIDEO_BYTES,
+  type Upload,
+} from '@pickup/core/api/media';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { fileTypeFromFile } from 'file-type';
 import type { App } from '../../context';
@@ -14,6 +19,8 @@ import { cleanPhoto } from './photo';
 import { cleanVideo } from './video';
 
 const MAX_UNUSED = 50;
+// A video is on the disk twice while it is cleaned, and the database must still have room after that.
+const KEPT_FREE_BYTES = 3 * MAX_VIDEO_BYTES;
 const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 const VIDEO_TYPES = ['mp4', 'm4v', 'mov'];
 const WRONG_TYPE = 'That file is not a JPEG, PNG or WebP photo, or an MP4 or MOV video.';
@@ -36,6 +43,16 @@ async function requireRoom({ db }: App, ownerId: string): Promise<void> {
   if (unused >= MAX_UNUSED) throw tooMany('You have too many unused uploads. Try again tomorrow.');
 }
 
+/** The embedded database stops on a full disk, so uploads may not be what fills it. */
+async function spareDatabase({ db, config }: App): Promise<void> {
+  if (!db.embedded) return;
+  const { bavail, bsize } = await statfs(config.DATA_DIR);
+  if (bavail * bsize < KEPT_FREE_BYTES)
+    throw Object.assign(new Error('The disk’s last space is kept for the database'), {
+      code: 'ENOSPC',
+    });
+}
+
 /** `receive` writes the sent bytes to a path and gives their count. They are never kept as sent. */
 export async function storeUpload(
   app: App,
@@ -43,6 +60,7 @@ export async function storeUpload(
   receive: (target: string) => Promise<number>,
 ): Promise<Upload> {
   await requireRoom(app, ownerId);
+  await spareDatabase(app);
   const id = randomUUID();
   const sent = path.join(await incomingFolder(app), `${Date.now()}-${id}`);
   const cleaned = `${sent}.clean`;
