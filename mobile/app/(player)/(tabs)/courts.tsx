@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AskWhere } from '@/components/courts/browse/AskWhere';
 import { FilterBar } from '@/components/courts/browse/FilterBar';
@@ -11,7 +11,7 @@ import { SearchField } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { openRequest } from '@/lib/courts/links';
-import { cityOrigin, type Origin, useWhereabouts } from '@/lib/courts/origin';
+import { cityOrigin, type Origin, useWhereabouts, type Whereabouts } from '@/lib/courts/origin';
 import { rememberSearch } from '@/lib/courts/recent-searches';
 import type { Filters } from '@/lib/courts/use-nearby';
 import { canDrawMap } from '@/lib/map/can-draw';
@@ -22,8 +22,8 @@ import { useDebounced } from '@/lib/use-debounced';
 /** While typing, the map gives its room to the keyboard. It returns, with the results, on Search. */
 type Mode = 'browsing' | 'typing' | 'searched';
 
-export default function CourtsScreen(): ReactElement {
-  const where = useWhereabouts();
+/** `where` comes from above, so that a typed letter leaves it the same and the results alone. */
+function Courts({ where }: { where: Whereabouts }): ReactElement {
   const [mode, setMode] = useState<Mode>('browsing');
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({ runsOnly: false });
@@ -33,18 +33,21 @@ export default function CourtsScreen(): ReactElement {
   const { origin } = where;
   const showsMap = wantsMap && canDrawMap() && mode !== 'typing';
 
-  function endSearch(): void {
+  const endSearch = useCallback(() => {
     Keyboard.dismiss();
     setTyped('');
     setMode('browsing');
-  }
+  }, []);
   useBackKey(endSearch, mode !== 'browsing');
 
-  function jump(to: Origin): void {
-    setEnteringCity(false);
-    endSearch();
-    where.goTo(to);
-  }
+  const jump = useCallback(
+    (to: Origin) => {
+      setEnteringCity(false);
+      endSearch();
+      where.goTo(to);
+    },
+    [endSearch, where],
+  );
   function submit(): void {
     if (typed.trim() === '') return endSearch();
     rememberSearch(typed.trim());
@@ -127,6 +130,10 @@ export default function CourtsScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export default function CourtsScreen(): ReactElement {
+  return <Courts where={useWhereabouts()} />;
 }
 
 const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER } });
