@@ -6,7 +6,6 @@ import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '@/components/ui/Toasts';
 import { queryClient } from '@/lib/api/cache';
 import { restoreCache, watchCache } from '@/lib/api/stored-cache';
@@ -43,7 +42,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => watchConnection(), []);
   useEffect(() => watchCache(), []);
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <StatusBar style="light" />
       {isLaunched && (
         <QueryClientProvider client={queryClient}>
@@ -53,7 +52,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           <Toasts />
         </QueryClientProvider>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -5,9 +5,14 @@ interface Props {
   meanwhile?: ReactNode;
 }
 
-/** Builds its children after what is around them has been drawn, in slices that a tap can interrupt. */
-export function Deferred({ children, meanwhile }: Props): ReactNode {
+/** False at first, and true once what is there without it has been drawn. */
+export function useIsDue(): boolean {
   const [isDue, setDue] = useState(false);
   useEffect(() => startTransition(() => setDue(true)), []);
-  return isDue ? children : meanwhile;
+  return isDue;
+}
+
+/** Builds its children after what is around them has been drawn, in slices that a tap can interrupt. */
+export function Deferred({ children, meanwhile }: Props): ReactNode {
+  return useIsDue() ? children : meanwhile;
 }

@@ -16,6 +16,8 @@ interface Props<T> {
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Draws the header alone for now, in place of rows or their state. */
+  holdsRows?: boolean;
   /** Replaces the refetch of this list alone on a pull. */
   onRefresh?(): Promise<unknown>;
 }
@@ -35,14 +37,16 @@ export function PagedList<T>({
   empty,
   header,
   footer,
+  holdsRows,
   onRefresh = query.refetch,
 }: Props<T>): ReactElement {
   const [pulled, setPulled] = useState(false);
   const offline = useIsOffline();
   const showable = isShowable(query);
+  const noRows = showable ? <>{empty}</> : <Missing query={query} />;
   return (
     <FlashList
-      data={showable ? items : []}
+      data={showable && !holdsRows ? items : []}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={styles.content}
@@ -58,7 +62,7 @@ export function PagedList<T>({
           </Column>
         ) : null
       }
-      ListEmptyComponent={showable ? <>{empty}</> : <Missing query={query} />}
+      ListEmptyComponent={holdsRows ? null : noRows}
       ListFooterComponent={
         <Column style={styles.footer}>
           {query.isFetchingNextPage && <Loading />}
@@ -75,7 +79,8 @@ export function PagedList<T>({
       }
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        if (!holdsRows && query.hasNextPage && !query.isFetchingNextPage)
+          void query.fetchNextPage();
       }}
       refreshing={pulled && !offline}
       onRefresh={() => {
