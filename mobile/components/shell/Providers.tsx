@@ -14,6 +14,7 @@ import { readMotionSetting } from '@/lib/device/motion';
 import { restoreSession } from '@/lib/session';
 import { color, MAX_WIDTH, SERIF } from '@/lib/theme';
 import { reportUnexpected } from '@/lib/toast';
+import { GestureRoot } from './GestureRoot';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -42,7 +43,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => watchConnection(), []);
   useEffect(() => watchCache(), []);
   return (
-    <View style={styles.page}>
+    <GestureRoot style={styles.page}>
       <StatusBar style="light" />
       {isLaunched && (
         <QueryClientProvider client={queryClient}>
@@ -52,7 +53,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           <Toasts />
         </QueryClientProvider>
       )}
-    </View>
+    </GestureRoot>
   );
 }
 
