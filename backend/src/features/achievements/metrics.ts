@@ -3,6 +3,7 @@ import {
   type Metric,
   TOURNAMENT_MIN_ACCOUNTS,
 } from '@pickup/core/rules/achievements';
+import { friendIdsSql } from '../friends/people';
 
 /** Counts rows only as far as any achievement needs, so a long record costs no more to read. */
 function countUpTo(metric: Metric, rows: string): string {
@@ -35,10 +36,7 @@ const METRIC_SQL: Record<Metric, string> = {
   streak: 'u.streak_length',
   opponents: 'u.opponents',
   courts: countUpTo('courts', COURTS),
-  friends: countUpTo(
-    'friends',
-    `SELECT FROM friendships WHERE user_id = u.id AND status = 'accepted'`,
-  ),
+  friends: countUpTo('friends', friendIdsSql('u.id')),
   referrals: countUpTo(
     'referrals',
     `SELECT FROM referrals WHERE inviter_id = u.id AND (SELECT rated_games > 0 FROM users WHERE id = invitee_id)`,

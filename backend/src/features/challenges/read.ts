@@ -8,6 +8,7 @@ import {
   takesMessages,
 } from '@pickup/core/rules/challenge';
 import { z } from 'zod';
+import { pageSize } from '../../db/one-plan';
 import { END_OF_TIME, LAST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
@@ -63,8 +64,7 @@ export async function readChallenge(
 }
 
 const ORDER = 'ORDER BY open DESC, created_at DESC, id DESC';
-// A subquery hides the page size from the planner, which then plans once instead of on every call.
-const PAGE = `${ORDER} LIMIT (SELECT $5::int)`;
+const PAGE = `${ORDER} LIMIT ${pageSize('$5')}`;
 const side = (column: string): string =>
   `(SELECT * FROM challenges WHERE ${column} = $1 AND (open, created_at, id) < ($2, $3, $4) ${PAGE})`;
 const LIST = `${SELECT} FROM (${side('from_id')} UNION ALL ${side('to_id')} ${PAGE}) c ${ORDER}`;

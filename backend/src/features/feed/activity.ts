@@ -3,16 +3,17 @@ import { instant, type Page, type PageQuery } from '@pickup/core/api/fields';
 import type { PlayerRef } from '@pickup/core/api/players';
 import { z } from 'zod';
 import type { App } from '../../context';
+import { pageSize } from '../../db/one-plan';
 import { END_OF_TIME, readCursor } from '../../db/paging';
+import { friendIdsSql } from '../friends/people';
 import { playerRefSql } from '../players/rows';
 import { fillPage } from '../posts/fill-page';
 import { type PostRow, postSql, toPost } from '../posts/view';
 
 /** The viewer $1 and their friends, who may all see each other's games. */
-export const CIRCLE = `SELECT other_id AS id FROM friendships WHERE user_id = $1 AND status = 'accepted' UNION ALL SELECT $1`;
+export const CIRCLE = `${friendIdsSql('$1')} UNION ALL SELECT $1`;
 
-// A subquery hides the page size from the planner, which then plans once instead of on every call.
-const NEWEST = 'ORDER BY at DESC, seq DESC LIMIT (SELECT $5::int)';
+const NEWEST = `ORDER BY at DESC, seq DESC LIMIT ${pageSize('$5')}`;
 const OF_PLAYER = 'FROM activity WHERE user_id = circle.id AND (at, seq) < ($3, $4)';
 const CARD = 'user_id, at, seq, kind, subject';
 
@@ -31,7 +32,7 @@ const SKIMMED = `SELECT * FROM (
     LIMIT (SELECT CASE WHEN count(*) < ${LARGE_CIRCLE} THEN 0 ELSE count(*) * ${SKIMS_PER_LOOK_UP} END FROM circle)) recent
   WHERE (user_id IN (SELECT id FROM circle)) IS TRUE ${NEWEST}`;
 
-const PAGE = `WITH circle AS (${CIRCLE}), skimmed AS (${SKIMMED})
+const PAGE = `WITH circle (id) AS (${CIRCLE}), skimmed AS (${SKIMMED})
   SELECT * FROM skimmed WHERE (SELECT count(*) FROM skimmed) = $5
   UNION ALL SELECT * FROM (${BY_PLAYER}) looked_up WHERE (SELECT count(*) FROM skimmed) < $5`;
 

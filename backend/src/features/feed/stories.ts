@@ -1,5 +1,6 @@
 import type { StoryRing } from '@pickup/core/api/feed';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
+import { pageSize } from '../../db/one-plan';
 import { newestFirstStart } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { playerRefSql } from '../players/rows';
@@ -17,7 +18,7 @@ const RINGS = `SELECT author_id AS id, ends,
      ${LIVE} AND author_id = ring.author_id) AS stories
   FROM (SELECT author_id, max(expires_at) AS ends ${LIVE} AND author_id = ANY (ARRAY(${CIRCLE}))
     GROUP BY author_id HAVING (max(expires_at), author_id) < ($3, $4)
-    ORDER BY ends DESC, author_id DESC LIMIT (SELECT $5::int)) ring
+    ORDER BY ends DESC, author_id DESC LIMIT ${pageSize('$5')}) ring
   ORDER BY ends DESC, author_id DESC`;
 
 interface Row extends Pick<StoryRing, 'stories'> {

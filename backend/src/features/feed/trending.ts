@@ -7,6 +7,7 @@ import {
   trendingScore,
 } from '@pickup/core/rules/trending';
 import type { App } from '../../context';
+import { pageSize } from '../../db/one-plan';
 import { LAST_ID } from '../../db/paging';
 import type { Sql } from '../../db/types';
 import { type Contender, contendersSql, pageOfRanking, rank, TOP } from '../posts/ranking';
@@ -26,7 +27,7 @@ const IN_RANGES = `SELECT ${contendersSql('p.points')} AS contenders
 
 const UNSCORED = `SELECT ${contendersSql('0')} AS contenders FROM (
   SELECT created_at, id FROM posts WHERE type <> 'story' AND band = 0 AND created_at >= $1 AND (created_at, id) < ($2, $3)
-  ORDER BY created_at DESC, id DESC LIMIT (SELECT $4::int)) p`;
+  ORDER BY created_at DESC, id DESC LIMIT ${pageSize('$4')}) p`;
 
 /** Every post below `after` that scores at least `floor`. */
 async function scoringDownTo(

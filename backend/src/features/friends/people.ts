@@ -12,9 +12,14 @@ export function personColumns(user: string): string {
   return `${refColumns(user)}, ${user}.city, ${user}.rep`;
 }
 
+/** Selects the `other_id` of each friend of a player. It ends in a `WHERE` that may be added to. */
+export function friendIdsSql(userId: string): string {
+  return `SELECT other_id FROM friendships WHERE user_id = ${userId} AND status = 'accepted'`;
+}
+
 /** As an array, the friends are fetched in one index scan, which is faster than a join. */
 export function isFriendSql(user: string, viewer: string): string {
-  return `${user}.id = ANY (ARRAY(SELECT other_id FROM friendships WHERE user_id = ${viewer} AND status = 'accepted'))`;
+  return `${user}.id = ANY (ARRAY(${friendIdsSql(viewer)}))`;
 }
 
 /** For players already known not to be blocked. */

@@ -1,6 +1,7 @@
 import type { Parsed } from '@pickup/core/api/endpoint';
 import type { Page } from '@pickup/core/api/fields';
 import type { Person, searchPlayers } from '@pickup/core/api/friends';
+import { pageSize } from '../../db/one-plan';
 import type { Sql } from '../../db/types';
 import { blockedSql } from '../players/privacy';
 import { nameMatchesSql, searchPrefix } from './names';
@@ -9,8 +10,9 @@ import { isFriendSql, personColumns, relationSql } from './people';
 // A player can match by more than one term, and some matches are hidden from the caller.
 const TERMS_PER_RESULT = 3;
 
-// Subqueries hide these from the planner, which then plans once instead of on every call.
-const [PREFIX, SHOWN] = ['(SELECT $3::text)', '(SELECT $4::int)'];
+const SHOWN = pageSize('$4');
+// Hidden from the planner, as the page size is.
+const PREFIX = '(SELECT $3::text)';
 
 // Each source stops at its limit, so the work does not grow with the number of players.
 const SEARCH = `SELECT ${personColumns('u')}, ${relationSql('$1', 'u.id')} AS relation FROM (

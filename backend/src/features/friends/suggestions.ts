@@ -2,7 +2,7 @@ import type { Page } from '@pickup/core/api/fields';
 import type { Suggestion } from '@pickup/core/api/friends';
 import type { Sql } from '../../db/types';
 import { blockedSql } from '../players/privacy';
-import { personColumns } from './people';
+import { friendIdsSql, personColumns } from './people';
 
 const SHOWN = 8;
 // Candidates come from a bounded sample, so a well-connected player costs no more than any other.
@@ -10,18 +10,13 @@ const RECENT_GAMES = 30;
 const SAMPLED_FRIENDS = 12;
 const SAMPLED_EACH = 25;
 
-function someFriends(userId: string, limit: number): string {
-  return `SELECT other_id FROM friendships WHERE user_id = ${userId} AND status = 'accepted' LIMIT ${limit}`;
-}
-
 // `IS TRUE` has the viewer's friends put in a hash table once, not looked up one at a time.
 const isFriend = (userId: string): string =>
   `((${userId} IN (SELECT other_id FROM circle)) IS TRUE)`;
 
-const SUGGESTIONS = `WITH circle AS (SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted')
+const SUGGESTIONS = `WITH circle AS (${friendIdsSql('$1')})
   SELECT chosen.*, 'none' AS relation,
-    (SELECT count(*) FROM friendships theirs WHERE theirs.user_id = chosen.id AND theirs.status = 'accepted'
-       AND ${isFriend('theirs.other_id')}) AS "mutualFriends"
+    (SELECT count(*) FROM (${friendIdsSql('chosen.id')}) theirs WHERE ${isFriend('theirs.other_id')}) AS "mutualFriends"
   FROM (
     SELECT ${personColumns('u')}, ranked.met IS NOT NULL AS "playedTogether" FROM (
       SELECT id, max(met) AS met, count(*) AS ties FROM (
@@ -29,8 +24,8 @@ const SUGGESTIONS = `WITH circle AS (SELECT other_id FROM friendships WHERE user
           SELECT game_id, played_at FROM results WHERE user_id = $1 ORDER BY played_at DESC LIMIT ${RECENT_GAMES}) mine,
           LATERAL (SELECT user_id FROM results WHERE game_id = mine.game_id OFFSET 0) other
         UNION ALL
-        SELECT theirs.other_id, NULL FROM (${someFriends('$1', SAMPLED_FRIENDS)}) mine,
-          LATERAL (${someFriends('mine.other_id', SAMPLED_EACH)}) theirs
+        SELECT theirs.other_id, NULL FROM (${friendIdsSql('$1')} LIMIT ${SAMPLED_FRIENDS}) mine,
+          LATERAL (${friendIdsSql('mine.other_id')} LIMIT ${SAMPLED_EACH}) theirs
       ) seen WHERE id <> $1 AND NOT ${isFriend('id')}
       GROUP BY id ORDER BY 2 DESC NULLS LAST, 3 DESC, 1) ranked,
       LATERAL (SELECT * FROM users WHERE id = ranked.id AND active

@@ -3,6 +3,7 @@ import { FORMATS } from '@pickup/core/api/games';
 import { type getVariety, TREND_GAMES, type TrendGame } from '@pickup/core/api/insights';
 import { distanceM, NEAR_CITY_M, type Point } from '@pickup/core/rules/geo';
 import type { Sql } from '../../db/types';
+import { friendIdsSql } from '../friends/people';
 
 const SUGGESTIONS = 3;
 
@@ -24,7 +25,7 @@ const UNTRIED = `SELECT
     ARRAY(SELECT json_build_object('id', id, 'handle', handle, 'displayName', display_name, 'photoUrl', photo_url, 'rep', rep)
       FROM users WHERE id = ANY (ARRAY(
         SELECT other_id FROM (
-          SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted'
+          ${friendIdsSql('$1')}
             AND other_id NOT IN (SELECT opponent_id FROM matchups WHERE user_id = $1 AND games > 0) OFFSET 0) unplayed
         WHERE (SELECT active FROM users WHERE id = other_id) LIMIT ${SUGGESTIONS})) ORDER BY rep DESC, id) AS friends,
     coalesce(

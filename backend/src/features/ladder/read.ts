@@ -2,8 +2,10 @@ import type { Parsed, Reply } from '@pickup/core/api/endpoint';
 import { id } from '@pickup/core/api/fields';
 import type { getLadder, LadderScope } from '@pickup/core/api/ladder';
 import { z } from 'zod';
+import { pageSize } from '../../db/one-plan';
 import { LAST_ID, readCursor, toPage } from '../../db/paging';
 import type { Sql } from '../../db/types';
+import { friendIdsSql } from '../friends/people';
 import { type PlayerRow, playerSql, toPlayer } from '../players/rows';
 
 const ABOVE_ALL = 2 ** 31 - 1;
@@ -22,7 +24,7 @@ function worldSql(cityId: string, onLadder: string): string {
     page AS MATERIALIZED (
       SELECT u.id, u.rep, ${playerSql('u')} AS player FROM users u
       WHERE u.ranked AND ${onLadder} AND (u.rep, u.id) < ($2, $3)
-      ORDER BY u.rep DESC, u.id DESC LIMIT (SELECT $4::int)),
+      ORDER BY u.rep DESC, u.id DESC LIMIT ${pageSize('$4')}),
     span AS (SELECT min(rep) AS low, max(rep) AS high FROM page),
     ranks AS MATERIALIZED (
       SELECT rep, 1 + ${above('(SELECT high FROM span)')} + sum(sum(players)) OVER (ORDER BY rep DESC) - sum(players) AS rank
@@ -41,8 +43,7 @@ const STATEMENTS: Record<LadderScope, string> = {
   // Unranked friends sort below every REP. A rank is the first place of a REP among all of them.
   friends: `WITH circle AS MATERIALIZED (
       SELECT u.id, CASE WHEN u.ranked THEN u.rep ELSE -1 END AS sort FROM users u
-      WHERE u.active AND u.id = ANY ($1::uuid || ARRAY(
-        SELECT other_id FROM friendships WHERE user_id = $1 AND status = 'accepted'))),
+      WHERE u.active AND u.id = ANY ($1::uuid || ARRAY(${friendIdsSql('$1')}))),
     page AS MATERIALIZED (SELECT * FROM circle WHERE (sort, id) < ($2, $3) ORDER BY sort DESC, id DESC LIMIT $4),
     sorts AS (SELECT array_agg(sort ORDER BY sort DESC) AS list FROM circle)
     SELECT (SELECT array_position((SELECT list FROM sorts), rep) FROM users WHERE id = $1 AND ranked) AS "myRank",

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Comment } from '@pickup/core/api/posts';
+import { pageSize } from '../../db/one-plan';
 import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
@@ -23,7 +24,7 @@ export async function listComments(
   const rows = await sql.rows<Comment>(
     `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
      WHERE c.post_id = $2 AND (c.created_at, c.id) < ($3, $4) AND ${shownSql('u')}
-     ORDER BY c.created_at DESC, c.id DESC LIMIT (SELECT $5::int)`,
+     ORDER BY c.created_at DESC, c.id DESC LIMIT ${pageSize('$5')}`,
     [viewerId, postId, ...newestFirstStart(cursor), limit + 1],
   );
   return pageByTime(rows, limit, (row) => row.createdAt);

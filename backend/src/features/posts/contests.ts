@@ -12,6 +12,7 @@ import { DAY_MS } from '@pickup/core/rules/days';
 import { CLOCK_SKEW_MS } from '@pickup/core/rules/valid-game';
 import type { App } from '../../context';
 import { lockName } from '../../db/locks';
+import { pageSize } from '../../db/one-plan';
 import { newestFirstStart, oldestFirstStart, pageByTime } from '../../db/paging';
 import type { Db, Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
@@ -30,9 +31,9 @@ const CONTESTS = `SELECT c.id, c.title, ${playerRefSql('h')} AS host, c.deadline
   FROM contests c JOIN users h ON h.id = c.host_id WHERE ${shownSql('h')}`;
 const LISTS = {
   open: `${CONTESTS} AND c.deadline > $2 AND (c.deadline, c.id) > ($3, $4)
-    ORDER BY c.deadline, c.id LIMIT (SELECT $5::int)`,
+    ORDER BY c.deadline, c.id LIMIT ${pageSize('$5')}`,
   ended: `${CONTESTS} AND c.deadline <= $2 AND (c.deadline, c.id) < ($3, $4)
-    ORDER BY c.deadline DESC, c.id DESC LIMIT (SELECT $5::int)`,
+    ORDER BY c.deadline DESC, c.id DESC LIMIT ${pageSize('$5')}`,
 };
 
 export async function listContests(

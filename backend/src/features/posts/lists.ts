@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { Post } from '@pickup/core/api/posts';
 import type { App } from '../../context';
+import { pageSize } from '../../db/one-plan';
 import { newestFirstStart } from '../../db/paging';
 import { fillPage } from './fill-page';
 import { type PostRow, postSql, toPost } from './view';
@@ -8,7 +9,7 @@ import { type PostRow, postSql, toPost } from './view';
 /** `source` selects the `id` and the time `at` of each post that belongs to the player $3. */
 function listSql(source: string): string {
   return `SELECT at, id, ${postSql('page.id')} AS post FROM (
-      SELECT * FROM (${source}) listed WHERE (at, id) < ($4, $5) ORDER BY at DESC, id DESC LIMIT (SELECT $6::int)) page
+      SELECT * FROM (${source}) listed WHERE (at, id) < ($4, $5) ORDER BY at DESC, id DESC LIMIT ${pageSize('$6')}) page
     ORDER BY at DESC, id DESC`;
 }
 

@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@pickup/core/api/fields';
 import type { getNearbyRuns, Run, RunSummary } from '@pickup/core/api/runs';
 import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
 import { LATE_START_MS, runActions, type RunStage, statusOf } from '@pickup/core/rules/runs';
+import { pageSize } from '../../db/one-plan';
 import { oldestFirstStart, toPage } from '../../db/paging';
 import type { Params, Sql } from '../../db/types';
 import { notFound } from '../../refusal';
@@ -68,7 +69,7 @@ async function listRuns(
        ORDER BY starts_at, id OFFSET 0) soonest,
      LATERAL (SELECT ${SUMMARY} FROM runs r JOIN courts c ON c.id = r.court_id
        WHERE r.id = soonest.id AND ${shown} OFFSET 0) run
-     ORDER BY soonest.starts_at, soonest.id LIMIT (SELECT $4::int)`,
+     ORDER BY soonest.starts_at, soonest.id LIMIT ${pageSize('$4')}`,
     [viewerId, ...after, limit + 1, ...params],
   );
   return toPage(

@@ -1,6 +1,7 @@
 import type { CourtFilters } from '@pickup/core/api/courts';
 import { MAX_PAGE } from '@pickup/core/api/fields';
 import { EARTH_RADIUS_M, NEAR_CITY_M, type Point } from '@pickup/core/rules/geo';
+import { pageSize } from '../../../db/one-plan';
 import type { Sql } from '../../../db/types';
 import { chordOf, passing } from '../rows';
 import { nameKey } from '../words';
@@ -72,7 +73,7 @@ function rank(candidates: string, listed: string): string {
 const byWords = (listed: string): string => `
   holding AS MATERIALIZED (SELECT ${CANDIDATE} FROM courts c WHERE c.words @@ (SELECT $9::tsquery) AND ${listed}),
   found AS (
-    SELECT * FROM (SELECT * FROM holding LIMIT (SELECT $10::int)) courts WHERE words @@ ${EVERY_TERM}
+    SELECT * FROM (SELECT * FROM holding LIMIT ${pageSize('$10')}) courts WHERE words @@ ${EVERY_TERM}
     ORDER BY point <-> ${FROM}, length(name_key), serial LIMIT ${MOST_HITS}
   )`;
 
