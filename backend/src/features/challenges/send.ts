@@ -10,6 +10,7 @@ import { lastKingChallengeSql } from '../kings/read';
 import { lockThrone } from '../kings/throne';
 import { lockPlayers } from '../ledger/lock';
 import { blockedSql } from '../players/privacy';
+import { idTaken, isResend } from '../resend';
 import { refreshChallenges } from './end';
 
 async function requireOpponent(tx: Tx, fromId: string, toId: string): Promise<void> {
@@ -40,25 +41,14 @@ async function reignAtStake(
   return reign.id;
 }
 
-const idTaken = (): Error =>
-  conflict('id_taken', 'A different challenge was already sent with this id.', 'id');
-
-async function isResend(tx: Tx, fromId: string, input: ChallengeInput): Promise<boolean> {
-  const stored = await tx.maybeOne<{ same: boolean }>(
-    'SELECT (from_id, to_id, kind, format, deadline) = ($2, $3, $4, $5, $6) AS same FROM challenges WHERE id = $1',
-    [input.id, fromId, input.toId, input.kind, input.format, input.deadline],
-  );
-  if (stored?.same === false) throw idTaken();
-  return stored !== undefined;
-}
-
 /** Resolves to the challenge's id. */
 export async function send(tx: Tx, fromId: string, input: ChallengeInput): Promise<string> {
   const { id = randomUUID(), toId, kind, format, deadline, courtId } = input;
   if (toId === fromId) throw invalid('toId', 'You cannot challenge yourself.');
   // Orders this against a block, a deletion and the same player's other challenges.
   await lockPlayers(tx, [fromId, toId]);
-  if (input.id && (await isResend(tx, fromId, input))) return id;
+  const terms = { from_id: fromId, to_id: toId, kind, format, deadline };
+  if (await isResend(tx, 'challenges', id, terms)) return id;
   accepted(checkChallenge(input, new Date()));
   await requireOpponent(tx, fromId, toId);
   const court = courtId ? await holdListedCourt(tx, courtId, 'courtId') : undefined;
@@ -69,7 +59,7 @@ export async function send(tx: Tx, fromId: string, input: ChallengeInput): Promi
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'sent', $9) ON CONFLICT (id) DO NOTHING`,
     [id, fromId, toId, kind, format, court?.id ?? null, reignId, deadline, new Date()],
   );
-  if (!inserted) throw idTaken();
+  if (!inserted) throw idTaken('challenges');
   await notify(tx, toId, {
     kind: 'challenge_received',
     actorId: fromId,

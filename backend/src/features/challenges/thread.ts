@@ -5,9 +5,10 @@ import { lastFirstStart, toPage } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { publish } from '../../realtime/publish';
 import { notify } from '../../realtime/push';
-import { conflict, forbidden, notFound } from '../../refusal';
+import { forbidden, notFound } from '../../refusal';
 import { lockPlayers } from '../ledger/lock';
 import { refuseSlurs } from '../moderation/word-filter';
+import { idTaken, isResend } from '../resend';
 import { readChallenge } from './read';
 
 const COLUMNS = 'id, author_id AS "authorId", text, created_at AS "createdAt"';
@@ -64,20 +65,16 @@ export async function postMessage(
   // Orders this against the author's deletion, a block and a resend of the same message.
   await lockPlayers(tx, [authorId]);
   const { fromId, toId, canMessage } = await readChallenge(tx, authorId, challengeId);
-  const params = [id, challengeId, authorId, text];
-  const resent = await tx.maybeOne<Message>(
-    `SELECT ${COLUMNS} FROM challenge_messages WHERE id = $1 AND challenge_id = $2 AND author_id = $3 AND text = $4`,
-    params,
-  );
-  if (resent) return resent;
+  const sent = { challenge_id: challengeId, author_id: authorId, text };
+  if (await isResend(tx, 'challenge_messages', id, sent))
+    return tx.one<Message>(`SELECT ${COLUMNS} FROM challenge_messages WHERE id = $1`, [id]);
   if (!canMessage) throw forbidden('This thread is closed.');
   const message = await tx.maybeOne<Message>(
     `INSERT INTO challenge_messages (id, challenge_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (id) DO NOTHING RETURNING ${COLUMNS}`,
-    [...params, new Date()],
+    [id, challengeId, authorId, text, new Date()],
   );
-  if (!message)
-    throw conflict('id_taken', 'A different message was already sent with this id.', 'id');
+  if (!message) throw idTaken('challenge_messages');
   await announce(tx, message, challengeId, authorId === fromId ? toId : fromId);
   return message;
 }

@@ -5,12 +5,14 @@ import { pageSize } from '../../db/one-plan';
 import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
-import { conflict, notFound } from '../../refusal';
+import { notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
+import { idTaken, isResend } from '../resend';
 import { countActs } from './totals';
 import { requirePost, shownSql } from './view';
 
+const COMMENTS = 'comments c JOIN users u ON u.id = c.author_id';
 const COLUMNS = `c.id, c.post_id AS "postId", c.author_id AS "authorId", ${playerRefSql('u')} AS author,
   c.text, c.created_at AS "createdAt"`;
 
@@ -22,7 +24,7 @@ export async function listComments(
 ): Promise<Page<Comment>> {
   await requirePost(sql, viewerId, postId);
   const rows = await sql.rows<Comment>(
-    `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
+    `SELECT ${COLUMNS} FROM ${COMMENTS}
      WHERE c.post_id = $2 AND (c.created_at, c.id) < ($3, $4) AND ${shownSql('u')}
      ORDER BY c.created_at DESC, c.id DESC LIMIT ${pageSize('$5')}`,
     [viewerId, postId, ...newestFirstStart(cursor), limit + 1],
@@ -39,22 +41,16 @@ export async function storeComment(
 ): Promise<Comment> {
   refuseSlurs({ text });
   const post = await requirePost(tx, userId, postId, { lock: true });
-  const params = [id, postId, userId, text];
+  const sent = { post_id: postId, author_id: userId, text };
+  if (await isResend(tx, 'comments', id, sent))
+    return tx.one<Comment>(`SELECT ${COLUMNS} FROM ${COMMENTS} WHERE c.id = $1`, [id]);
   const comment = await tx.maybeOne<Comment>(
     `WITH c AS (INSERT INTO comments (id, post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)
                 ON CONFLICT (id) DO NOTHING RETURNING *)
      SELECT ${COLUMNS} FROM c JOIN users u ON u.id = c.author_id`,
-    [...params, new Date()],
+    [id, postId, userId, text, new Date()],
   );
-  if (!comment) {
-    const resent = await tx.maybeOne<Comment>(
-      `SELECT ${COLUMNS} FROM comments c JOIN users u ON u.id = c.author_id
-       WHERE c.id = $1 AND c.post_id = $2 AND c.author_id = $3 AND c.text = $4`,
-      params,
-    );
-    if (resent) return resent;
-    throw conflict('id_taken', 'A different comment was already sent with this id.', 'id');
-  }
+  if (!comment) throw idTaken('comments');
   await countActs(tx, 'comment', userId, [postId], 1);
   await notify(tx, post.authorId, {
     kind: 'post_comment',

@@ -19,6 +19,7 @@ import { notify } from '../../realtime/push';
 import { conflict, invalid, notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
+import { isResend } from '../resend';
 import { type Contender, contendersSql, pageOfRanking, rank } from './ranking';
 import { POSTS, shownSql } from './view';
 
@@ -71,16 +72,6 @@ export async function readContest(
   return { ...page, challenge };
 }
 
-/** The deadline is not compared, since a client counts it from the moment of each try. */
-async function isResend(tx: Tx, hostId: string, id: string, title: string): Promise<boolean> {
-  const stored = await tx.maybeOne<{ isSame: boolean }>(
-    'SELECT host_id = $2 AND title = $3 AS "isSame" FROM contests WHERE id = $1',
-    [id, hostId, title],
-  );
-  if (!stored || stored.isSame) return Boolean(stored);
-  throw conflict('id_taken', 'A different highlight challenge already has this id.', 'id');
-}
-
 /** Sending the same challenge again under its id makes no second one. */
 export async function storeContest(
   tx: Tx,
@@ -88,7 +79,9 @@ export async function storeContest(
   { id = randomUUID(), title, deadline }: Parsed<typeof openContest>['body'],
 ): Promise<Contest> {
   await lockName(tx, `contests of ${hostId}`);
-  if (await isResend(tx, hostId, id, title)) return findContest(tx, hostId, id);
+  // The deadline is not compared, since a client counts it from the moment of each try.
+  if (await isResend(tx, 'contests', id, { host_id: hostId, title }))
+    return findContest(tx, hostId, id);
   refuseSlurs({ title });
   const length = Date.parse(deadline) - Date.now();
   if (length <= 0 || length > MAX_CONTEST_DAYS * DAY_MS + CLOCK_SKEW_MS)

@@ -7,6 +7,7 @@ import { notify } from '../../realtime/push';
 import { conflict, forbidden } from '../../refusal';
 import { reviewTournament } from '../achievements/checks';
 import { holdListedCourt } from '../courts/listed';
+import { isResend } from '../resend';
 import { lockRun, refreshMembers, type StoredRun } from './stored';
 
 const STAGE_WORDS: Record<RunStage, string> = {
@@ -36,21 +37,20 @@ export async function host(
   const { id = randomUUID(), courtId, startsAt, format, capacity, tournament } = input;
   const dueAt = new Date(Date.parse(startsAt) + RUN_LASTS_MS);
   const court = await holdListedCourt(tx, courtId, 'courtId');
-  const terms = [id, hostId, court.id, startsAt, format, capacity, tournament];
+  const terms = {
+    host_id: hostId,
+    court_id: court.id,
+    starts_at: startsAt,
+    format,
+    capacity,
+    tournament,
+  };
   const made = await tx.run(
     `INSERT INTO runs (id, host_id, court_id, starts_at, format, capacity, tournament, due_at, point)
      SELECT $1, $2, id, $4, $5, $6, $7, $8, point FROM courts WHERE id = $3 ON CONFLICT (id) DO NOTHING`,
-    [...terms, dueAt],
+    [id, ...Object.values(terms), dueAt],
   );
-  if (!made) {
-    const resent = await tx.maybeOne(
-      `SELECT FROM runs WHERE id = $1
-         AND (host_id, court_id, starts_at, format, capacity, tournament) = ($2, $3, $4, $5, $6, $7)`,
-      terms,
-    );
-    if (resent) return id;
-    throw conflict('id_taken', 'A different run was already created with this id.', 'id');
-  }
+  if (!made && (await isResend(tx, 'runs', id, terms))) return id;
   await tx.run('INSERT INTO run_members (run_id, user_id, joined_at) VALUES ($1, $2, $3)', [
     id,
     hostId,
