@@ -1,5 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
+import { parse } from 'csv-parse';
 import { VERSION_TABLE } from '../../db/migrate';
 import type { Tx } from '../../db/types';
 
@@ -46,13 +48,10 @@ export async function dumpTable(tx: Tx, { name, columns }: Table, path: string):
 }
 
 /** Not `readLines`: later releases of Node also end a line at U+2028, which JSON leaves bare. */
-async function* linesOf(path: string): AsyncGenerator<string> {
-  let rest = '';
-  for await (const chunk of createReadStream(path, 'utf8')) {
-    const lines = `${rest}${chunk}`.split('\n');
-    rest = lines.pop() ?? '';
-    yield* lines;
-  }
+function linesOf(path: string): AsyncIterable<[line: string]> {
+  // JSON holds no bare tab, so a line is one field. A fault in reading reaches whoever iterates.
+  const parser = parse({ record_delimiter: '\n', delimiter: '\t', quote: false });
+  return pipeline(createReadStream(path), parser, () => undefined);
 }
 
 /** Triggers stay off: what they would derive is in the backup too. */
@@ -62,7 +61,7 @@ export async function loadTable(tx: Tx, { name, columns }: Table, path: string):
     FROM jsonb_array_elements($1::text::jsonb) line`;
   await tx.script(`ALTER TABLE ${name} DISABLE TRIGGER USER; DELETE FROM ${name}`);
   let lines: string[] = [];
-  for await (const line of linesOf(path)) {
+  for await (const [line] of linesOf(path)) {
     if (lines.push(line) < BATCH) continue;
     await tx.run(insert, [`[${lines.join()}]`]);
     lines = [];
