@@ -26,7 +26,8 @@ export function openPool(config: pg.PoolConfig, log: Logger): Pool {
   // Without a listener on each client, losing one in mid-transaction would end the process.
   pool.on('connect', (client) => client.on('error', () => broken.add(client)));
   pool.on('error', (err) => log.debug({ err }, 'idle connection dropped from the pool'));
-  let state: 'up' | 'down' | 'probing' = 'up';
+  // Failing while still `new` is not logged: that stops the start, with a message of its own.
+  let state: 'new' | 'up' | 'down' | 'probing' = 'new';
 
   // A host that is away can take the whole timeout to fail, so only one call at a time waits for it.
   async function connect(): Promise<pg.PoolClient> {
@@ -35,7 +36,7 @@ export function openPool(config: pg.PoolConfig, log: Logger): Pool {
     if (isProbe) state = 'probing';
     try {
       const client = await pool.connect();
-      if (state !== 'up') log.info('the database is answering again');
+      if (state !== 'up' && state !== 'new') log.info('the database is answering again');
       state = 'up';
       return client;
     } catch (err) {

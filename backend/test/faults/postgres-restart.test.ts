@@ -97,11 +97,13 @@ describe.runIf(POSTGRES_URL)('when PostgreSQL goes away', () => {
     await comeBack();
   });
 
-  test('a command says what to check', async () => {
+  test('a command says what to check, and nothing else', async () => {
     const DATABASE_URL = Object.assign(new URL(postgres.url), { password: 'wrong' }).href;
-    expect(await pickup({ ...server.env, DATABASE_URL }, 'ledger', 'check')).toMatchObject({
+    expect(
+      await pickup({ ...server.env, DATABASE_URL, LOG_LEVEL: 'info' }, 'ledger', 'check'),
+    ).toMatchObject({
       code: 1,
-      stderr: expect.stringMatching(/^Check DATABASE_URL.*password.*\n$/m),
+      stderr: expect.stringMatching(/^Check DATABASE_URL.*password.*\n$/),
     });
   });
 
