@@ -113,6 +113,37 @@ test('tournament: playing unlocks at once; the title waits for the finish and th
   for (const other of [b, c, d]) expect(await unlockedBy(other)).toEqual(['tournaments_1']);
 });
 
+test('tournament: the title moves when games from a phone with no signal change the standings', async () => {
+  const [a, b, c, d] = await world.friends(4);
+  const { runId, finish } = await startedRun([a, b, c, d], true);
+  const during = { runId, playedAt: fromNow(0) };
+  await world.beat(b, c, during);
+  await world.beat(b, d, during);
+  await world.beat(a, d, during);
+  await finish();
+  const champions = async () => {
+    await world.pass(0);
+    const held = await Promise.all([a, b, c, d].map(unlockedBy));
+    return [a, b, c, d].filter((_, n) => held[n].includes('titles_1')).map(({ id }) => id);
+  };
+  expect(await champions()).toEqual([b.id]);
+  const { xp } = await b.me();
+
+  await world.pass(DAY_MS);
+  const ties = await world.log(a, await world.game([a], [c], during));
+  const wins = await world.log(a, await world.game([a], [d], during));
+  await world.confirm(c, ties);
+  expect(await champions()).toEqual([b.id]);
+  await world.confirm(d, wins);
+  expect(await champions()).toEqual([a.id]);
+  expect((await b.me()).xp).toBe(xp - 300);
+  expect((await noticesOf(b, 'achievement'))[0]).toMatch(/Champion was taken back/);
+
+  await (await world.staff()).call(voidGame, { params: wins, body: { reason: 'Never played' } });
+  expect(await champions()).toEqual([a.id, b.id]);
+  expect((await b.me()).xp).toBe(xp);
+});
+
 test('tournament: an ordinary run earns nothing, and three accounts earn no title', async () => {
   const [a, b, c] = await world.friends(3);
   for (const tournament of [false, true]) {

@@ -22,13 +22,18 @@ const TOURNAMENTS = `SELECT FROM (
     SELECT DISTINCT run_id FROM results WHERE user_id = u.id AND run_id IS NOT NULL AND team IS NOT NULL) mine
   WHERE (SELECT tournament FROM runs WHERE id = mine.run_id)`;
 
-// A title is paid for good, so it waits until no game of the run could still change the count. A tie shares it.
-const TITLES = `${TOURNAMENTS} AND CASE WHEN (SELECT stage = 'done' FROM runs WHERE id = mine.run_id)
-    AND (SELECT bool_and(status IN ('confirmed', 'void')) FROM games WHERE run_id = mine.run_id) THEN (
+// A title is decided once the run has finished and none of its games waits. A tie shares it.
+const titlesSql = (whileGamesWait: boolean): string => `${TOURNAMENTS} AND CASE
+    WHEN (SELECT stage <> 'done' FROM runs WHERE id = mine.run_id) THEN false
+    WHEN (SELECT bool_or(status IN ('pending', 'disputed')) FROM games WHERE run_id = mine.run_id) THEN ${whileGamesWait}
+    ELSE (
       SELECT count(*) >= ${TOURNAMENT_MIN_ACCOUNTS} AND max(wins) > 0 AND max(wins) = max(wins) FILTER (WHERE user_id = u.id)
       FROM (SELECT r.user_id, count(*) FILTER (WHERE r.won AND r.rated) AS wins
             FROM games g JOIN results r ON r.game_id = g.id
             WHERE g.run_id = mine.run_id AND r.won IS NOT NULL GROUP BY r.user_id) standings) END`;
+
+/** Counts the titles of `users u`, and those that a waiting game leaves undecided. */
+export const POSSIBLE_TITLES = countUpTo('titles', titlesSql(true));
 
 const METRIC_SQL: Record<Metric, string> = {
   points: 'u.points',
@@ -42,7 +47,7 @@ const METRIC_SQL: Record<Metric, string> = {
     `SELECT FROM referrals WHERE inviter_id = u.id AND (SELECT rated_games > 0 FROM users WHERE id = invitee_id)`,
   ),
   tournaments: countUpTo('tournaments', TOURNAMENTS),
-  titles: countUpTo('titles', TITLES),
+  titles: countUpTo('titles', titlesSql(false)),
 };
 
 /** A JSON object of these counts for the row `users u`. */
