@@ -198,10 +198,9 @@ describe('player search', () => {
 });
 
 describe('blocking', () => {
-  test('ends the friendship and refuses requests, tags and search both ways', async () => {
+  test('ends the friendship, and tags and search both ways', async () => {
     const [a, b] = await world.friends();
     const pending = await world.log(b, await world.game([b], [a]));
-    const { code } = await a.call(getInvite);
     await a.call(blockPlayer, { params: { id: b.id } });
     await a.call(blockPlayer, { params: { id: b.id } });
 
@@ -222,16 +221,48 @@ describe('blocking', () => {
     expect((await a.attempt(requestFriend, { body: { userId: b.id } })).body.error.code).toBe(
       'blocked',
     );
-    expect((await b.attempt(requestFriend, { body: { userId: a.id } })).body.error.code).toBe(
-      'not_found',
-    );
-    expect((await b.attempt(requestFriend, { body: { code } })).body.error.code).toBe(
-      'unknown_code',
-    );
-    expect((await b.attempt(getCodeOwner, { params: { code } })).body.error.code).toBe(
-      'unknown_code',
-    );
     expect((await world.confirm(a, pending)).status).toBe('confirmed');
+  });
+
+  test('a request to the blocker reads like an unanswered one, and never reaches them', async () => {
+    const [blocker, blocked] = await strangers();
+    const stranger = await world.player();
+    await blocker.call(blockPlayer, { params: { id: blocked.id } });
+    const { code } = await blocker.call(getInvite);
+    const tryEverything = async (player: TestPlayer) => [
+      await player.call(getCodeOwner, { params: { code } }),
+      (await player.attempt(acceptFriend, { params: { userId: blocker.id } })).body,
+      await ask(player, blocker),
+      await player.call(requestFriend, { body: { code, via: 'qr' } }),
+      await relation(player, blocker),
+      (await player.call(getFriendRequests, { query: { direction: 'sent' } })).total,
+      await player.call(dropRequest, { params: { userId: blocker.id } }),
+      await relation(player, blocker),
+      (
+        await player.call(saveProfile, {
+          body: {
+            handle: player.handle,
+            displayName: 'Sample',
+            cityId: NEW_YORK,
+            position: 'guard',
+            timeZone: 'UTC',
+            inviteCode: code,
+          },
+        })
+      ).displayName,
+      await relation(player, blocker),
+    ];
+    const seen = await tryEverything(blocked);
+    expect([await kinds(blocker), (await blocker.call(getFriendRequests)).total]).toEqual([[], 0]);
+    expect(seen).toEqual(await tryEverything(stranger));
+
+    await blocker.call(unblockPlayer, { params: { id: blocked.id } });
+    expect([await relation(blocker, blocked), await relation(blocked, blocker)]).toEqual([
+      'none',
+      'none',
+    ]);
+    await blocker.call(unblockPlayer, { params: { id: stranger.id } });
+    expect(await relation(blocker, stranger)).toBe('received');
   });
 
   test('does not show in Compare, which reads as it does for any stranger', async () => {
@@ -269,6 +300,9 @@ test('a deleted account leaves no friendship, request, block, code or searchable
   const [asked, blocker] = await strangers();
   await ask(gone, asked);
   await blocker.call(blockPlayer, { params: { id: gone.id } });
+  const shunned = await world.player();
+  await gone.call(blockPlayer, { params: { id: shunned.id } });
+  await ask(shunned, gone);
   const { code } = await gone.call(getInvite);
   expect((await gone.send('DELETE', '/me', { password: PASSWORD })).status).toBe(200);
 
@@ -278,7 +312,8 @@ test('a deleted account leaves no friendship, request, block, code or searchable
   expect((await world.anonymous.send('GET', `/i/${code}`)).status).toBe(404);
   const traces = await world.db.rows(
     `SELECT term FROM player_terms WHERE user_id = $1
-     UNION ALL SELECT search_name FROM users WHERE id = $1 AND search_name <> ''`,
+     UNION ALL SELECT search_name FROM users WHERE id = $1 AND search_name <> ''
+     UNION ALL SELECT status FROM friendships WHERE $1 IN (user_id, other_id)`,
     [gone.id],
   );
   expect(traces).toEqual([]);

@@ -41,6 +41,8 @@ export const routes: Route[] = [
   route(blockPlayer, ({ db, me, params }) =>
     db.transaction((tx) => block(tx, me.id, params.id)).then(() => DONE),
   ),
-  route(unblockPlayer, ({ db, me, params }) => unblock(db, me.id, params.id).then(() => DONE)),
+  route(unblockPlayer, ({ db, me, params }) =>
+    db.transaction((tx) => unblock(tx, me.id, params.id)).then(() => DONE),
+  ),
   route(getBlocked, ({ db, me, query }) => listBlocked(db, me.id, query)),
 ];

@@ -6,7 +6,6 @@ import { ownerOfCode, unknownCode } from './codes';
 import { findPerson } from './people';
 import { sendRequest } from './requests';
 
-/** Whose code this is. The code of someone who blocked the caller reads as nobody's. */
 export async function personByCode(db: Db, userId: string, code: string): Promise<Person> {
   const owner = await ownerOfCode(db, { userId }, code);
   const person = await findPerson(db, userId, owner.id);

@@ -25,8 +25,11 @@ export async function block(tx: Tx, userId: string, otherId: string): Promise<vo
   await endChallengesBetween(tx, userId, otherId);
 }
 
-export async function unblock(sql: Sql, userId: string, otherId: string): Promise<void> {
-  await sql.run('DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [userId, otherId]);
+/** A request sent during the block was never delivered, and ends as if it were declined. */
+export async function unblock(tx: Tx, userId: string, otherId: string): Promise<void> {
+  await lockPair(tx, userId, otherId);
+  const lift = 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2';
+  if (await tx.run(lift, [userId, otherId])) await partPair(tx, userId, otherId);
 }
 
 type Blocked = Reply<typeof getBlocked>;

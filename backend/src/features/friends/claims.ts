@@ -82,5 +82,6 @@ export async function redeemClaim(tx: Tx, token: string, userId: string): Promis
       link: `/player/${userId}`,
     });
   }
+  // Also refuses, and so undoes, a claim that a block overtook before the pair was locked.
   return readClaim(tx, token, userId);
 }

@@ -14,7 +14,7 @@ export function lockPair(tx: Tx, one: string, other: string): Promise<void> {
   return lockName(tx, `pair:${[one, other].sort().join()}`);
 }
 
-/** Locks the pair and gives the other player, unless a block stands between the two. */
+/** Locks the pair and gives the other player, unless this one has blocked them. */
 export async function approach(tx: Tx, userId: string, otherId: string): Promise<Person> {
   await lockPair(tx, userId, otherId);
   const other = await findPerson(tx, userId, otherId);

@@ -1,6 +1,5 @@
 import type { Person } from '@pickup/core/api/friends';
 import type { Sql } from '../../db/types';
-import { blockedSql } from '../players/privacy';
 
 /** The columns of a `PlayerRef`. `user` is the alias of a users row. */
 export function refColumns(user: string): string {
@@ -22,7 +21,7 @@ export function isFriendSql(user: string, viewer: string): string {
   return `${user}.id = ANY (ARRAY(${friendIdsSql(viewer)}))`;
 }
 
-/** For players already known not to be blocked. */
+/** For players whom the viewer is already known not to have blocked. */
 export function relationSql(viewer: string, other: string): string {
   return `CASE WHEN ${other} = ${viewer} THEN 'self' ELSE coalesce(
     (SELECT status FROM friendships WHERE user_id = ${viewer} AND other_id = ${other}), 'none') END`;
@@ -31,9 +30,9 @@ export function relationSql(viewer: string, other: string): string {
 const PERSON = `SELECT ${personColumns('u')},
     CASE WHEN b.blocked_id IS NULL THEN ${relationSql('$1', 'u.id')} ELSE 'blocked' END AS relation
   FROM users u LEFT JOIN blocks b ON b.blocker_id = $1 AND b.blocked_id = u.id
-  WHERE u.id = $2 AND u.active AND (b.blocked_id IS NOT NULL OR NOT ${blockedSql('$1', 'u.id')})`;
+  WHERE u.id = $2 AND u.active`;
 
-/** Undefined alike for a player who is gone and for one who has blocked the viewer. */
+/** A player who has blocked the viewer reads as any stranger does, as their card must. */
 export function findPerson(
   sql: Sql,
   viewerId: string,

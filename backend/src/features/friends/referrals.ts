@@ -3,8 +3,8 @@ import type { Referral } from '@pickup/core/api/invites';
 import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Db, Sql, Tx } from '../../db/types';
 import { invalid } from '../../refusal';
-import { blockedSql, isBlocked } from '../players/privacy';
-import { ownerOfCode, unknownCode } from './codes';
+import { blockedSql } from '../players/privacy';
+import { ownerOfCode } from './codes';
 import { announcePair } from './pair';
 import { refColumns } from './people';
 import { sendRequest } from './requests';
@@ -13,7 +13,6 @@ import { sendRequest } from './requests';
 export async function findInviter(db: Db, userId: string, code: string): Promise<string> {
   const { id: inviterId } = await ownerOfCode(db, { userId }, code, 'inviteCode');
   if (inviterId === userId) throw invalid('inviteCode', 'That is your own code.');
-  if (await isBlocked(db, userId, inviterId)) throw unknownCode('inviteCode');
   return inviterId;
 }
 

@@ -1,7 +1,9 @@
 import type { FriendRoute, RequestOutcome } from '@pickup/core/api/friends';
 import type { Tx } from '../../db/types';
+import { publish } from '../../realtime/publish';
 import { notify } from '../../realtime/push';
 import { conflict, invalid, notFound } from '../../refusal';
+import { isBlocked } from '../players/privacy';
 import { announcePair, approach, joinPair, lockPair, partPair } from './pair';
 import { relationSql } from './people';
 
@@ -27,6 +29,29 @@ export async function acceptRequest(tx: Tx, userId: string, otherId: string): Pr
   else if (relation !== 'accepted') throw notFound('friend request');
 }
 
+/** Across a block only the sender's side is stored, so it reads as a request that got no answer. */
+async function ask(tx: Tx, userId: string, otherId: string, via: FriendRoute): Promise<void> {
+  const store = (owner: string, other: string, status: 'sent' | 'received'): Promise<number> =>
+    tx.run('INSERT INTO friendships VALUES ($1, $2, $3, $4, $5)', [
+      owner,
+      other,
+      status,
+      via,
+      new Date(),
+    ]);
+  await store(userId, otherId, 'sent');
+  if (await isBlocked(tx, userId, otherId))
+    return publish(tx, { to: [userId], event: { type: 'changed', topics: ['friends'] } });
+  await store(otherId, userId, 'received');
+  await notify(tx, otherId, {
+    kind: 'friend_request',
+    actorId: userId,
+    text: NOTICES[via],
+    link: '/friends',
+  });
+  await announcePair(tx, [userId, otherId], ['friends']);
+}
+
 export async function sendRequest(
   tx: Tx,
   userId: string,
@@ -36,19 +61,7 @@ export async function sendRequest(
   if (userId === otherId) throw invalid('userId', 'You cannot add yourself.');
   const other = await approach(tx, userId, otherId);
   if (other.relation === 'received') await accept(tx, userId, otherId);
-  if (other.relation === 'none') {
-    await tx.run(
-      `INSERT INTO friendships VALUES ($1, $2, 'sent', $3, $4), ($2, $1, 'received', $3, $4)`,
-      [userId, otherId, via, new Date()],
-    );
-    await notify(tx, otherId, {
-      kind: 'friend_request',
-      actorId: userId,
-      text: NOTICES[via],
-      link: '/friends',
-    });
-    await announcePair(tx, [userId, otherId], ['friends']);
-  }
+  if (other.relation === 'none') await ask(tx, userId, otherId, via);
   const waits = other.relation === 'none' || other.relation === 'sent';
   return {
     status: waits ? 'pending' : 'accepted',

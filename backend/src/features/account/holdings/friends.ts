@@ -22,8 +22,10 @@ export const holding: Holding = {
   },
 
   async erase(tx, userId) {
+    // A blocked player's request has no row on this side.
     const others = await tx.rows<{ id: string }>(
-      'DELETE FROM friendships WHERE user_id = $1 RETURNING other_id AS id',
+      `WITH mine AS (DELETE FROM friendships WHERE user_id = $1 RETURNING other_id)
+       SELECT other_id AS id FROM mine UNION SELECT blocked_id FROM blocks WHERE blocker_id = $1`,
       [userId],
     );
     const to = others.map(({ id }) => id);
