@@ -91,6 +91,48 @@ test("a second logger's copy is matched, from either side, but a rematch is not"
   expect((await b.call(findLookAlikes, { body: { games: [yesterday] } })).matches).toEqual([]);
 });
 
+test('of two copies sent at one instant, one is saved and the other comes back to be asked about', async () => {
+  const [a, b] = await world.friends();
+  const offer = async (player, game) => {
+    const body = { games: [game], askFirst: { ids: [game.id] } };
+    return (await player.call(logGames, { body })).results[0];
+  };
+  for (let loser = 0; loser < 10; loser++) {
+    const ofA = await world.game([a], [b], { teamBScore: loser });
+    const ofB = await world.game([b], [a], { teamAScore: loser, teamBScore: 21 });
+    const offerBoth = () => Promise.all([offer(a, ofA), offer(b, ofB)]);
+    // The second round is each phone trying again after a lost reply.
+    for (const results of [await offerBoth(), await offerBoth()]) {
+      const saved = results.flatMap(({ game }) => game ?? []);
+      expect(saved).toHaveLength(1);
+      expect(results.find(({ game }) => !game)).toMatchObject({
+        error: { code: 'look_alike' },
+        lookAlike: { id: saved[0].id, can: { settle: true } },
+      });
+    }
+  }
+  expect((await a.call(getHistory, { params: a })).items).toHaveLength(10);
+});
+
+test('a game holds back one copy only, and none that was not asked about', async () => {
+  const [a, b] = await world.friends();
+  const first = await world.log(a, await world.game([a], [b]));
+  const copy = () => world.game([a], [b], { playedAt: first.playedAt });
+  const fates = async (games, askFirst?) =>
+    (await b.call(logGames, { body: { games, askFirst } })).results.map(
+      ({ game, error }) => game?.status ?? error.code,
+    );
+  const [same, rematch, later, distinct] = await Promise.all([1, 2, 3, 4].map(copy));
+  expect(await fates([same, rematch], { ids: [same.id, rematch.id] })).toEqual([
+    'look_alike',
+    'pending',
+  ]);
+  expect(await fates([rematch], { ids: [rematch.id] })).toEqual(['pending']);
+  expect(await fates([later], { ids: [later.id], except: [first.id] })).toEqual(['pending']);
+  expect(await fates([distinct], { ids: [] })).toEqual(['pending']);
+  expect(await fates([same])).toEqual(['pending']);
+});
+
 test('a scorekeeper who sat out is asked too, unless a player in it is a stranger', async () => {
   const [a, b, keeper] = await world.friends(3);
   const friendOfA = await world.player();

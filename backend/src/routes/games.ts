@@ -25,7 +25,7 @@ async function change(
 }
 
 export const routes: Route[] = [
-  route(api.logGames, ({ db, me, body }) => logBatch(db, me.id, body.games)),
+  route(api.logGames, ({ db, me, body }) => logBatch(db, me.id, body.games, body.askFirst)),
   route(api.findLookAlikes, ({ db, me, body }) => matchLookAlikes(db, me.id, body.games)),
   route(api.getInbox, ({ db, me, query }) => listInbox(db, me.id, query)),
   route(api.getGame, ({ db, me, params }) => readGame(db, me, params.id)),

@@ -111,6 +111,9 @@ const outcomeSchema = z.object({
   id: z.string().nullable(),
   game: gameSchema.optional(),
   error: problemSchema.optional(),
+  lookAlike: gameSchema
+    .optional()
+    .describe("The other player's copy, beside the error `look_alike`"),
 });
 /** One game's fate within a batch: it has either `game` or `error`. */
 export type GameOutcome = z.infer<typeof outcomeSchema>;
@@ -124,7 +127,18 @@ export const logGames = endpoint({
   path: '/games/batch',
   summary: 'Log up to ten games, each checked on its own. Resending a game is safe',
   topics: GAME_TOPICS,
-  body: z.object({ games: z.array(z.unknown()).min(1).max(MAX_BATCH) }),
+  body: z.object({
+    games: z.array(z.unknown()).min(1).max(MAX_BATCH),
+    askFirst: z
+      .object({
+        ids: z
+          .array(id)
+          .max(MAX_BATCH)
+          .describe('Games to hold back if another player has logged them'),
+        except: z.array(id).default([]).describe('Look-alikes that are already being asked about'),
+      })
+      .optional(),
+  }),
   reply: outcomes,
 });
 

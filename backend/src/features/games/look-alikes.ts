@@ -3,7 +3,8 @@ import type { findLookAlikes, Game, GameInput } from '@pickup/core/api/games';
 import { DAY_MS, dayIn } from '@pickup/core/rules/days';
 import { playedDuring } from '@pickup/core/rules/runs';
 import { sameResult, taggedIds } from '@pickup/core/rules/sides';
-import type { Sql } from '../../db/types';
+import { lockName } from '../../db/locks';
+import type { Sql, Tx } from '../../db/types';
 import { findRun, type StoredRun } from '../runs/stored';
 import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
 import { LIVE_COURT } from './write';
@@ -19,12 +20,7 @@ function seenAtRun(row: GameRow, run: StoredRun | undefined, userId: string): Ga
 }
 
 /** What others logged with this input's court, accounts, score and day, nearest in time first. */
-async function copiesOf(
-  sql: Sql,
-  userId: string,
-  zone: string,
-  input: GameInput,
-): Promise<GameRow[]> {
+async function copiesOf(sql: Sql, userId: string, input: GameInput): Promise<GameRow[]> {
   const at = Date.parse(input.playedAt);
   const rows = await sql.rows<GameRow>(NEAR_IN_TIME, [
     userId,
@@ -34,10 +30,14 @@ async function copiesOf(
     // Any account in it will do, which also serves a scorekeeper who sat it out.
     taggedIds(input)[0] ?? userId,
   ]);
-  const day = dayIn(zone, new Date(at));
-  const copies = rows.filter(
-    (row) => dayIn(zone, new Date(row.playedAt)) === day && sameResult(input, row),
+  const alike = rows.filter((row) => sameResult(input, row));
+  if (alike.length === 0) return [];
+  const { zone } = await sql.one<{ zone: string }>(
+    'SELECT time_zone AS zone FROM users WHERE id = $1',
+    [userId],
   );
+  const day = dayIn(zone, new Date(at));
+  const copies = alike.filter((row) => dayIn(zone, new Date(row.playedAt)) === day);
   const run = input.runId && copies.length > 0 ? await findRun(sql, input.runId) : undefined;
   const gap = (row: GameRow): number => Math.abs(Date.parse(row.playedAt) - at);
   return copies
@@ -46,21 +46,34 @@ async function copiesOf(
     .sort((a, b) => gap(a) - gap(b));
 }
 
+/** The nearest copy of `input` but for those that are `taken`. */
+export async function findLookAlike(
+  sql: Sql,
+  userId: string,
+  input: GameInput,
+  taken: readonly string[],
+): Promise<Game | undefined> {
+  const copy = (await copiesOf(sql, userId, input)).find(({ id }) => !taken.includes(id));
+  return copy && toGame(copy, userId);
+}
+
+/** Makes copies of one result take turns. Take it before any other lock. */
+export function lockResult(tx: Tx, input: GameInput): Promise<void> {
+  const scores = [input.teamAScore, input.teamBScore].sort();
+  return lockName(tx, `result:${scores.join()}:${taggedIds(input).sort().join()}`);
+}
+
 /** Pairs each input with at most one game, and each game with at most one input: rematches are real. */
 export async function matchLookAlikes(
   sql: Sql,
   userId: string,
   inputs: GameInput[],
 ): Promise<Reply<typeof findLookAlikes>> {
-  const { zone } = await sql.one<{ zone: string }>(
-    'SELECT time_zone AS zone FROM users WHERE id = $1',
-    [userId],
-  );
   const matches: { id: string; game: Game }[] = [];
   for (const input of inputs) {
-    const copies = await copiesOf(sql, userId, zone, input);
-    const match = copies.find((row) => !matches.some(({ game }) => game.id === row.id));
-    if (match) matches.push({ id: input.id, game: toGame(match, userId) });
+    const taken = matches.map(({ game }) => game.id);
+    const game = await findLookAlike(sql, userId, input, taken);
+    if (game) matches.push({ id: input.id, game });
   }
   return { matches };
 }

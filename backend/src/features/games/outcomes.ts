@@ -1,13 +1,9 @@
 import type { GameOutcome } from '@pickup/core/api/games';
-import type { Problem } from '@pickup/core/api/problem';
 import type { Db, Tx } from '../../db/types';
 import { Refusal } from '../../refusal';
 import { readGames } from './view';
 
-export interface Attempt {
-  id: string | null;
-  error?: Problem;
-}
+export type Attempt = Omit<GameOutcome, 'game'>;
 
 /** Runs one game of several in a transaction of its own, so that its refusal spares the rest. */
 export async function attempt(
@@ -19,7 +15,7 @@ export async function attempt(
     await db.transaction(work);
     return { id };
   } catch (error) {
-    if (error instanceof Refusal) return { id, error: error.problem };
+    if (error instanceof Refusal) return { id, error: error.problem, ...error.extra };
     throw error;
   }
 }
@@ -35,8 +31,10 @@ export async function outcomesOf(
     attempts.flatMap(({ id, error }) => (id && !error ? [id] : [])),
   );
   return {
-    results: attempts.map(({ id, error }) =>
-      error ? { id, error } : { id, game: games.find((game) => game.id === id?.toLowerCase()) },
+    results: attempts.map((tried) =>
+      tried.error
+        ? tried
+        : { ...tried, game: games.find(({ id }) => id === tried.id?.toLowerCase()) },
     ),
   };
 }
