@@ -13,6 +13,12 @@ export function blockedSql(one: string, other: string): string {
   return `EXISTS (SELECT FROM blocks bl WHERE (bl.blocker_id, bl.blocked_id) IN ((${one}, ${other}), (${other}, ${one})))`;
 }
 
+/** Selects everyone who is in a block with this player, for a long list to be checked against. */
+export function blockedIdsSql(userId: string): string {
+  return `SELECT blocked_id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}`;
+}
+
 /** `owner` is the alias of a users row. A history shows where someone is and when. */
 export function seesHistorySql(viewer: string, owner: string): string {
   return `(${owner}.id = ${viewer} OR ${friendsSql(viewer, `${owner}.id`)}
