@@ -8,8 +8,8 @@ import { queueInsights } from '../insights/queue';
 import { contestCrown } from '../kings/crown';
 import { reviewCrown, takeBackCrown } from '../kings/take-back';
 import { type Locked, lockPlayers } from '../ledger/lock';
-import { postRep, postXp } from '../ledger/post';
-import { addResults, removeResults, resultOf } from '../ledger/results';
+import { post, repPosting, xpPosting } from '../ledger/post';
+import { readResults, resultOf, resultsPosting } from '../ledger/results';
 import { announce } from './announce';
 import { seatGuests } from './roster';
 import { accountsOf, contentOf, type Fallback, type StoredGame } from './stored';
@@ -27,13 +27,15 @@ export async function credit(
   const rep = results.flatMap(({ userId, repDelta, detail }) =>
     detail ? [{ userId, reason: 'game', delta: repDelta, detail } as const] : [],
   );
-  await postRep(tx, locked, game.id, rep);
-  await postXp(
-    tx,
-    game.id,
-    results.map(({ userId, xpDelta }) => ({ userId, reason: 'game', delta: xpDelta })),
+  const xp = results.map(
+    ({ userId, xpDelta }) => ({ userId, reason: 'game', delta: xpDelta }) as const,
   );
-  await addResults(tx, game, results);
+  await post(
+    tx,
+    repPosting(locked, game.id, rep),
+    xpPosting(game.id, xp),
+    await resultsPosting(tx, game, results, 1),
+  );
   await unlockForGame(tx, game.id, playersAmong(results));
   if (game.runId) await reviewTournament(tx, game.runId);
 }
@@ -83,26 +85,24 @@ export async function takeBackResults(
      WHERE game_id = $1 AND reason = 'game' ORDER BY user_id, seq DESC`,
     [game.id],
   );
-  const results = (await removeResults(tx, game.id)).map((result) => ({
+  const results = (await readResults(tx, game.id)).map((result) => ({
     ...result,
     detail: result.rated ? details.find((row) => row.user_id === result.userId)?.detail : undefined,
   }));
-  const rated = results.filter((result) => result.rated);
-  await postRep(
-    tx,
-    locked,
-    game.id,
-    rated.map(({ userId, repDelta }) => ({
-      userId,
-      reason: 'reversal',
-      delta: -repDelta,
-      detail: { note },
-    })),
+  const rep = results
+    .filter(({ rated }) => rated)
+    .map(
+      ({ userId, repDelta }) =>
+        ({ userId, reason: 'reversal', delta: -repDelta, detail: { note } }) as const,
+    );
+  const xp = results.map(
+    ({ userId, xpDelta }) => ({ userId, reason: 'reversal', delta: -xpDelta, note }) as const,
   );
-  await postXp(
+  await post(
     tx,
-    game.id,
-    results.map(({ userId, xpDelta }) => ({ userId, reason: 'reversal', delta: -xpDelta, note })),
+    repPosting(locked, game.id, rep),
+    xpPosting(game.id, xp),
+    await resultsPosting(tx, game, results, -1),
   );
   return { content: contentOf(game), digest: game.digest, results };
 }

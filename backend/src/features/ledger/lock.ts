@@ -7,7 +7,7 @@ export interface LockedPlayer {
   timeZone: string;
 }
 
-/** Accounts that this transaction alone may change. `postRep` keeps their `rep` current. */
+/** Accounts that this transaction alone may change. `repPosting` keeps their `rep` current. */
 export interface Locked {
   get(userId: string): LockedPlayer;
 }

@@ -1,10 +1,10 @@
 import type { Format } from '@pickup/core/api/games';
 import type { Award } from '@pickup/core/rules/awards';
 import { dayIn } from '@pickup/core/rules/days';
-import { latestRun } from '@pickup/core/rules/streak';
-import { anyId } from '../../db/one-plan';
+import { latestRun, type StreakRun } from '@pickup/core/rules/streak';
 import type { Tx } from '../../db/types';
 import type { Locked } from './lock';
+import type { Posting } from './post';
 
 /** An award as it stands on a player's record. */
 export interface Result extends Omit<Award, 'odds'> {
@@ -35,40 +35,6 @@ export const TOTALS: Record<string, string> = {
   ),
 };
 
-/** Continues a statement whose `moved` holds results added (sign 1) or removed (sign -1). */
-function applyMoved(sign: 1 | -1): string {
-  const totals = Object.entries(TOTALS);
-  return `paired AS (
-      INSERT INTO matchups AS m
-      SELECT a.user_id, b.user_id, ${sign} FROM moved a JOIN moved b ON a.team <> b.team WHERE a.rated AND b.rated
-      ON CONFLICT (user_id, opponent_id) DO UPDATE SET games = m.games + ${sign}
-      RETURNING user_id, games),
-    totalled AS (
-      UPDATE users u SET
-        (${totals.map(([column]) => column).join(', ')}) =
-          (SELECT ${totals.map(([column, sum]) => `u.${column} + ${sign} * ${sum}`).join(', ')}
-           FROM moved r WHERE r.user_id = u.id),
-        opponents = opponents + ${sign} *
-          (SELECT count(*) FROM paired p WHERE p.user_id = u.id AND p.games = ${sign === 1 ? 1 : 0})
-      WHERE id = ANY (ARRAY(SELECT user_id FROM moved)))`;
-}
-
-/** Days can arrive and leave in any order, so the run is recounted rather than extended. */
-async function recountStreaks(tx: Tx, userIds: string[]): Promise<void> {
-  const players = await tx.rows<{ id: string; days: string[] }>(
-    `SELECT id, ARRAY(SELECT DISTINCT day::text FROM results WHERE user_id = id AND won IS NOT NULL) AS days
-     FROM unnest((SELECT $1::uuid[])) id`,
-    [userIds],
-  );
-  const runs = players.map(({ days }) => latestRun(days));
-  await tx.run(
-    `UPDATE users SET streak_length = ($2::int[])[array_position($1::uuid[], id)],
-       last_game_date = ($3::text[])[array_position($1::uuid[], id)]::date
-     WHERE id = ${anyId('$1')}`,
-    [players.map(({ id }) => id), runs.map((run) => run.length), runs.map((run) => run.lastDay)],
-  );
-}
-
 export function resultOf(game: Played, { odds, ...award }: Award, locked: Locked): Result {
   return {
     ...award,
@@ -77,32 +43,71 @@ export function resultOf(game: Played, { odds, ...award }: Award, locked: Locked
   };
 }
 
-const ADD = `WITH moved AS (
-    INSERT INTO results (game_id, court_id, format, played_at, run_id, user_id, day, team, won, rated,
-                         points, assists, rebounds, rep_delta, xp_delta)
-    SELECT $1, $2, $3, $4, $6, r.* FROM json_to_recordset($5::text::json) AS r("userId" uuid, day date, team text,
-      won boolean, rated boolean, points int, assists int, rebounds int, "repDelta" int, "xpDelta" int)
-    RETURNING *), ${applyMoved(1)} SELECT`;
-
-/** Puts a game on its players' records: totals, opponents and streak. They must be locked. */
-export async function addResults(tx: Tx, game: Played, results: readonly Result[]): Promise<void> {
-  const { id, courtId, format, playedAt, runId } = game;
-  await tx.run(ADD, [id, courtId, format, playedAt, JSON.stringify(results), runId]);
-  await recountStreaks(
-    tx,
-    results.map(({ userId }) => userId),
+export function readResults(tx: Tx, gameId: string): Promise<Result[]> {
+  return tx.rows<Result>(
+    `SELECT user_id AS "userId", day, team, won, rated, points, assists, rebounds,
+       rep_delta AS "repDelta", xp_delta AS "xpDelta" FROM results WHERE game_id = $1`,
+    [gameId],
   );
 }
 
-const REMOVE = `WITH moved AS (DELETE FROM results WHERE game_id = $1 RETURNING *), ${applyMoved(-1)}
-  SELECT user_id AS "userId", day, team, won, rated, points, assists, rebounds,
-    rep_delta AS "repDelta", xp_delta AS "xpDelta" FROM moved`;
+/** 1 puts a game on its players' records, and -1 takes it off. */
+type Sign = 1 | -1;
 
-export async function removeResults(tx: Tx, gameId: string): Promise<Result[]> {
-  const results = await tx.rows<Result>(REMOVE, [gameId]);
-  await recountStreaks(
-    tx,
-    results.map(({ userId }) => userId),
+/** Days can arrive and leave in any order, so a streak is recounted rather than extended. */
+async function streaksAfter(
+  tx: Tx,
+  gameId: string,
+  results: readonly Result[],
+  sign: Sign,
+): Promise<StreakRun[]> {
+  const others = await tx.rows<{ days: string[] }>(
+    `SELECT ARRAY(SELECT DISTINCT day::text FROM results WHERE user_id = id AND won IS NOT NULL AND game_id <> $2) AS days
+     FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY asked(id, place) ORDER BY place`,
+    [results.map(({ userId }) => userId), gameId],
   );
-  return results;
+  return results.map(({ day, won }, index) =>
+    latestRun([...(others[index]?.days ?? []), ...(sign === 1 && won !== null ? [day] : [])]),
+  );
+}
+
+function totalsSql(sign: Sign): string {
+  const totals = Object.entries(TOTALS);
+  return `(${totals.map(([column]) => column).join(', ')}) =
+      (SELECT ${totals.map(([column, sum]) => `u.${column} + ${sign} * ${sum}`).join(', ')}
+       FROM moved r WHERE r.user_id = u.id),
+    opponents = opponents + ${sign} *
+      (SELECT count(*) FROM paired p WHERE p.user_id = u.id AND p.games = ${sign === 1 ? 1 : 0}),
+    (streak_length, last_game_date) = (SELECT streak, last_day FROM streaks WHERE user_id = u.id)`;
+}
+
+/** Moves totals, opponents and streaks. The players must be locked, and no others posted along. */
+export async function resultsPosting(
+  tx: Tx,
+  game: Played,
+  results: readonly Result[],
+  sign: Sign,
+): Promise<Posting> {
+  const streaks = await streaksAfter(tx, game.id, results, sign);
+  // prettier-ignore
+  const rows = results.map(({ userId, day, team, won, rated, points, assists, rebounds, repDelta, xpDelta }, index) => ({
+    game_id: game.id, court_id: game.courtId, format: game.format, played_at: game.playedAt, run_id: game.runId,
+    user_id: userId, day, team, won, rated, points, assists, rebounds, rep_delta: repDelta, xp_delta: xpDelta,
+    streak: streaks[index]?.length, last_day: streaks[index]?.lastDay,
+  }));
+  const move = (json: string): string =>
+    sign === 1
+      ? `INSERT INTO results SELECT * FROM json_populate_recordset(NULL::results, ${json})`
+      : `DELETE FROM results WHERE game_id = (${json} -> 0 ->> 'game_id')::uuid`;
+  return {
+    rows,
+    writes: (json) => `moved AS (${move(json)} RETURNING *),
+      paired AS (
+        INSERT INTO matchups AS m
+        SELECT a.user_id, b.user_id, ${sign} FROM moved a JOIN moved b ON a.team <> b.team WHERE a.rated AND b.rated
+        ON CONFLICT (user_id, opponent_id) DO UPDATE SET games = m.games + ${sign}
+        RETURNING user_id, games),
+      streaks AS (SELECT * FROM json_to_recordset(${json}) AS s(user_id uuid, streak int, last_day date))`,
+    totals: totalsSql(sign),
+  };
 }
