@@ -8,6 +8,7 @@ import {
   getHistory,
   logGames,
 } from '@pickup/core/api/games';
+import { claimCard, makeClaimLink } from '@pickup/core/api/invites';
 import { getPlayedCourts, getRepTrail } from '@pickup/core/api/ledger';
 import { getPlayer, reportTimeZone } from '@pickup/core/api/players';
 import { createRun, joinRun } from '@pickup/core/api/runs';
@@ -131,6 +132,33 @@ test('a game holds back one copy only, and none that was not asked about', async
   expect(await fates([later], { ids: [later.id], except: [first.id] })).toEqual(['pending']);
   expect(await fates([distinct], { ids: [] })).toEqual(['pending']);
   expect(await fates([same])).toEqual(['pending']);
+});
+
+/** Logs a game whose side B is one guest, and has a newcomer claim it. */
+async function claimedGame(logger, teamA) {
+  const [input, claimer] = [await world.game(teamA, ['Sam']), await world.player()];
+  const guestId = (input.players[1].guestId = randomUUID());
+  const game = await world.log(logger, input);
+  const { token } = await logger.call(makeClaimLink, { params: { id: guestId }, body: {} });
+  await claimer.call(claimCard, { params: { token } });
+  return { game, claimer };
+}
+
+test('a game claimed as a guest is matched when its claimer logs it too', async () => {
+  const a = await world.player();
+  const { game, claimer } = await claimedGame(a, [a]);
+  const games = [await world.game([a], [claimer], { playedAt: game.playedAt })];
+  expect((await claimer.call(findLookAlikes, { body: { games } })).matches).toMatchObject([
+    { game: { id: game.id } },
+  ]);
+});
+
+test("a game kept for guests still opens from its scorekeeper's history once one claims it", async () => {
+  const [keeper, friend] = await world.friends();
+  const { game } = await claimedGame(keeper, ['Lee']);
+  const { items } = await friend.call(getHistory, { params: keeper });
+  expect(items).toMatchObject([{ players: [{}, { displayName: 'Private player' }] }]);
+  expect(await friend.call(getGame, { params: game })).toEqual(items[0]);
 });
 
 test('a scorekeeper who sat out is asked too, unless a player in it is a stranger', async () => {

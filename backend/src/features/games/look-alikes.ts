@@ -2,7 +2,7 @@ import type { Reply } from '@pickup/core/api/endpoint';
 import type { findLookAlikes, Game, GameInput } from '@pickup/core/api/games';
 import { DAY_MS, dayIn } from '@pickup/core/rules/days';
 import { playedDuring } from '@pickup/core/rules/runs';
-import { sameResult, taggedIds } from '@pickup/core/rules/sides';
+import { sameResult, type Scoresheet, taggedIds } from '@pickup/core/rules/sides';
 import { lockName } from '../../db/locks';
 import type { Sql, Tx } from '../../db/types';
 import { findRun, type StoredRun } from '../runs/stored';
@@ -19,6 +19,11 @@ function seenAtRun(row: GameRow, run: StoredRun | undefined, userId: string): Ga
   return isThere ? { ...row, visible: [...row.visible, ...run.memberIds] } : row;
 }
 
+/** A guest who has claimed a game would be tagged by whoever logs it now. */
+function claimersTagged(row: GameRow): Scoresheet {
+  return { ...row, players: row.players.map(({ userId, team }) => ({ userId, team })) };
+}
+
 /** What others logged with this input's court, accounts, score and day, nearest in time first. */
 async function copiesOf(sql: Sql, userId: string, input: GameInput): Promise<GameRow[]> {
   const at = Date.parse(input.playedAt);
@@ -30,7 +35,9 @@ async function copiesOf(sql: Sql, userId: string, input: GameInput): Promise<Gam
     // Any account in it will do, which also serves a scorekeeper who sat it out.
     taggedIds(input)[0] ?? userId,
   ]);
-  const alike = rows.filter((row) => sameResult(input, row));
+  const alike = rows.filter(
+    (row) => sameResult(input, row) || sameResult(input, claimersTagged(row)),
+  );
   if (alike.length === 0) return [];
   const { zone } = await sql.one<{ zone: string }>(
     'SELECT time_zone AS zone FROM users WHERE id = $1',

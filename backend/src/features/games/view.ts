@@ -3,7 +3,7 @@ import { FORMER_PLAYER } from '@pickup/core/api/players';
 import { awardsFor } from '@pickup/core/rules/awards';
 import { allowedActions, deadlineOf } from '@pickup/core/rules/game-life';
 import { STARTING_REP } from '@pickup/core/rules/rep';
-import { isRated } from '@pickup/core/rules/sides';
+import { isRated, taggedIds } from '@pickup/core/rules/sides';
 import { anyId } from '../../db/one-plan';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
@@ -103,7 +103,8 @@ function maySee(row: GameRow): boolean {
   if (!visible) return true;
   if (status === 'pending') return seesWhole(row);
   const accounts = players.flatMap((seat) => seat.userId ?? []);
-  const owners = accounts.length > 0 ? accounts : [loggedBy];
+  // A game of guests is on its logger's record, whoever claims it later.
+  const owners = taggedIds(row).length > 0 ? accounts : [loggedBy, ...accounts];
   return status === 'confirmed' && owners.some((id) => visible.includes(id));
 }
 
