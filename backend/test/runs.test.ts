@@ -16,6 +16,7 @@ import {
   startRun,
 } from '@pickup/core/api/runs';
 import { HOUR_MS, MINUTE_MS } from '@pickup/core/rules/days';
+import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
 import { expect, test } from 'vitest';
 import { insertCourt } from './support/courts';
 import { useWorld } from './support/use-world';
@@ -149,6 +150,41 @@ test('runs near me are within 50 km, across the antimeridian too, soonest first 
   expect(ids(await host.call(getNearbyRuns, { query: { ...query, surface: 'indoor' } }))).toEqual(
     [],
   );
+});
+
+test('runs near any point on the globe are all those within 50 km, whichever cells they lie in', async () => {
+  const host = await world.player();
+  // Patches about 200 km across: where three axes meet cell borders, at a pole, and at no special place.
+  const patches = [
+    { lat: 0, lng: -90, across: 1 },
+    { lat: -89, lng: 0, across: 180 },
+    { lat: 47.3, lng: 133.1, across: 1.4 },
+  ];
+  const shares = Array.from({ length: 30 }, (_, n) => [(n * 0.618) % 1, (n * 0.414) % 1]);
+  const places = patches.flatMap(({ lat, lng, across }) =>
+    shares.map(([up, right]) => ({ lat: lat + 2 * up - 1, lng: lng + (2 * right - 1) * across })),
+  );
+  const runs = [];
+  for (const [index, place] of places.entries()) {
+    const courtId = await insertCourt(world.db, { name: 'Far Court', ...place });
+    const startsAt = fromNow(HOUR_MS + index * MINUTE_MS);
+    runs.push({ ...place, id: (await hostRun(host, { courtId, startsAt })).params.id });
+  }
+  for (const place of places) {
+    const found = await host.call(getNearbyRuns, { query: { near: `${place.lat},${place.lng}` } });
+    const items = runs.filter((run) => distanceM(place, run) <= NEAR_CITY_M);
+    expect(ids(found)).toEqual(ids({ items }));
+  }
+});
+
+test('the runs of a host who is banned drop out of the lists', async () => {
+  const [host, viewer] = await strangers(2);
+  const courtId = await insertCourt(world.db, { name: 'Lone Court', lat: 61, lng: 61 });
+  const { params } = await hostRun(host, { courtId });
+  const nearby = async () => ids(await viewer.call(getNearbyRuns, { query: { near: '61,61' } }));
+  expect(await nearby()).toEqual([params.id]);
+  await world.db.run('UPDATE users SET banned_at = $2 WHERE id = $1', [host.id, new Date()]);
+  expect(await nearby()).toEqual([]);
 });
 
 test('members may tag each other only in a game played during their run', async () => {

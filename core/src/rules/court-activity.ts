@@ -1,3 +1,5 @@
+import { formattersOf } from './days';
+
 /** With fewer, the pattern of a court would show where one or two people are, and when. */
 export const MIN_PLAYERS_FOR_ACTIVITY = 5;
 /** The pattern follows a court's latest games, so that it changes when the court's habits do. */
@@ -8,11 +10,11 @@ export type DayPart = (typeof DAY_PARTS)[number];
 const PART_STARTS = [5, 12, 17, 21];
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const clockIn = formattersOf({ weekday: 'short', hour: 'numeric', hourCycle: 'h23' });
 
 /** Games per weekday, Monday first, and part of the day. The small hours belong to the night before. */
 export function weekOf(playedAt: readonly number[], timeZone: string): number[][] {
-  const fields = { weekday: 'short', hour: 'numeric', hourCycle: 'h23' } as const;
-  const clock = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
+  const clock = clockIn(timeZone);
   const slots = playedAt.map((at) => {
     const reading = clock.format(at);
     const weekday = WEEKDAYS.findIndex((name) => reading.includes(name));

@@ -2,23 +2,27 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Building a formatter costs far more than using one. There are a few hundred zones.
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
-  let formatter = formatters.get(key);
-  if (!formatter) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-    formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
-    formatters.set(key, formatter);
-  }
-  return formatter;
+/** Keeps one formatter a zone: building one costs far more than using it, and zones are few. */
+export function formattersOf(
+  fields: Intl.DateTimeFormatOptions,
+): (timeZone: string) => Intl.DateTimeFormat {
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+  return (timeZone) => {
+    const key = timeZone.toLowerCase();
+    let formatter = formatters.get(key);
+    if (!formatter) {
+      formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
+      formatters.set(key, formatter);
+    }
+    return formatter;
+  };
 }
+
+const calendarIn = formattersOf({ year: 'numeric', month: '2-digit', day: '2-digit' });
 
 export function isTimeZone(name: string): boolean {
   try {
-    formatterFor(name);
+    calendarIn(name);
     return true;
   } catch (error) {
     if (error instanceof RangeError) return false;
@@ -34,7 +38,7 @@ export function dayIn(timeZone: string, at: Date): string {
   const [key, minute] = [timeZone.toLowerCase(), Math.floor(at.getTime() / MINUTE_MS)];
   const last = lastDayIn.get(key);
   if (last?.minute === minute) return last.day;
-  const [month, date, year] = formatterFor(timeZone).format(at).split('/');
+  const [month, date, year] = calendarIn(timeZone).format(at).split('/');
   const day = `${year}-${month}-${date}`;
   lastDayIn.set(key, { minute, day });
   return day;

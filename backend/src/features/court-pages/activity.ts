@@ -17,15 +17,15 @@ interface Row extends Pick<CourtActivity, 'players' | 'usualFormat'> {
 
 // A court's clock is taken to be the one that most of its players keep.
 const ACTIVITY = `WITH recent AS (
-    SELECT id, played_at, format FROM games WHERE court_id = ${LIVE_COURT('$1')} AND status = 'confirmed'
-    ORDER BY played_at DESC LIMIT ${ACTIVITY_GAMES})
+    SELECT played_at, min(format) AS format, array_agg(user_id) FILTER (WHERE won IS NOT NULL) AS player_ids
+    FROM results WHERE court_id = ${LIVE_COURT('$1')}
+    GROUP BY played_at, game_id ORDER BY played_at DESC, game_id DESC LIMIT ${ACTIVITY_GAMES})
   SELECT count(*) AS players, mode() WITHIN GROUP (ORDER BY time_zone) AS "timeZone",
     EXISTS (SELECT FROM courts WHERE id = $1) AS known,
     percentile_disc(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (ORDER BY rep) AS quartiles,
     (SELECT json_agg(date_part('epoch', played_at) * 1000) FROM recent) AS "playedAt",
     (SELECT mode() WITHIN GROUP (ORDER BY format) FROM recent) AS "usualFormat"
-  FROM users WHERE active AND id = ANY (ARRAY(
-    SELECT user_id FROM results WHERE game_id = ANY (ARRAY(SELECT id FROM recent)) AND won IS NOT NULL))`;
+  FROM users WHERE active AND id = ANY (ARRAY(SELECT unnest(player_ids) FROM recent))`;
 
 export async function readActivity(sql: Sql, courtId: string): Promise<CourtActivity | null> {
   const row = await sql.one<Row>(ACTIVITY, [courtId]);
