@@ -1,9 +1,11 @@
 import { type FeedItem, getFeed, getTrending } from '@pickup/core/api/feed';
+import { unfriend } from '@pickup/core/api/friends';
 import { voidGame } from '@pickup/core/api/games';
-import { unmarkPost } from '@pickup/core/api/posts';
+import { deletePost, unmarkPost } from '@pickup/core/api/posts';
 import { DAY_MS, HOUR_MS } from '@pickup/core/rules/days';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { MANY_LOOK_UPS } from '../src/features/feed/latest-cards';
 import { clock } from './support/clock';
 import { allPages, comment, mark, publish } from './support/posts';
 import { useWorld } from './support/use-world';
@@ -79,23 +81,66 @@ test('pages of any size hold each card once, newest first, and a repost comes an
   expect(await cards(me, 'repost')).toEqual([]);
 });
 
-test('a large circle gets the same feed, also past a crowd of strangers’ cards', async () => {
-  const [me, friend] = await world.friends();
-  for (let count = 0; count < 5; count++) await publish(friend);
-  const expected = await allPages(me, getFeed, 100);
+/** Gives a player enough idle friends for the latest cards of their circle to be noted. */
+async function enlargeCircle({ id }: TestPlayer) {
   await world.db.run(
     `WITH idle AS (INSERT INTO users (id, created_at, terms_accepted_at)
-       SELECT gen_random_uuid(), $2, $2 FROM generate_series(1, 300) RETURNING id)
+       SELECT gen_random_uuid(), $2, $2 FROM generate_series(1, ${MANY_LOOK_UPS}) RETURNING id)
      INSERT INTO friendships (user_id, other_id, status, invited_via, created_at)
      SELECT $1, id, 'accepted', 'search', $2 FROM idle`,
-    [me.id, new Date()],
+    [id, new Date()],
   );
-  expect(await allPages(me, getFeed, 2)).toEqual(expected);
-  await world.db.run(
-    `INSERT INTO activity SELECT gen_random_uuid(), 'achievement', 'wins_5', $1 FROM generate_series(1, 10000)`,
-    [expected[2].at],
-  );
-  expect(await allPages(me, getFeed, 2)).toEqual(expected);
+}
+const notedFriends = async ({ id }: TestPlayer) =>
+  (
+    await world.db.rows<{ id: string }>(
+      'SELECT friend_id AS id FROM latest_cards WHERE viewer_id = $1',
+      [id],
+    )
+  ).map((row) => row.id);
+
+test('a large circle gets the same feed as a small one, through every change of cards and friends', async () => {
+  const [large, small, staff] = [await world.player(), await world.player(), await world.staff()];
+  const [a, b, c, d, idle] = await world.friends(5);
+  const newcomer = await world.player();
+  const sameFeeds = async () => {
+    const expected = await allPages(small, getFeed, 100);
+    const ofFriends = (items: FeedItem[]) =>
+      items
+        .filter(({ player }) => player.id !== large.id && player.id !== small.id)
+        .map(({ id }) => id);
+    for (const limit of [1, 3])
+      expect(ofFriends(await allPages(large, getFeed, limit))).toEqual(ofFriends(expected));
+  };
+  for (const viewer of [large, small]) await world.befriend(viewer, a, b, c, d, idle);
+  await enlargeCircle(large);
+  for (const author of [a, b, c, d]) await publish(author);
+  await sameFeeds();
+  expect(await notedFriends(large)).toHaveLength(MANY_LOOK_UPS + 5);
+  expect(await notedFriends(small)).toEqual([]);
+
+  const later = async <T>(act: () => Promise<T>) => {
+    await world.pass(1000);
+    const outcome = await act();
+    await sameFeeds();
+    return outcome;
+  };
+  const posts = [];
+  for (const author of [idle, a, b])
+    posts.push([author, await later(() => publish(author))] as const);
+  for (const [author, params] of posts) await later(() => author.call(deletePost, { params }));
+  await later(() => world.beat(c, d, { playedAt: '2025-03-01T15:00:00Z' }));
+  await later(() => world.beat(c, d));
+  for (const author of [a, b, idle]) await later(() => publish(author));
+  const game = await later(() => world.beat(c, d));
+  await later(() => staff.call(voidGame, { params: game, body: { reason: 'Made up' } }));
+
+  await publish(newcomer);
+  for (const viewer of [large, small]) {
+    await world.befriend(viewer, newcomer);
+    await viewer.call(unfriend, { params: { userId: c.id } });
+  }
+  await sameFeeds();
 });
 
 test('trending scores are the formula’s, and move with the next like', async () => {

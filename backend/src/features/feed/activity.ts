@@ -9,32 +9,21 @@ import { friendIdsSql } from '../friends/people';
 import { playerRefSql } from '../players/rows';
 import { fillPage } from '../posts/fill-page';
 import { type PostRow, postSql, toPost } from '../posts/view';
-
-/** The viewer $1 and their friends, who may all see each other's games. */
-export const CIRCLE = `${friendIdsSql('$1')} UNION ALL SELECT $1`;
+import { latestCardSql, MANY_LOOK_UPS, noteLatestCards } from './latest-cards';
 
 const NEWEST = `ORDER BY at DESC, seq DESC LIMIT ${pageSize('$5')}`;
-const OF_PLAYER = 'FROM activity WHERE user_id = circle.id AND (at, seq) < ($3, $4)';
-const CARD = 'user_id, at, seq, kind, subject';
+const PAST_CURSOR = '(at, seq) < ($3, $4)';
 
-// A page can only hold cards of the players whose latest cards would fill it.
-const BY_PLAYER = `SELECT card.* FROM (
-    SELECT circle.id FROM circle
-      CROSS JOIN LATERAL (SELECT at, seq ${OF_PLAYER} ORDER BY at DESC, seq DESC LIMIT 1) latest ${NEWEST}) circle
-  CROSS JOIN LATERAL (SELECT ${CARD} ${OF_PLAYER} ${NEWEST}) card ${NEWEST}`;
+// A page can only hold cards of the players whose latest cards would fill it. In a large circle most
+// of those are noted, and only the rest are looked up.
+const NOTED = `FROM latest_cards WHERE viewer_id = $1 AND ${PAST_CURSOR}`;
+const LATEST = `unnoted (id) AS (
+    ${friendIdsSql('$1')} AND other_id NOT IN (SELECT friend_id ${NOTED}) UNION ALL SELECT $1),
+  latest (id) AS ((SELECT friend_id, at, seq ${NOTED} ${NEWEST})
+    UNION ALL SELECT * FROM unnoted CROSS JOIN LATERAL (${latestCardSql('id', PAST_CURSOR)}) card ${NEWEST})`;
 
-// For a large circle it is quicker to skim everyone's newest cards than to look up each friend.
-// The skim stops where it would cost more than those look-ups, which then take over.
-const LARGE_CIRCLE = 300;
-const SKIMS_PER_LOOK_UP = 30;
-const SKIMMED = `SELECT * FROM (
-    SELECT ${CARD} FROM activity WHERE (at, seq) < ($3, $4) ORDER BY at DESC, seq DESC
-    LIMIT (SELECT CASE WHEN count(*) < ${LARGE_CIRCLE} THEN 0 ELSE count(*) * ${SKIMS_PER_LOOK_UP} END FROM circle)) recent
-  WHERE (user_id IN (SELECT id FROM circle)) IS TRUE ${NEWEST}`;
-
-const PAGE = `WITH circle (id) AS (${CIRCLE}), skimmed AS (${SKIMMED})
-  SELECT * FROM skimmed WHERE (SELECT count(*) FROM skimmed) = $5
-  UNION ALL SELECT * FROM (${BY_PLAYER}) looked_up WHERE (SELECT count(*) FROM skimmed) < $5`;
+const PAGE = `SELECT card.* FROM latest CROSS JOIN LATERAL (
+  SELECT user_id, at, seq, kind, subject FROM activity WHERE user_id = latest.id AND ${PAST_CURSOR} ${NEWEST}) card ${NEWEST}`;
 
 // It names no other player, since an opponent's history may be closed to the viewer.
 const GAMES = `SELECT json_build_object('day', page.subject, 'wins', count(*) FILTER (WHERE won),
@@ -52,7 +41,9 @@ const TAKEOVER = `SELECT json_build_object('courtId', court_id, 'dethroned', too
     'courtName', (SELECT name FROM courts WHERE id = court_id))
   FROM reigns WHERE id = page.subject::bigint`;
 
-const FEED = `SELECT at, seq, kind, (SELECT ${playerRefSql('u')} FROM users u WHERE u.id = page.user_id AND u.active) AS player,
+const FEED = `WITH ${LATEST}
+  SELECT at, seq, kind, (SELECT count(*) FROM unnoted) AS "lookUps",
+    (SELECT ${playerRefSql('u')} FROM users u WHERE u.id = page.user_id AND u.active) AS player,
     CASE kind WHEN 'games' THEN (${GAMES})
       WHEN 'takeover' THEN (${TAKEOVER})
       WHEN 'achievement' THEN json_build_object('code', subject)
@@ -63,6 +54,7 @@ interface Row {
   at: string;
   seq: number;
   kind: FeedItem['kind'];
+  lookUps: number;
   player: PlayerRef | null;
   detail: object | null;
 }
@@ -84,6 +76,9 @@ export function listFeed(
   const start = readCursor(cursor, feedCursor) ?? [END_OF_TIME, 0];
   return fillPage<[string, number], FeedItem>(limit, start, async (after, count) => {
     const rows = await app.db.rows<Row>(FEED, [viewerId, new Date(), ...after, count]);
+    // Further down, friends whose latest card lies above the page are looked up as well.
+    if (after[0] === END_OF_TIME && (rows[0]?.lookUps ?? 0) >= MANY_LOOK_UPS)
+      await noteLatestCards(app, viewerId);
     return rows.map((row) => ({ key: [row.at, row.seq], item: toItem(app, row) }));
   });
 }

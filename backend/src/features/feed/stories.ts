@@ -3,10 +3,10 @@ import type { Page, PageQuery } from '@pickup/core/api/fields';
 import { pageSize } from '../../db/one-plan';
 import { newestFirstStart } from '../../db/paging';
 import type { Sql } from '../../db/types';
+import { friendIdsSql } from '../friends/people';
 import { playerRefSql } from '../players/rows';
 import { fillPage } from '../posts/fill-page';
 import { isoSql } from '../posts/view';
-import { CIRCLE } from './activity';
 
 const LIVE = `FROM posts p WHERE type = 'story' AND expires_at > $2`;
 
@@ -16,7 +16,7 @@ const RINGS = `SELECT author_id AS id, ends,
        'seen', (SELECT count(*) > 0 FROM post_marks WHERE post_id = p.id AND user_id = $1 AND mark = 'view'))
        ORDER BY expires_at, p.id)
      ${LIVE} AND author_id = ring.author_id) AS stories
-  FROM (SELECT author_id, max(expires_at) AS ends ${LIVE} AND author_id = ANY (ARRAY(${CIRCLE}))
+  FROM (SELECT author_id, max(expires_at) AS ends ${LIVE} AND author_id = ANY ($1::uuid || ARRAY(${friendIdsSql('$1')}))
     GROUP BY author_id HAVING (max(expires_at), author_id) < ($3, $4)
     ORDER BY ends DESC, author_id DESC LIMIT ${pageSize('$5')}) ring
   ORDER BY ends DESC, author_id DESC`;
