@@ -2,6 +2,7 @@
 (() => {
   /** What a player would notice. The dimming of a pressed control is left out: it proves nothing. */
   const ANSWERS = ['aria-selected', 'aria-checked', 'aria-hidden', 'aria-busy', 'value'];
+  const PATIENCE_MS = 30_000;
   let action;
   let frame;
 
@@ -59,7 +60,10 @@
   window.probe = {
     expect(content, startedAt) {
       action = { content, startedAt, slowestEvent: 0 };
-      this.drawn = new Promise((resolve) => (action.resolve = resolve));
+      this.drawn = new Promise((resolve, reject) => {
+        action.resolve = resolve;
+        setTimeout(reject, PATIENCE_MS, new Error(`Nothing matched ${JSON.stringify(content)}`));
+      });
     },
     read: () => ({ answered: Math.max(action.answered, action.slowestEvent), drawn: action.drawn }),
   };

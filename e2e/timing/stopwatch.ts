@@ -44,9 +44,10 @@ export class Stopwatch {
 
   async launch(name: string, url: string) {
     await this.page.goto('about:blank');
-    const { drawn, cpu } = await this.time(name, () =>
-      this.page.goto(url, { waitUntil: 'commit' }),
-    );
+    const { drawn, cpu } = await this.time(name, async () => {
+      await this.page.goto(url, { waitUntil: 'commit' });
+      await this.untilDrawn();
+    });
     this.note(name, { drawn, cpu });
   }
 
@@ -66,7 +67,12 @@ export class Stopwatch {
 
   private async interact(name: string, content: Content, act: () => Promise<unknown>) {
     await this.page.evaluate(`probe.expect(${JSON.stringify(content)})`);
-    this.note(name, await this.time(name, act));
+    // The wait starts first, so that none of Playwright's work falls between the tap and its frame.
+    this.note(name, await this.time(name, () => Promise.all([this.untilDrawn(), act()])));
+  }
+
+  private untilDrawn() {
+    return this.page.evaluate('probe.drawn');
   }
 
   private async time(name: string, act: () => Promise<unknown>): Promise<Timing> {
@@ -78,7 +84,6 @@ export class Stopwatch {
     await this.page.waitForTimeout(READING_MS);
     const before = await this.threadTime();
     await act();
-    await this.page.waitForFunction(() => Reflect.get(window, 'probe')?.drawn);
     const cpu = (await this.threadTime()) - before;
     await this.page.waitForTimeout(READING_MS);
     await tracer?.stopTracing();

@@ -1,6 +1,6 @@
 // Other modules run on first use. This one has to be watching before anything can crash.
 import '@/lib/device/crash-reports';
-import { Stack } from 'expo-router';
+import { Slot } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Providers } from '@/components/shell/Providers';
 import { useWhenConnected } from '@/lib/connection';
@@ -12,7 +12,7 @@ export default function RootLayout(): ReactElement {
   useWhenConnected(sendSignOuts);
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <Slot />
     </Providers>
   );
 }

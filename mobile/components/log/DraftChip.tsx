@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { savedDraft } from '@/lib/log/draft';
@@ -7,7 +7,8 @@ import { matchupLabel } from '@/lib/log/entry';
 import { entriesOf } from '@/lib/log/steps';
 
 export function DraftChip(): ReactElement | null {
-  const draft = savedDraft.useValue();
+  // It changes while Home is covered, and must not hold up the form in front.
+  const draft = useDeferredValue(savedDraft.useValue());
   if (!draft?.hasWork) return null;
   const count = entriesOf(draft).length;
   return (

@@ -1,16 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScoreLiveButton } from '@/components/live/ScoreLiveButton';
-import { Button } from '@/components/ui/Button';
 import { Deferred } from '@/components/ui/Deferred';
-import { Inline } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { type Entry, peopleOf, problemsOf } from '@/lib/log/entry';
 import { distinct } from '@/lib/log/matches';
-import { type Draft, firstFault, stepAfter, stepBack, stepOf } from '@/lib/log/steps';
-import { messageOf, reportUnexpected } from '@/lib/toast';
+import { type Draft, stepAfter, stepBack, stepOf } from '@/lib/log/steps';
 import { useBackKey } from '@/lib/use-back-key';
+import { StepFooter } from './StepFooter';
 import { Answers, StepHeader } from './StepHeader';
 import { FormatStep } from './steps/FormatStep';
 import { PlaceStep } from './steps/PlaceStep';
@@ -39,7 +35,6 @@ export function LogForm(props: Props): ReactElement {
   // Faults show on a step only once the player has tried to leave it.
   const [tried, setTried] = useState<string>();
   const placeOf = (at: Draft): string => `${at.entry.id}:${at.step}`;
-  const submit = useMutation({ mutationFn: props.onSubmit, onError: reportUnexpected });
 
   function changed(changes: Partial<Entry>): Draft {
     const next = { ...entry, ...changes };
@@ -55,13 +50,10 @@ export function LogForm(props: Props): ReactElement {
   function goOn(next: Draft): void {
     const isBlocked = problemsOf(next.entry).some((problem) => stepOf(problem) === step);
     setTried(isBlocked ? placeOf(next) : undefined);
-    submit.reset();
     onChange(isBlocked ? next : { ...next, step: stepAfter(step, next.entry) });
   }
 
-  function finish(): void {
-    const fault = firstFault(draft);
-    if (!fault) return submit.mutate(draft);
+  function showFault(fault: Draft): void {
     setTried(placeOf(fault));
     onChange(fault);
   }
@@ -82,30 +74,19 @@ export function LogForm(props: Props): ReactElement {
     onAnswer: (changes: Partial<Entry>) => goOn(changed(changes)),
   };
   const answers = <Answers draft={draft} onTurn={(to) => onChange({ ...draft, step: to })} />;
-  const canSubmit = step === 'review' || (step === 'score' && draft.isRematch);
   const footer = step !== 'format' && (
-    <>
-      {submit.error && <Notice isFault>{messageOf(submit.error)}</Notice>}
-      <Inline>
-        {step !== 'review' && (
-          <Button
-            label={step === 'score' ? 'Review' : 'Next'}
-            kind={canSubmit ? 'plain' : 'primary'}
-            grow={!canSubmit}
-            onPress={() => goOn(draft)}
-          />
-        )}
-        {canSubmit && (
-          <Button label={props.submitLabel} busy={submit.isPending} grow onPress={finish} />
-        )}
-      </Inline>
-    </>
+    <StepFooter
+      draft={draft}
+      submitLabel={props.submitLabel}
+      onNext={() => goOn(draft)}
+      onFault={showFault}
+      onSubmit={props.onSubmit}
+    />
   );
 
   return (
-    // The key starts each step scrolled to its top.
     <Screen
-      key={placeOf(draft)}
+      page={placeOf(draft)}
       title={props.title}
       onBack={back}
       actions={props.actions}

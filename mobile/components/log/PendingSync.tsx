@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +8,7 @@ import { needsAnswer, useQueue } from '@/lib/queue/store';
 
 /** The pending badge. It leads to the queue, and draws nothing when every game is in. */
 export function PendingSync(): ReactElement | null {
-  const queue = useQueue();
+  const queue = useDeferredValue(useQueue());
   if (queue.length === 0) return null;
   const stuck = queue.filter(needsAnswer).length;
   return (

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useNavigationState, useRoute } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { color } from '@/lib/theme';
 
@@ -8,19 +9,35 @@ import { color } from '@/lib/theme';
  */
 export const STACK_OPTIONS = { headerShown: false, presentation: 'transparentModal' } as const;
 
-const IN_FRONT = {
+/** An opaque layer of its own, which the browser can uncover without painting it again. */
+const PAINTED = {
   display: 'flex',
   flexDirection: 'column',
   flex: 1,
-  minHeight: 0,
   background: color.page,
+  contain: 'strict',
+  willChange: 'transform',
 } as const;
-const COVERED = { ...IN_FRONT, visibility: 'hidden' } as const;
+const SET_ASIDE = { ...PAINTED, contentVisibility: 'hidden' } as const;
 
-/** Keeps a covered screen's layout, but neither paints it nor lets the keyboard reach it. */
+/** Whether this is its navigator's open screen, or the one that Back leads to. */
+function useIsAtHand(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(
+    ({ type, routes, index }) =>
+      routes[index]?.key === key || (type === 'stack' && routes[index - 1]?.key === key),
+  );
+}
+
+/** Keeps a covered screen's layout, out of the keyboard's reach. */
 export function Coverable({ children }: { children: ReactNode }): ReactElement {
   const isInFront = useIsFocused();
-  // Hiding restyles the whole screen, and can wait: what covers it is opaque.
-  const wasInFront = useDeferredValue(isInFront);
-  return <div style={isInFront || wasInFront ? IN_FRONT : COVERED}>{children}</div>;
+  // Both restyle a whole screen, so they follow the frame that answers the tap.
+  const isReachable = useDeferredValue(isInFront);
+  const isAtHand = useDeferredValue(useIsAtHand());
+  return (
+    <div style={isInFront || isAtHand ? PAINTED : SET_ASIDE} inert={!isReachable}>
+      {children}
+    </div>
+  );
 }

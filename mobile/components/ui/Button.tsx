@@ -86,9 +86,11 @@ export function IconButton({
       style={[styles.icon, rest.disabled && styles.disabled, style]}
     >
       <Icon name={icon} size={24} tone={tone} />
-      <View style={styles.badge}>
-        <Badge count={count} />
-      </View>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Badge count={count} />
+        </View>
+      )}
     </Press>
   );
 }

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { sharedStyle } from '@/lib/shared-style';
 import { color, type Tone } from '@/lib/theme';
@@ -16,7 +16,7 @@ const lookOf = sharedStyle((fontSize: number, tone: Tone) => ({
  * Decorative: the control around it carries the label. The font is loaded at launch, so this is one
  * character of it, without the library's wrappers that check for it on every mount.
  */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   tone = 'text',
@@ -30,4 +30,4 @@ export function Icon({
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});

@@ -22,6 +22,8 @@ interface Props {
   footer?: ReactNode;
   /** Off for a list or map, which scrolls and pads itself. */
   scroll?: boolean;
+  /** Names what the screen holds now. A new one starts scrolled to its top. */
+  page?: string;
   onBack?: () => void;
 }
 
@@ -49,6 +51,7 @@ export function Screen({
   actions,
   footer,
   scroll = true,
+  page,
   onBack = goBack,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -76,6 +79,7 @@ export function Screen({
         </Inline>
         {scroll ? (
           <ScrollView
+            key={page}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -41,6 +41,18 @@ export function Sheet({ title, onClose, children, tall, footer }: Props): ReactE
   // A link can open another screen at any time, and a modal would stay on top of it.
   const isInFront = useIsFocused();
   useEffect(() => handOverToast, []);
+  const body = (
+    <>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
   return (
     // iOS cannot present a modal while another fades out, so only the content is animated.
     <Modal
@@ -70,18 +82,13 @@ export function Sheet({ title, onClose, children, tall, footer }: Props): ReactE
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Inline>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {tall ? <Deferred>{children}</Deferred> : children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {tall ? <Deferred>{body}</Deferred> : body}
         </Animated.View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toasts. */}
-      <Toasts />
+      <Deferred>
+        <Toasts />
+      </Deferred>
     </Modal>
   );
 }

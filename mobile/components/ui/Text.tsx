@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { sharedStyle } from '@/lib/shared-style';
 import { color, maxScale, type Tone, type } from '@/lib/theme';
@@ -16,7 +16,8 @@ const lookOf = sharedStyle((variant: keyof typeof type, tone: Tone, center?: boo
   ...(center && { textAlign: 'center' }),
 }));
 
-export function Text({
+/** Words and icons are most of any screen, and seldom change when it is drawn again. */
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   center,
@@ -30,4 +31,4 @@ export function Text({
       style={[lookOf(variant, tone, center), style]}
     />
   );
-}
+});

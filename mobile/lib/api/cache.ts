@@ -1,9 +1,12 @@
 import type { Endpoint, Topic } from '@pickup/core/api/endpoint';
 import { DAY_MS } from '@pickup/core/rules/days';
-import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ApiError } from './error';
 
 export const KEEP_MS = 21 * DAY_MS;
+
+// By default a timer tells of a change, and a button shows that it is busy one frame late.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -11,6 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { letDraw } from '../let-draw';
 import { showError } from '../toast';
 import { keyOf } from './cache';
 import { call } from './client';
@@ -22,13 +23,12 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
-/** Waits for the render that asked for it to end, so that starting calls never holds up a frame. */
 async function read<E extends Endpoint>(
   endpoint: E,
   input: Input<E>,
   signal: AbortSignal,
 ): Promise<Reply<E>> {
-  await new Promise((resolve) => setTimeout(resolve));
+  await letDraw();
   return call(endpoint, input, { signal });
 }
 
@@ -94,6 +94,7 @@ export function useWrite<E extends Endpoint>(
 ): UseMutationResult<Reply<E>, Error, Input<E>> {
   return useMutation({
     mutationFn: (input: Input<E>) => write(endpoint, input),
+    onMutate: letDraw,
     onSuccess,
     onError,
   });

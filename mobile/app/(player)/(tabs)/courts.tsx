@@ -1,10 +1,7 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { AskWhere } from '@/components/courts/browse/AskWhere';
+import { CourtsBody, type Mode } from '@/components/courts/browse/CourtsBody';
 import { FilterBar } from '@/components/courts/browse/FilterBar';
-import { Nearby } from '@/components/courts/browse/Nearby';
-import { RecentSearches } from '@/components/courts/browse/RecentSearches';
-import { SearchResults } from '@/components/courts/browse/SearchResults';
 import { CitySheet } from '@/components/places/CitySheet';
 import { Button, IconButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/Field';
@@ -19,9 +16,6 @@ import { GUTTER } from '@/lib/theme';
 import { useBackKey } from '@/lib/use-back-key';
 import { useDebounced } from '@/lib/use-debounced';
 
-/** While typing, the map gives its room to the keyboard. It returns, with the results, on Search. */
-type Mode = 'browsing' | 'typing' | 'searched';
-
 /** `where` comes from above, so that a typed letter leaves it the same and the results alone. */
 function Courts({ where }: { where: Whereabouts }): ReactElement {
   const [mode, setMode] = useState<Mode>('browsing');
@@ -31,7 +25,9 @@ function Courts({ where }: { where: Whereabouts }): ReactElement {
   const [enteringCity, setEnteringCity] = useState(false);
   const q = useDebounced(typed.trim());
   const { origin } = where;
-  const showsMap = wantsMap && canDrawMap() && mode !== 'typing';
+  // The box answers first. Taking the map and the list away is slow, and follows.
+  const bodyMode = useDeferredValue(mode);
+  const enterCity = useCallback(() => setEnteringCity(true), []);
 
   const endSearch = useCallback(() => {
     Keyboard.dismiss();
@@ -52,17 +48,6 @@ function Courts({ where }: { where: Whereabouts }): ReactElement {
     if (typed.trim() === '') return endSearch();
     rememberSearch(typed.trim());
     setMode('searched');
-  }
-
-  function body(): ReactElement {
-    const shared = { where, filters, showsMap };
-    if (mode !== 'browsing') {
-      if (q === '') return <RecentSearches onPick={setTyped} />;
-      return <SearchResults q={q} onJump={jump} {...shared} />;
-    }
-    if (!origin) return <AskWhere where={where} onEnterCity={() => setEnteringCity(true)} />;
-    const showRuns = (): void => setFilters({ ...filters, runsOnly: true });
-    return <Nearby key={where.returns} origin={origin} onShowRuns={showRuns} {...shared} />;
   }
 
   return (
@@ -114,13 +99,18 @@ function Courts({ where }: { where: Whereabouts }): ReactElement {
         </Column>
         {mode !== 'browsing' && <Button label="Cancel" kind="link" small onPress={endSearch} />}
       </Inline>
-      <FilterBar
-        origin={origin}
+      <FilterBar origin={origin} filters={filters} onChange={setFilters} onEnterCity={enterCity} />
+      <CourtsBody
+        mode={bodyMode}
+        q={q}
+        where={where}
         filters={filters}
-        onChange={setFilters}
-        onEnterCity={() => setEnteringCity(true)}
+        wantsMap={wantsMap}
+        onSearch={setTyped}
+        onFilter={setFilters}
+        onJump={jump}
+        onEnterCity={enterCity}
       />
-      {body()}
       {enteringCity && (
         <CitySheet
           title="Courts near a city"

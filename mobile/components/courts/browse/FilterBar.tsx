@@ -1,5 +1,5 @@
 import type { Surface } from '@pickup/core/api/courts';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Choice';
 import { Sideways } from '@/components/ui/Sideways';
@@ -19,7 +19,12 @@ interface Props {
   onEnterCity(): void;
 }
 
-export function FilterBar({ origin, filters, onChange, onEnterCity }: Props): ReactElement {
+export const FilterBar = memo(function FilterBar({
+  origin,
+  filters,
+  onChange,
+  onEnterCity,
+}: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <Sideways>
@@ -46,7 +51,7 @@ export function FilterBar({ origin, filters, onChange, onEnterCity }: Props): Re
       </Sideways>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: GUTTER, paddingVertical: space.sm },

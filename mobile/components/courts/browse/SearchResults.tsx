@@ -1,6 +1,6 @@
 import { PLACES_CREDIT } from '@pickup/core/api/places';
 import { distanceM, NEAR_CITY_M } from '@pickup/core/rules/geo';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { regionLabel } from '@/components/places/CitySheet';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -69,7 +69,7 @@ function ResultRow({ result, q, where, onJump }: Props & { result: Result }): Re
   );
 }
 
-export const SearchResults = memo(function SearchResults(props: Props): ReactElement {
+export function SearchResults(props: Props): ReactElement {
   const { q, where, filters, showsMap } = props;
   const { results, courts, foundNone, meant } = useCourtSearch(q, where.origin, filters);
   const [best] = courts;
@@ -117,4 +117,4 @@ export const SearchResults = memo(function SearchResults(props: Props): ReactEle
       />
     </>
   );
-});
+}

@@ -1,9 +1,9 @@
 import { type Team, TEAMS } from '@pickup/core/api/games';
 import { otherTeam } from '@pickup/core/rules/sides';
 import { SIDE_SIZE } from '@pickup/core/rules/valid-game';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -14,7 +14,7 @@ import { messageFor, peopleOf } from '@/lib/log/entry';
 import { describePerson, type Person, without } from '@/lib/log/people';
 import { useLinkedRun } from '@/lib/log/use-prefill';
 import { useMyId } from '@/lib/session';
-import { PeopleSheet } from '../PeopleSheet';
+import { AddToSide } from './AddToSide';
 import type { StepProps } from './props';
 
 interface Props extends StepProps {
@@ -30,7 +30,6 @@ export function SidesStep({
   accountsFixed,
   onChange,
 }: Props): ReactElement {
-  const [adding, setAdding] = useState<Team>();
   const { isNarrow } = useRoom();
   const myId = useMyId();
   const run = useLinkedRun(entry.runId);
@@ -38,16 +37,12 @@ export function SidesStep({
   const { min, max } = SIDE_SIZE[entry.format];
   const playing = peopleOf(entry);
   const canMove = ({ isGuest }: Person): boolean => isGuest || !accountsFixed;
+  const isOn = (person: Person, team: Team): boolean =>
+    sides[team].some(({ id }) => id === person.id);
 
   function seat(person: Person, team?: Team): void {
     const rest = { A: without(sides.A, [person]), B: without(sides.B, [person]) };
     onChange({ sides: team ? { ...rest, [team]: [...rest[team], person] } : rest });
-  }
-
-  function toggle(person: Person, team: Team): void {
-    const isOn = sides[team].some(({ id }) => id === person.id);
-    seat(person, isOn ? undefined : team);
-    if (!isOn && sides[team].length + 1 >= max) setAdding(undefined);
   }
 
   const actionsFor = (person: Person, team: Team): ReactElement => (
@@ -90,11 +85,13 @@ export function SidesStep({
             </Column>
           ))}
           {sides[team].length < max && (
-            <Button
-              label={`Add to side ${team}`}
-              icon="add"
-              kind={sides[team].length < min ? 'secondary' : 'plain'}
-              onPress={() => setAdding(team)}
+            <AddToSide
+              team={team}
+              isShort={sides[team].length < min}
+              extras={[...(run?.people ?? []), ...extras, ...playing]}
+              chosen={sides[team].map(({ id }) => id)}
+              isOffered={(person) => canMove(person) && !isOn(person, otherTeam(team))}
+              onToggle={(person) => seat(person, isOn(person, team) ? undefined : team)}
             />
           )}
         </Section>
@@ -106,18 +103,6 @@ export function SidesStep({
             ? 'Only kept score? Remove yourself.'
             : 'You kept score and sat this one out.'}
       </Notice>
-      {adding && (
-        <PeopleSheet
-          title={`Side ${adding}`}
-          extras={[...(run?.people ?? []), ...extras, ...playing]}
-          chosen={sides[adding].map(({ id }) => id)}
-          isOffered={(person) =>
-            canMove(person) && !sides[otherTeam(adding)].some(({ id }) => id === person.id)
-          }
-          onToggle={(person) => toggle(person, adding)}
-          onClose={() => setAdding(undefined)}
-        />
-      )}
     </>
   );
 }
