@@ -1,4 +1,5 @@
 import { getFeed, getStories, getTrending } from '@pickup/core/api/feed';
+import { blockPlayer } from '@pickup/core/api/friends';
 import { getGame } from '@pickup/core/api/games';
 import {
   getReports,
@@ -8,7 +9,14 @@ import {
   type Verdict,
 } from '@pickup/core/api/moderation';
 import { getNotifications } from '@pickup/core/api/notifications';
-import { getComments } from '@pickup/core/api/posts';
+import {
+  addComment,
+  getComments,
+  getContest,
+  getContests,
+  getPost,
+  openContest,
+} from '@pickup/core/api/posts';
 import { DAY_MS } from '@pickup/core/rules/days';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { liftBan } from '../src/features/moderation/bans';
@@ -117,6 +125,45 @@ test('a ban ends every sign-in and hides all that the player made', async () => 
 
   await report(friend, 'user', staff.id);
   expect(await decide(staff.id, 'ban')).toBe(403);
+});
+
+test('comments and entries are counted as the viewer is shown them, through blocks and bans', async () => {
+  const [host, viewer, blocked, blocker, banned] = await world.friends(5);
+  const deadline = new Date(Date.now() + DAY_MS).toISOString();
+  const contest = await host.call(openContest, { body: { title: 'Best dunk', deadline } });
+  const post = await publish(host, { challengeId: contest.id });
+  for (const player of [blocked, blocker, banned])
+    await publish(player, { challengeId: contest.id });
+  for (const player of [host, blocked, blocked, blocker, banned, banned])
+    await comment(player, post);
+  const expectCounts = async (player: TestPlayer, comments: number, entries: number) => {
+    const feed: any[] = await allPages(player, getFeed, 50);
+    const { challenge, items } = await player.call(getContest, { params: contest });
+    expect([
+      (await allPages(player, getComments, 50, post)).length,
+      (await player.call(getPost, { params: post })).comments,
+      feed.find((item) => item.post?.id === post.id).post.comments,
+    ]).toEqual([comments, comments, comments]);
+    const listed = (await player.call(getContests)).items.find(({ id }) => id === contest.id)!;
+    expect([items.length, challenge.entries, listed.entries]).toEqual([entries, entries, entries]);
+  };
+  await expectCounts(viewer, 6, 4);
+
+  await viewer.call(blockPlayer, { params: blocked });
+  await blocked.call(blockPlayer, { params: viewer });
+  await blocker.call(blockPlayer, { params: viewer });
+  await expectCounts(viewer, 3, 2);
+
+  await report(viewer, 'user', banned.id);
+  const late = banned.attempt(addComment, { params: post, body: { text: 'One more' } });
+  await Promise.all([late, decide(banned.id, 'ban')]);
+  await expectCounts(viewer, 1, 1);
+  await expectCounts(host, 4, 3);
+  await viewer.call(blockPlayer, { params: banned });
+  await expectCounts(viewer, 1, 1);
+
+  await liftBan(world.db, banned.handle);
+  await expectCounts(host, (await late).status < 300 ? 7 : 6, 4);
 });
 
 test('`pickup unban` brings back the sign-in, the rank and the posts, but not the crown', async () => {

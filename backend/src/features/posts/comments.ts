@@ -6,6 +6,7 @@ import { newestFirstStart, pageByTime } from '../../db/paging';
 import type { Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { notFound } from '../../refusal';
+import { lockPlayers } from '../ledger/lock';
 import { refuseSlurs } from '../moderation/word-filter';
 import { playerRefSql } from '../players/rows';
 import { idTaken, isResend } from '../resend';
@@ -40,12 +41,15 @@ export async function storeComment(
   { id = randomUUID(), text }: { id?: string; text: string },
 ): Promise<Comment> {
   refuseSlurs({ text });
+  // Orders this against a ban, which marks the comments that it finds.
+  await lockPlayers(tx, [userId]);
   const post = await requirePost(tx, userId, postId, { lock: true });
   const sent = { post_id: postId, author_id: userId, text };
   if (await isResend(tx, 'comments', id, sent))
     return tx.one<Comment>(`SELECT ${COLUMNS} FROM ${COMMENTS} WHERE c.id = $1`, [id]);
   const comment = await tx.maybeOne<Comment>(
-    `WITH c AS (INSERT INTO comments (id, post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)
+    `WITH c AS (INSERT INTO comments (id, post_id, author_id, text, created_at, author_banned)
+                SELECT $1, $2, id, $4, $5, banned_at IS NOT NULL FROM users WHERE id = $3
                 ON CONFLICT (id) DO NOTHING RETURNING *)
      SELECT ${COLUMNS} FROM c JOIN users u ON u.id = c.author_id`,
     [id, postId, userId, text, new Date()],

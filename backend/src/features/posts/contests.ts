@@ -18,6 +18,7 @@ import type { Db, Sql, Tx } from '../../db/types';
 import { notify } from '../../realtime/push';
 import { conflict, invalid, notFound } from '../../refusal';
 import { refuseSlurs } from '../moderation/word-filter';
+import { blockedIdsSql } from '../players/privacy';
 import { playerRefSql } from '../players/rows';
 import { isResend } from '../resend';
 import { type Contender, contendersSql, pageOfRanking, rank } from './ranking';
@@ -27,7 +28,8 @@ const MAX_OPEN = 3;
 
 const CONTESTS = `SELECT c.id, c.title, ${playerRefSql('h')} AS host, c.deadline,
     CASE WHEN c.deadline > $2 THEN 'open' ELSE 'ended' END AS status,
-    (SELECT count(*) FROM posts WHERE contest_id = c.id) AS entries,
+    (SELECT count(*) FROM posts WHERE contest_id = c.id AND author_id NOT IN (
+      ${blockedIdsSql('$1')} UNION ALL SELECT id FROM users WHERE banned_at IS NOT NULL)) AS entries,
     (SELECT ${playerRefSql('a')} FROM ${POSTS} WHERE p.contest_id = c.id AND p.won AND ${shownSql('a')}) AS winner
   FROM contests c JOIN users h ON h.id = c.host_id WHERE ${shownSql('h')}`;
 const LISTS = {

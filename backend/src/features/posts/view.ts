@@ -3,7 +3,7 @@ import type { App } from '../../context';
 import type { Sql } from '../../db/types';
 import { notFound } from '../../refusal';
 import { withPass } from '../media/addresses';
-import { blockedSql, seesHistorySql } from '../players/privacy';
+import { blockedIdsSql, blockedSql, seesHistorySql } from '../players/privacy';
 import { playerRefSql } from '../players/rows';
 
 // The SQL here is about the post `p` by the author `a`, for the viewer $1 at the time $2.
@@ -20,6 +20,12 @@ export function isoSql(time: string): string {
 export const POSTS = 'posts p JOIN users a ON a.id = p.author_id';
 export const VISIBLE = `${shownSql('a')} AND (p.expires_at IS NULL OR p.expires_at > $2 OR a.id = $1)`;
 
+// The stored total, less the comments that the viewer is not shown.
+const COMMENTS = `CASE WHEN p.comments = 0 THEN 0 ELSE p.comments
+    - (SELECT count(*) FROM comments WHERE post_id = p.id AND author_banned)
+    - (SELECT count(*) FROM unnest(ARRAY(SELECT DISTINCT * FROM (${blockedIdsSql('$1')}) ids)) blocked (id), LATERAL (
+        SELECT FROM comments WHERE author_id = blocked.id AND post_id = p.id AND NOT author_banned OFFSET 0) theirs) END`;
+
 const POST = `json_build_object('id', p.id, 'author', ${playerRefSql('a')}, 'type', p.type,
   'mediaUrl', p.media_url, 'mediaKind', p.media_kind, 'aspect', p.aspect, 'caption', p.caption,
   'courtId', p.court_id, 'courtName', (SELECT name FROM courts WHERE id = p.court_id), 'teamTag', p.team_tag,
@@ -29,7 +35,7 @@ const POST = `json_build_object('id', p.id, 'author', ${playerRefSql('a')}, 'typ
   'challengeTitle', CASE WHEN p.contest_id IS NOT NULL THEN (SELECT c.title
     FROM contests c JOIN users h ON h.id = c.host_id WHERE c.id = p.contest_id AND ${shownSql('h')}) END,
   'gameId', CASE WHEN p.game_id IS NOT NULL AND ${seesHistorySql('$1', 'a')} THEN p.game_id END,
-  'views', p.views, 'likes', p.likes, 'comments', p.comments, 'reposts', p.reposts, 'saves', p.saves,
+  'views', p.views, 'likes', p.likes, 'comments', ${COMMENTS}, 'reposts', p.reposts, 'saves', p.saves,
   'marks', ARRAY(SELECT mark FROM post_marks WHERE post_id = p.id AND user_id = $1),
   'createdAt', ${isoSql('p.created_at')}, 'expiresAt', ${isoSql('p.expires_at')})`;
 
