@@ -5,6 +5,7 @@ import {
   Easing,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -20,7 +21,12 @@ import { Inline } from './Layout';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
-const RISE = { toValue: 0, duration: 180, easing: Easing.out(Easing.quad), useNativeDriver: true };
+const RISE = {
+  toValue: 0,
+  duration: 180,
+  easing: Easing.out(Easing.quad),
+  useNativeDriver: Platform.OS !== 'web',
+};
 
 interface Props {
   title: string;
