@@ -15,19 +15,16 @@
     );
   }
 
-  function afterPaint(note) {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = note;
-    port2.postMessage(null);
-  }
+  /** Runs ahead of the app's waiting tasks, which would add their time and change what is showing. */
+  const afterPaint = (note) => scheduler.postTask(note, { priority: 'user-blocking' });
 
   function onFrame() {
     frame = undefined;
     const current = action;
     const { hasChanged, content } = current;
-    const isDrawn = isShowing(content);
     afterPaint(() => {
       const elapsed = performance.now() - current.startedAt;
+      const isDrawn = isShowing(content);
       if (hasChanged || isDrawn) current.answered ??= elapsed;
       if (isDrawn) current.resolve((current.drawn ??= elapsed));
     });

@@ -23,12 +23,13 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
+/** Waits for the render that asked for it to end, so that starting calls never holds up a frame. */
 async function read<E extends Endpoint>(
   endpoint: E,
   input: Input<E>,
   signal: AbortSignal,
 ): Promise<Reply<E>> {
-  await letDraw();
+  await new Promise((resolve) => setTimeout(resolve));
   return call(endpoint, input, { signal });
 }
 
