@@ -167,6 +167,24 @@ test('a queue outlasts an expired sign-in, and is never sent as someone else', a
   expect((await history(b)).map(({ loggedBy }) => loggedBy)).toEqual([a.id, a.id, a.id]);
 });
 
+test('a copy that lands while mine is on its way is asked about too', async ({ world, open }) => {
+  const { a, b, page } = await withNoSignal(world, open);
+  await submitGames(page, 1);
+  await page.route(
+    BATCH,
+    async (route) => {
+      const [{ playedAt }] = route.request().postDataJSON().games;
+      await world.log(b, await world.game([a], [b], { playedAt, teamBScore: 0 }));
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.context().setOffline(false);
+  await button(page, 'Same game, confirm theirs').click();
+  await expect(queued(page)).toHaveCount(0);
+  expect(await history(a)).toMatchObject([{ status: 'confirmed', loggedBy: b.id }]);
+});
+
 test('a game that both players logged is asked about, and a rejected one is fixed', async ({
   world,
   open,

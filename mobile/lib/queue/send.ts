@@ -48,10 +48,12 @@ async function storeOutcomes(
   const remove: string[] = [];
   for (const queued of sent) {
     const { id } = queued.input;
-    const { game, error } = results.find((result) => result.id === id) ?? {};
+    const { game, lookAlike, error } = results.find((result) => result.id === id) ?? {};
     if (game) {
       noteDelivered(session, id, game);
       remove.push(id);
+    } else if (lookAlike) {
+      put.push({ ...queued, mayHaveLanded: false, twin: lookAlike });
     } else if (error) {
       // The server answers a resend before it checks anything, so a refusal means it has no copy.
       put.push(outsideRun(queued, error) ?? { ...queued, mayHaveLanded: false, rejection: error });
@@ -75,8 +77,13 @@ async function sendBatch(session: Session, batch: QueuedGame[]): Promise<number>
     return { put, sent: checked.filter(({ input }) => !twins.has(input.id)) };
   });
   if (sent.length === 0) return 0;
+  // The other copy may arrive after the check, or while a send goes unanswered.
+  const askFirst = {
+    ids: sent.filter(({ isDistinct }) => !isDistinct).map(({ input }) => input.id),
+    except: (await readQueue(userId)).flatMap(({ twin }) => twin?.id ?? []),
+  };
   try {
-    const body = { games: sent.map(({ input }) => input) };
+    const body = { games: sent.map(({ input }) => input), askFirst };
     return await storeOutcomes(session, sent, (await call(logGames, { body }, { token })).results);
   } catch (error) {
     if (!isRefusal(error)) throw error;
