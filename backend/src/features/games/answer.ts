@@ -38,11 +38,12 @@ export async function confirm(tx: Tx, userId: string, seen: Seen): Promise<void>
     throw conflict('disputed', 'This game is disputed. Its logger has to edit it first.');
   const can = allowedActions(game, userId, new Date());
   if (!can.confirm) return;
+  if (can.settle) return settleGame(tx, game, 'opponent', userId);
   await tx.run(
     'UPDATE game_players SET confirmed = true, awaiting = false WHERE game_id = $1 AND user_id = $2',
     [game.id, userId],
   );
-  await (can.settle ? settleGame(tx, game, 'opponent', userId) : announceQuietly(tx, game));
+  await announceQuietly(tx, game);
 }
 
 /** REP depends on order, so games go in the order they were played. Results keep the order asked. */

@@ -82,11 +82,16 @@ type Move = Pick<StoredGame, 'status'> &
     >
   >;
 
-/** Puts a game in a status and restarts its clock. Whatever `move` leaves out is cleared. */
+/**
+ * Puts a game in a status, restarts its clock, and marks the seat of whoever confirmed it.
+ * Whatever `move` leaves out is cleared.
+ */
 export async function moveGame(tx: Tx, game: StoredGame, move: Move): Promise<StoredGame> {
   const moved = { ...game, ...UNANSWERED, ...move, since: new Date().toISOString() };
   await tx.run(
-    `WITH answered AS (UPDATE game_players SET awaiting = false WHERE game_id = $1 AND awaiting AND $2 <> 'pending')
+    `WITH answered AS (
+       UPDATE game_players SET awaiting = false, confirmed = confirmed OR (user_id = $7) IS TRUE
+       WHERE game_id = $1 AND (awaiting OR user_id = $7) AND $2 <> 'pending')
      UPDATE games SET status = $2, since = $3, due_at = $4, confirmed_at = $5, confirmed_how = $6, confirmed_by = $7,
        fallback = $8::text::jsonb, disputed_by = $9, reason = $10
      WHERE id = $1`,
