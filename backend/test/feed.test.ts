@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 import { MANY_LOOK_UPS } from '../src/features/feed/latest-cards';
 import { clock } from './support/clock';
 import { allPages, comment, mark, publish } from './support/posts';
+import { POSTGRES_URL } from './support/template';
 import { useWorld } from './support/use-world';
 import type { TestPlayer } from './support/world';
 
@@ -142,6 +143,25 @@ test('a large circle gets the same feed as a small one, through every change of 
   }
   await sameFeeds();
 });
+
+test.runIf(POSTGRES_URL)(
+  'a card that is being saved while a large circle is read is not missed',
+  async () => {
+    const [me, slow, ...others] = await world.friends(4);
+    await enlargeCircle(me);
+    for (const author of others) await publish(author);
+    await world.pass(1000);
+    const newest = async () => (await me.call(getFeed, { query: { limit: 1 } })).items[0];
+    await world.db.transaction(async (tx) => {
+      await tx.run(`INSERT INTO user_achievements VALUES ($1, 'wins_5', $2)`, [
+        slow.id,
+        new Date(),
+      ]);
+      expect((await newest()).kind).toBe('post');
+    });
+    expect(await newest()).toMatchObject({ code: 'wins_5', player: { id: slow.id } });
+  },
+);
 
 test('trending scores are the formula’s, and move with the next like', async () => {
   await world.pass(8 * DAY_MS);

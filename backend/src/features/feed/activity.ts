@@ -22,8 +22,11 @@ const LATEST = `unnoted (id) AS (
   latest (id) AS ((SELECT friend_id, at, seq ${NOTED} ${NEWEST})
     UNION ALL SELECT * FROM unnoted CROSS JOIN LATERAL (${latestCardSql('id', PAST_CURSOR)}) card ${NEWEST})`;
 
+// Nor can it reach below the last of those cards.
+const FLOOR = `(SELECT CASE WHEN count(*) = $5 THEN min(at) ELSE '-infinity' END FROM latest)`;
 const PAGE = `SELECT card.* FROM latest CROSS JOIN LATERAL (
-  SELECT user_id, at, seq, kind, subject FROM activity WHERE user_id = latest.id AND ${PAST_CURSOR} ${NEWEST}) card ${NEWEST}`;
+  SELECT user_id, at, seq, kind, subject FROM activity
+  WHERE user_id = latest.id AND ${PAST_CURSOR} AND at >= ${FLOOR} ${NEWEST}) card ${NEWEST}`;
 
 // It names no other player, since an opponent's history may be closed to the viewer.
 const GAMES = `SELECT json_build_object('day', page.subject, 'wins', count(*) FILTER (WHERE won),
