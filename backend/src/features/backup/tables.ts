@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
-import { pipeline } from 'node:stream';
-import { parse } from 'csv-parse';
+import { pipeline } from 'node:stream/promises';
+import splitLines from 'split2';
 import { VERSION_TABLE } from '../../db/migrate';
 import type { Tx } from '../../db/types';
 
@@ -47,26 +47,19 @@ export async function dumpTable(tx: Tx, { name, columns }: Table, path: string):
   await tx.script('CLOSE dumped');
 }
 
-/** Not `readLines`: later releases of Node also end a line at U+2028, which JSON leaves bare. */
-function linesOf(path: string): AsyncIterable<[line: string]> {
-  // JSON holds no bare tab, so a line is one field. A fault in reading reaches whoever iterates.
-  const parser = parse({ record_delimiter: '\n', delimiter: '\t', quote: false });
-  return pipeline(createReadStream(path), parser, () => undefined);
-}
-
 /** Triggers stay off: what they would derive is in the backup too. */
 export async function loadTable(tx: Tx, { name, columns }: Table, path: string): Promise<void> {
   const insert = `INSERT INTO ${name} (${columns.map((column) => column.name).join(', ')}) OVERRIDING SYSTEM VALUE
     SELECT ${columns.map(({ type }, index) => `(line ->> ${index})::${type}`).join(', ')}
     FROM jsonb_array_elements($1::text::jsonb) line`;
   await tx.script(`ALTER TABLE ${name} DISABLE TRIGGER USER; DELETE FROM ${name}`);
-  let lines: string[] = [];
-  for await (const [line] of linesOf(path)) {
-    if (lines.push(line) < BATCH) continue;
-    await tx.run(insert, [`[${lines.join()}]`]);
-    lines = [];
-  }
-  await tx.run(insert, [`[${lines.join()}]`]);
+  // Not `readLines`: later releases of Node also end a line at U+2028, which JSON leaves bare.
+  await pipeline(createReadStream(path), splitLines(), async (lines: AsyncIterable<string>) => {
+    const batch: string[] = [];
+    const flush = (): Promise<number> => tx.run(insert, [`[${batch.splice(0).join()}]`]);
+    for await (const line of lines) if (batch.push(line) === BATCH) await flush();
+    await flush();
+  });
   await tx.script(`ALTER TABLE ${name} ENABLE TRIGGER USER; ANALYZE ${name}`);
   for (const column of columns.filter(({ counted }) => counted)) {
     await tx.run(
