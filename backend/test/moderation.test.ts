@@ -1,5 +1,5 @@
 import { getFeed, getStories, getTrending } from '@pickup/core/api/feed';
-import { blockPlayer } from '@pickup/core/api/friends';
+import { blockPlayer, getSuggestions } from '@pickup/core/api/friends';
 import { getGame } from '@pickup/core/api/games';
 import {
   getReports,
@@ -125,6 +125,17 @@ test('a ban ends every sign-in and hides all that the player made', async () => 
 
   await report(friend, 'user', staff.id);
   expect(await decide(staff.id, 'ban')).toBe(403);
+});
+
+test('a banned player is not counted as a mutual friend', async () => {
+  const [me, host, banned] = await world.friends(3);
+  const known = await world.player();
+  await world.befriend(known, host, banned);
+  const suggested = async () => (await me.call(getSuggestions)).items;
+  expect(await suggested()).toMatchObject([{ id: known.id, mutualFriends: 2 }]);
+  await report(me, 'user', banned.id);
+  expect(await decide(banned.id, 'ban')).toBe(200);
+  expect(await suggested()).toMatchObject([{ id: known.id, mutualFriends: 1 }]);
 });
 
 test('comments and entries are counted as the viewer is shown them, through blocks and bans', async () => {

@@ -16,7 +16,8 @@ const isFriend = (userId: string): string =>
 
 const SUGGESTIONS = `WITH circle AS (${friendIdsSql('$1')})
   SELECT chosen.*, 'none' AS relation,
-    (SELECT count(*) FROM (${friendIdsSql('chosen.id')}) theirs WHERE ${isFriend('theirs.other_id')}) AS "mutualFriends"
+    (SELECT count(*) FROM (${friendIdsSql('chosen.id')}) theirs
+      WHERE ${isFriend('theirs.other_id')} AND (SELECT active FROM users WHERE id = theirs.other_id)) AS "mutualFriends"
   FROM (
     SELECT ${personColumns('u')}, ranked.met IS NOT NULL AS "playedTogether" FROM (
       SELECT id, max(met) AS met, count(*) AS ties FROM (
