@@ -6,10 +6,11 @@ import { sameResult, type Scoresheet, taggedIds } from '@pickup/core/rules/sides
 import { lockName } from '../../db/locks';
 import type { Sql, Tx } from '../../db/types';
 import { findRun, type StoredRun } from '../runs/stored';
-import { type GameRow, seesWhole, SELECT_GAMES, toGame } from './view';
+import { type GameRow, readGameRows, seesWhole, toGame } from './view';
 import { LIVE_COURT } from './write';
 
-const NEAR_IN_TIME = `${SELECT_GAMES} WHERE g.court_id = ${LIVE_COURT('$2')} AND g.logged_by <> $1 AND g.status <> 'void'
+// Mostly there is none, so this asks only for ids.
+const NEAR_IN_TIME = `SELECT g.id FROM games g WHERE g.court_id = ${LIVE_COURT('$2')} AND g.logged_by <> $1 AND g.status <> 'void'
   AND g.id = ANY (ARRAY(SELECT game_id FROM game_players WHERE user_id = $5 AND played_at BETWEEN $3 AND $4))`;
 
 /** Whoever keeps score at a run may tag its members, friends or not, so may learn what they logged there. */
@@ -27,7 +28,7 @@ function claimersTagged(row: GameRow): Scoresheet {
 /** What others logged with this input's court, accounts, score and day, nearest in time first. */
 async function copiesOf(sql: Sql, userId: string, input: GameInput): Promise<GameRow[]> {
   const at = Date.parse(input.playedAt);
-  const rows = await sql.rows<GameRow>(NEAR_IN_TIME, [
+  const near = await sql.rows<{ id: string }>(NEAR_IN_TIME, [
     userId,
     input.courtId,
     new Date(at - 2 * DAY_MS),
@@ -35,6 +36,11 @@ async function copiesOf(sql: Sql, userId: string, input: GameInput): Promise<Gam
     // Any account in it will do, which also serves a scorekeeper who sat it out.
     taggedIds(input)[0] ?? userId,
   ]);
+  const rows = await readGameRows(
+    sql,
+    userId,
+    near.map(({ id }) => id),
+  );
   const alike = rows.filter(
     (row) => sameResult(input, row) || sameResult(input, claimersTagged(row)),
   );

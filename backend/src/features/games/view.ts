@@ -110,13 +110,22 @@ function maySee(row: GameRow): boolean {
 
 const BY_IDS = `${SELECT_GAMES} WHERE g.id = ${anyId('$2')} ORDER BY g.played_at, g.id`;
 
+/** Oldest first, and not yet checked for who may see them. */
+export async function readGameRows(
+  sql: Sql,
+  viewerId: string,
+  gameIds: readonly string[],
+): Promise<GameRow[]> {
+  return gameIds.length > 0 ? sql.rows<GameRow>(BY_IDS, [viewerId, gameIds]) : [];
+}
+
 /** Those of the games that the viewer may see, oldest first. */
 export async function readGames(
   sql: Sql,
   viewerId: string,
   gameIds: readonly string[],
 ): Promise<Game[]> {
-  const rows = gameIds.length > 0 ? await sql.rows<GameRow>(BY_IDS, [viewerId, gameIds]) : [];
+  const rows = await readGameRows(sql, viewerId, gameIds);
   return rows.filter(maySee).map((row) => toGame(row, viewerId));
 }
 

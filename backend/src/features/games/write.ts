@@ -16,30 +16,34 @@ export const LIVE_COURT = (courtId: string): string =>
 export const holdCourtSql = (courtId: string): string =>
   `(SELECT coalesce(merged_into, id) FROM courts WHERE id = ${courtId} FOR KEY SHARE)`;
 
-async function insertSeats(tx: Tx, game: StoredGame): Promise<void> {
-  await tx.run(
-    `INSERT INTO game_players (game_id, seat, user_id, guest_id, guest_name, team, points, assists, rebounds,
-                               confirmed, played_at, awaiting)
-     SELECT $1, seat, "userId", "guestId", "guestName", team, points, assists, rebounds,
-            confirmed, $2, "guestId" IS NULL AND NOT confirmed
-     FROM json_to_recordset($3::text::json) AS p(seat int, "userId" uuid, "guestId" uuid, "guestName" text,
-       team text, points int, assists int, rebounds int, confirmed boolean)`,
-    [game.id, game.playedAt, JSON.stringify(game.players.map((line, seat) => ({ seat, ...line })))],
-  );
+/** Seats the players of `seatsOf` in the game that `game` selects, if it selects one. */
+function insertSeatsSql(game: string, seats: string): string {
+  return `INSERT INTO game_players (game_id, seat, user_id, guest_id, guest_name, team, points, assists, rebounds,
+                                    confirmed, played_at, awaiting)
+    SELECT g.id, seat, "userId", "guestId", "guestName", team, points, assists, rebounds,
+           confirmed, g.played_at, "guestId" IS NULL AND NOT confirmed
+    FROM (${game}) g (id, played_at), json_to_recordset(${seats}::text::json) AS p(seat int, "userId" uuid,
+      "guestId" uuid, "guestName" text, team text, points int, assists int, rebounds int, confirmed boolean)`;
+}
+
+function seatsOf({ players }: GameContent): string {
+  return JSON.stringify(players.map((line, seat) => ({ seat, ...line })));
 }
 
 /** False when the id is taken, which a resend racing its original causes. */
 export async function insertGame(tx: Tx, game: StoredGame): Promise<boolean> {
-  const inserted = await tx.run(
-    `INSERT INTO games (id, logged_by, court_id, run_id, challenge_id, batch_id, source, format, played_at,
-                        team_a_score, team_b_score, first_digest, digest, status, since, due_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $12, $13, $14, $15) ON CONFLICT (id) DO NOTHING`,
+  const seats = await tx.run(
+    `WITH inserted AS (
+       INSERT INTO games (id, logged_by, court_id, run_id, challenge_id, batch_id, source, format, played_at,
+                          team_a_score, team_b_score, first_digest, digest, status, since, due_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $12, $13, $14, $15)
+       ON CONFLICT (id) DO NOTHING RETURNING id, played_at)
+     ${insertSeatsSql('TABLE inserted', '$16')}`,
     // prettier-ignore
     [game.id, game.loggedBy, game.courtId, game.runId, game.challengeId, game.batchId, game.source, game.format,
-      game.playedAt, game.teamAScore, game.teamBScore, game.digest, game.status, game.since, dueAt(game)],
+      game.playedAt, game.teamAScore, game.teamBScore, game.digest, game.status, game.since, dueAt(game), seatsOf(game)],
   );
-  if (inserted) await insertSeats(tx, game);
-  return inserted > 0;
+  return seats > 0;
 }
 
 /** Makes `content` the next revision, keeping the one it replaces. `moveGame` must follow. */
@@ -60,7 +64,11 @@ export async function reviseGame(
       content.playedAt, content.teamAScore, content.teamBScore],
   );
   const revised = { ...game, ...content, courtId, digest, revision: game.revision + 1 };
-  await insertSeats(tx, revised);
+  await tx.run(insertSeatsSql('SELECT $1::uuid, $2::timestamptz', '$3'), [
+    game.id,
+    content.playedAt,
+    seatsOf(content),
+  ]);
   return revised;
 }
 
