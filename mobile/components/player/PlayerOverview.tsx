@@ -1,6 +1,6 @@
 import type { PlayerCard } from '@pickup/core/api/players';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AchievementShelf } from '@/components/achievements/AchievementShelf';
 import { ChallengeButton } from '@/components/challenges/ChallengeButton';
@@ -33,7 +33,11 @@ function Averages({ points, assists, rebounds }: PlayerCard['averages']): ReactE
 }
 
 /** Everything on a Player Card above its history. */
-export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement {
+export const PlayerOverview = memo(function PlayerOverview({
+  player,
+}: {
+  player: PlayerCard;
+}): ReactElement {
   const isMe = player.relation === 'self';
   const { height } = useWindowDimensions();
   const hasGames = player.games > 0;
@@ -77,4 +81,4 @@ export function PlayerOverview({ player }: { player: PlayerCard }): ReactElement
       <Section title="Game history" />
     </>
   );
-}
+});

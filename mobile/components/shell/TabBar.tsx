@@ -1,7 +1,7 @@
 import { getInbox } from '@pickup/core/api/games';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactElement, startTransition, useCallback, useOptimistic } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
@@ -17,6 +17,9 @@ export const TABS = [
   { name: 'friends', title: 'Friends', icon: 'people' },
   { name: 'profile', title: 'Profile', icon: 'person' },
 ] as const;
+
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabProps {
   name: string;
@@ -38,7 +41,7 @@ const Tab = memo(function Tab({
   const tone = isOpen ? 'accent' : 'faint';
   return (
     <Press
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isOpen}
       aria-label={waiting > 0 ? `${title}, ${waiting} waiting` : title}
       style={styles.tab}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pages } from '@/lib/api/hooks';
 import { useIsOffline } from '@/lib/connection';
@@ -44,11 +44,16 @@ export function PagedList<T>({
   const offline = useIsOffline();
   const showable = isShowable(query);
   const noRows = showable ? <>{empty}</> : <Missing query={query} />;
+  // A refetch draws every row again, also on a covered screen. Deferred, that gives way to a tap.
+  const rows = useDeferredValue({
+    data: showable && !holdsRows ? items : [],
+    renderItem: ({ item, index }: ListRenderItemInfo<T>) => renderItem(item, index),
+    ListEmptyComponent: holdsRows ? null : noRows,
+  });
   return (
     <FlashList
-      data={showable && !holdsRows ? items : []}
+      {...rows}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={styles.content}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
@@ -62,7 +67,6 @@ export function PagedList<T>({
           </Column>
         ) : null
       }
-      ListEmptyComponent={holdsRows ? null : noRows}
       ListFooterComponent={
         <Column style={styles.footer}>
           {query.isFetchingNextPage && <Loading />}
@@ -79,7 +83,7 @@ export function PagedList<T>({
       }
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (!holdsRows && query.hasNextPage && !query.isFetchingNextPage)
+        if (rows.data === items && query.hasNextPage && !query.isFetchingNextPage)
           void query.fetchNextPage();
       }}
       refreshing={pulled && !offline}
