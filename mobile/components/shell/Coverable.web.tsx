@@ -18,7 +18,8 @@ const PAINTED = {
   contain: 'strict',
   willChange: 'transform',
 } as const;
-const SET_ASIDE = { ...PAINTED, contentVisibility: 'hidden' } as const;
+// Not `content-visibility`: a list under that lays the whole screen out anew for each row it measures.
+const SET_ASIDE = { ...PAINTED, visibility: 'hidden' } as const;
 
 /** Whether this is its navigator's open screen, or the one that Back leads to. */
 function useIsAtHand(): boolean {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { isMotionReduced } from '@/lib/device/motion';
 import { color, MAX_WIDTH, radius, space } from '@/lib/theme';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
@@ -20,8 +21,19 @@ function drawToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
 
 const CONFIG: ToastConfig = { success: drawToast, error: drawToast };
 
+// Off iOS each frame is drawn from JavaScript, where the default spring would slow taps for a second.
+const SLIDE = { type: 'timing', duration: 160 } as const;
+const STILL = { ...SLIDE, duration: 0 };
+
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} swipeable={false} topOffset={useSafeAreaInsets().top + space.sm} />;
+  return (
+    <Toast
+      config={CONFIG}
+      animationConfig={isMotionReduced() ? STILL : SLIDE}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + space.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

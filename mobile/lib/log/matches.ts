@@ -7,7 +7,10 @@ function fold(text: string): string {
 
 /** Searches a list that is on the phone: every typed word, in any order, ignoring case and accents. */
 export function matching<T>(items: readonly T[], typed: string, textOf: (item: T) => string): T[] {
-  const words = fold(typed).split(/[\s@]+/);
+  const words = fold(typed)
+    .split(/[\s@]+/)
+    .filter(Boolean);
+  if (words.length === 0) return [...items];
   return items.filter((item) => {
     const text = fold(textOf(item));
     return words.every((word) => text.includes(word));

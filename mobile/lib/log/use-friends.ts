@@ -21,9 +21,12 @@ export async function allPages<T>(
 
 /** Every friend, from disk. The copy is renewed in the background while there is signal. */
 export function useFriends(): QueryState<Person[]> {
+  const copy = savedFriends.useValue() ?? undefined;
   const { error, fetchStatus, refetch } = useQuery({
     // Not on every change of someone's REP: a long list takes many calls.
     queryKey: keyOf({ ...getFriends, topics: ['friends'] }, { copy: 'disk' }),
+    // How the renewal goes only shows while there is no copy.
+    notifyOnChangeProps: copy && [],
     async queryFn({ signal }) {
       const friends = await allPages(async (query) => {
         const page = await call(getFriends, { query }, { signal });
@@ -37,5 +40,5 @@ export function useFriends(): QueryState<Person[]> {
       return friends.length;
     },
   });
-  return { data: savedFriends.useValue() ?? undefined, error, fetchStatus, refetch };
+  return { data: copy, error, fetchStatus, refetch };
 }

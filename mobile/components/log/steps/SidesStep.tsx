@@ -87,7 +87,7 @@ export function SidesStep({
           {sides[team].length < max && (
             <AddToSide
               team={team}
-              isShort={sides[team].length < min}
+              size={{ min, max }}
               extras={[...(run?.people ?? []), ...extras, ...playing]}
               chosen={sides[team].map(({ id }) => id)}
               isOffered={(person) => canMove(person) && !isOn(person, otherTeam(team))}
