@@ -2,7 +2,7 @@ import type { Page } from '@pickup/core/api/fields';
 import type { Suggestion } from '@pickup/core/api/friends';
 import type { Sql } from '../../db/types';
 import { blockedSql } from '../players/privacy';
-import { friendIdsSql, personColumns } from './people';
+import { friendIdsSql, isFriendSql, personColumns } from './people';
 
 const SHOWN = 8;
 // Candidates come from a bounded sample, so a well-connected player costs no more than any other.
@@ -14,10 +14,11 @@ const SAMPLED_EACH = 25;
 const isFriend = (userId: string): string =>
   `((${userId} IN (SELECT other_id FROM circle)) IS TRUE)`;
 
-const SUGGESTIONS = `WITH circle AS (${friendIdsSql('$1')})
+const BANNED_FRIENDS = `SELECT id FROM users u WHERE banned_at IS NOT NULL AND ${isFriendSql('u', '$1')}`;
+
+const SUGGESTIONS = `WITH circle AS (${friendIdsSql('$1')} AND other_id <> ALL (ARRAY(${BANNED_FRIENDS})))
   SELECT chosen.*, 'none' AS relation,
-    (SELECT count(*) FROM (${friendIdsSql('chosen.id')}) theirs
-      WHERE ${isFriend('theirs.other_id')} AND (SELECT active FROM users WHERE id = theirs.other_id)) AS "mutualFriends"
+    (SELECT count(*) FROM (${friendIdsSql('chosen.id')}) theirs WHERE ${isFriend('theirs.other_id')}) AS "mutualFriends"
   FROM (
     SELECT ${personColumns('u')}, ranked.met IS NOT NULL AS "playedTogether" FROM (
       SELECT id, max(met) AS met, count(*) AS ties FROM (
