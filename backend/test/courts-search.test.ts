@@ -133,6 +133,14 @@ test('pages hold each court once, and a filter applies', async () => {
   expect(await names('new york', { surface: 'indoor' })).toEqual(['Sample Gym']);
 });
 
+test('a slip finds a rare word, though many commoner ones are one slip from it too', async () => {
+  const commoner = [...'bcdfghjklmnpqrstvw'].flatMap((letter, n) =>
+    [1, 2].map((lng) => ({ name: `${letter}ozan Sample Field`, lat: n, lng })),
+  );
+  await addCourts(world.db, [...commoner, { name: 'Zozna Sample Terrace', lat: 30, lng: 30 }]);
+  expect(await names('zozan terrace', { near: '30,30' })).toEqual(['Zozna Sample Terrace']);
+});
+
 test('search follows a court through request, correction, merge and rejection', async () => {
   const pin = { lat: 40.8, lng: -73.9, surface: 'outdoor' } as const;
   const { id } = await addPendingCourt(world.db, me.id, { name: 'Quillfeather Yard', ...pin });

@@ -22,7 +22,9 @@ export interface Term {
 const MOST_COMPLETIONS = 250;
 const TOO_COMMON = 1_000_000;
 const COMPLETIONS_KEPT = 12;
-const MOST_GUESSES = 12;
+/** The rarest are dropped first, and the court's own word may be among them, so this is generous. */
+const MOST_GUESSES = 60;
+const MOST_DISTANT_GUESSES = 12;
 const SHORTEST_START = 3;
 const LONGEST_TYPO = 30;
 /** By how many words were typed: the more there are, the more the others confirm a guess. */
@@ -105,7 +107,7 @@ async function distantGuesses(sql: Sql, { typed }: Term): Promise<Counts> {
        WHERE courts > 0 AND (levenshtein_less_equal(left(word, length($2)), $2, 1) <= 1
          OR levenshtein_less_equal(left(word, length($2) + 1), $2, 1) <= 1
          OR length($2) >= 7 AND levenshtein_less_equal(word, $2, 2) <= 2)
-       ORDER BY courts DESC, word LIMIT ${MOST_GUESSES}`,
+       ORDER BY courts DESC, word LIMIT ${MOST_DISTANT_GUESSES}`,
       [typed.slice(0, 3), typed],
     ),
   );
