@@ -109,6 +109,7 @@ test('acceptance check 3: a request 30 m from a court is offered that court firs
   await button(page, 'Back').click();
   await expect(rows(page, 'court-row')).toHaveText([/Zyxxor Qwyv.*Pending/]);
 
+  await page.getByLabel('Search courts').click();
   await page.getByLabel('Search courts').fill('munich');
   await expect(rows(page, 'city-row').first()).toContainText('Germany');
   await page.getByLabel('Search courts').fill('riversde sample');

@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useNavigationState, useRoute } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { letDraw } from '@/lib/let-draw';
 import { color } from '@/lib/theme';
 
 /**
@@ -21,23 +21,26 @@ const PAINTED = {
 // Not `content-visibility`: a list under that lays the whole screen out anew for each row it measures.
 const SET_ASIDE = { ...PAINTED, visibility: 'hidden' } as const;
 
-/** Whether this is its navigator's open screen, or the one that Back leads to. */
-function useIsAtHand(): boolean {
+/** `beneath` is the screen that Back leads to. */
+type Place = 'open' | 'beneath' | 'aside';
+
+function usePlace(): Place {
   const { key } = useRoute();
-  return useNavigationState(
-    ({ type, routes, index }) =>
-      routes[index]?.key === key || (type === 'stack' && routes[index - 1]?.key === key),
-  );
+  return useNavigationState(({ type, routes, index }) => {
+    if (routes[index]?.key === key) return 'open';
+    return type === 'stack' && routes[index - 1]?.key === key ? 'beneath' : 'aside';
+  });
 }
 
 /** Keeps a covered screen's layout, out of the keyboard's reach. */
 export function Coverable({ children }: { children: ReactNode }): ReactElement {
-  const isInFront = useIsFocused();
-  // Both restyle a whole screen, so they follow the frame that answers the tap.
-  const isReachable = useDeferredValue(isInFront);
-  const isAtHand = useDeferredValue(useIsAtHand());
+  const place = usePlace();
+  // Hiding and `inert` each restyle a whole screen, so they follow the frame that answers the tap.
+  const [settled, settle] = useState(place);
+  useEffect(() => void letDraw().then(() => settle(place)), [place]);
+  const isAside = place === 'aside' && settled === 'aside';
   return (
-    <div style={isInFront || isAtHand ? PAINTED : SET_ASIDE} inert={!isReachable}>
+    <div style={isAside ? SET_ASIDE : PAINTED} inert={settled === 'beneath'}>
       {children}
     </div>
   );
