@@ -90,7 +90,7 @@ export function StatsGrid(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   cell: { width: 54 },
   input: { paddingHorizontal: space.xs, textAlign: 'center' },
 });
