@@ -25,6 +25,7 @@ test('a game is logged on a small phone with the largest text', async ({ world, 
   await button(page, 'Add to side B').click();
   await expectFit(page, 'Sample Blaze');
   await row(page.getByRole('dialog'), 'Sample Blaze').click();
+  await expect(row(page, 'Remove Sample Blaze')).toBeVisible();
   await expectFit(page, 'Who played?');
   await button(page, 'Next').click();
   await enterScore(page, [121, 115]);

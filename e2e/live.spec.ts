@@ -1,6 +1,6 @@
 import { getGame } from '@pickup/core/api/games';
 import { saveWorkout } from '@pickup/core/api/live';
-import { pickCourt, row } from './support/log-game';
+import { addToSide, pickCourt, row } from './support/log-game';
 import { button, expect, inspect, seen, test } from './support/test';
 
 test('a game scored live is seen by its opponent, survives a restart, and ends confirmed', async ({
@@ -12,8 +12,7 @@ test('a game scored live is seen by its opponent, survives a restart, and ends c
   const [page, watcher] = [await open(a, '/log'), await open(b)];
   await row(page, '1v1').click();
   await pickCourt(page, 'Test Court');
-  await button(page, 'Add to side B').click();
-  await row(page.getByRole('dialog'), 'Sample Blaze').click();
+  await addToSide(page, 'B', 'Sample Blaze');
   await button(page, 'Next').click();
   await button(page, 'Score it live').click();
 

@@ -1,7 +1,7 @@
 import { disputeGame, getGame, getHistory } from '@pickup/core/api/games';
 import type { Page } from '@playwright/test';
 import type { TestPlayer } from '../backend/test/support/world';
-import { enterScore, fillGame, logGame, pickCourt, row } from './support/log-game';
+import { addToSide, enterScore, fillGame, logGame, pickCourt, row } from './support/log-game';
 import { button, expect, inspect, seen, test } from './support/test';
 
 const NAMES = ['Sample Ace', 'Sample Blaze'];
@@ -178,8 +178,7 @@ test('a missing court is requested from Log Game, and takes the game at once', a
   await button(page, 'Request Court').click();
   await page.getByRole('textbox', { name: 'Pin' }).fill('10.5, 10.5');
   await button(page, 'Submit request').click();
-  await button(page, 'Add to side B').click();
-  await row(page.getByRole('dialog'), NAMES[1]).click();
+  await addToSide(page, 'B', NAMES[1]);
   await button(page, 'Next').click();
   await enterScore(page, [21, 15]);
   await button(page, 'Review').click();

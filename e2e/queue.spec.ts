@@ -4,7 +4,7 @@ import { createRun, joinRun } from '@pickup/core/api/runs';
 import type { Page } from '@playwright/test';
 import { forgetCaller } from '../backend/src/features/auth/sign-ins';
 import { PASSWORD, type TestPlayer, type World } from '../backend/test/support/world';
-import { enterScore, fillGame, pickCourt, row } from './support/log-game';
+import { addToSide, enterScore, fillGame, pickCourt, row } from './support/log-game';
 import { button, expect, inspect, seen, test } from './support/test';
 
 const NAMES = ['Sample Ace', 'Sample Blaze'];
@@ -228,6 +228,7 @@ test('a game that both players logged is asked about, and a rejected one is fixe
   await button(page, 'Add to side B').click();
   await page.getByLabel('Friend or guest name').fill('Blaze');
   await button(page, 'Add “Blaze” as a guest').click();
+  await expect(button(page, 'Remove Blaze')).toBeVisible();
   await button(page, 'Next').click();
   await button(page, 'Save and send').click();
   await expect(seen(page, 'Every game is synced')).toBeVisible();
@@ -257,8 +258,7 @@ test('a host who kept score for strangers keeps the copy that one of them logged
     ['A', a],
     ['B', b],
   ] as const) {
-    await button(page, `Add to side ${side}`).click();
-    await row(page.getByRole('dialog'), displayName).click();
+    await addToSide(page, side, displayName);
   }
   await button(page, 'Just now').click();
   await page.getByLabel('Played at').fill(minute);

@@ -22,6 +22,13 @@ export async function pickCourt(page: Page, court: string) {
   await row(page, court).first().click();
 }
 
+/** Picks a friend who fills the side. The sheet closes a frame before they are seated. */
+export async function addToSide(page: Page, side: string, name: string) {
+  await button(page, `Add to side ${side}`).click();
+  await row(page.getByRole('dialog'), name).click();
+  await expect(row(page, `Remove ${name}`)).toBeVisible();
+}
+
 export async function enterScore(page: Page, [a, b]: [number | string, number | string]) {
   await page.getByRole('textbox', { name: 'Side A score' }).fill(String(a));
   await page.getByRole('textbox', { name: 'Side B score' }).fill(String(b));
@@ -31,8 +38,7 @@ export async function enterScore(page: Page, [a, b]: [number | string, number | 
 export async function fillGame(page: Page, { court, opponent, score = [21, 15] }: GameToLog) {
   await row(page, '1v1').click();
   await pickCourt(page, court);
-  await button(page, 'Add to side B').click();
-  await row(page.getByRole('dialog'), opponent).click();
+  await addToSide(page, 'B', opponent);
   await button(page, 'Next').click();
   await enterScore(page, score);
   await button(page, 'Review').click();

@@ -33,6 +33,7 @@ test('a cold start with no signal logs a game from disk, and sends it on reconne
   await press(/Test Court/);
   await press('Add to side B');
   await press(/Sample Rival/);
+  await screen.findByRole('button', { name: 'Remove Sample Rival' });
   await press('Next');
   fireEvent.changeText(await screen.findByLabelText('Side A score'), '21');
   fireEvent.changeText(screen.getByLabelText('Side B score'), '15');
